@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+import { KM_PER_DEGREE, latitude, longitude, wrapLongitude, type Point } from './point';
+
+/** West greater than east crosses the date line. */
+export type Box = [west: number, south: number, east: number, north: number];
+
+export const WORLD: Box = [-180, -90, 180, 90];
+
+/** Wraps both longitudes; a box that goes all the way round covers every longitude. */
+export function normalizeBox([west, south, east, north]: Box): Box {
+  if (east - west >= 360) return [-180, south, 180, north];
+  return [wrapLongitude(west), south, wrapLongitude(east), north];
+}
+
+const unwrappedLongitude = z.number().refine((lng) => longitude.safeParse(lng).success);
+
+export const boxSchema = z
+  .tuple([unwrappedLongitude, latitude, unwrappedLongitude, latitude])
+  .refine(([, south, , north]) => south <= north, 'invalid.box')
+  .overwrite(normalizeBox);
+
+/** A box in a query string: `west,south,east,north`. */
+export const boxParameter = z
+  .string()
+  .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : Number.NaN)))
+  .pipe(z.array(z.number('invalid.box')).length(4, 'invalid.box'))
+  .transform((numbers) => numbers as Box)
+  .pipe(boxSchema);
+
+export function boxContains([west, south, east, north]: Box, { lat, lng }: Point): boolean {
+  if (lat < south || lat > north) return false;
+  return west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
+}
+
+export function boxWidth([west, , east]: Box): number {
+  return west <= east ? east - west : east - west + 360;
+}
+
+export function boxCenter(box: Box): Point {
+  return { lat: (box[1] + box[3]) / 2, lng: wrapLongitude(box[0] + boxWidth(box) / 2) };
+}
+
+/** Proportional to the surface covered; good for comparing boxes. */
+export function boxArea(box: Box): number {
+  const radians = Math.PI / 180;
+  return boxWidth(box) * (Math.sin(box[3] * radians) - Math.sin(box[1] * radians));
+}
+
+/** A box that holds the whole circle. */
+export function boxAround({ lat, lng }: Point, radiusKm: number): Box {
+  const height = radiusKm / KM_PER_DEGREE;
+  const south = Math.max(-90, lat - height);
+  const north = Math.min(90, lat + height);
+  const width = height / Math.cos((Math.max(-south, north) * Math.PI) / 180);
+  return normalizeBox([lng - Math.min(width, 180), south, lng + Math.min(width, 180), north]);
+}

@@ -1,0 +1,53 @@
+/** Every period and cap of the product. Periods are in milliseconds. */
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const PERIODS = {
+  requestWarning: 48 * HOUR,
+  requestExpiry: 72 * HOUR,
+  claimWithoutProgress: 6 * HOUR,
+  assignmentAnswer: 30 * MINUTE,
+  /** From a post's closing until public reads drop its name and text. */
+  postFade: 7 * DAY,
+  tokenIdle: 90 * DAY,
+  defaultMapAge: 24 * HOUR,
+  responderStale: 30 * MINUTE,
+  urgentClaimFollowUp: 30 * MINUTE,
+  positionFixCurrent: 10 * MINUTE,
+  positionFixTimeout: 15 * SECOND,
+  geocodeTimeout: 10 * SECOND,
+  polling: 30 * SECOND,
+} as const;
+
+export const CAPS = {
+  openRequestsPerUser: 10,
+  unverifiedActiveClaims: 5,
+  unverifiedClaimsPerHour: 10,
+  unverifiedReleasesPerDay: 3,
+  headcount: 500,
+  mapItems: 500,
+  placesPerPage: 1000,
+} as const;
+
+export const DISTANCES_KM = {
+  assignment: 50,
+  newRequestNotice: 10,
+} as const;
+
+/** In code points, after trimming. */
+export const TEXT_LENGTHS = {
+  name: 80,
+  address: 300,
+  statusNote: 280,
+  descriptionMinimum: 10,
+  description: 1000,
+  privateDetails: 1000,
+  message: 1000,
+  offerNote: 280,
+  feedback: 2000,
+  passwordMinimum: 8,
+  password: 200,
+} as const;
