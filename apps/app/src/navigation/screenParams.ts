@@ -1,0 +1,49 @@
+/** Every screen, with the props that it takes from its URL. All of them are strings. */
+export type ScreenParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  Recover: undefined;
+  LocationPermission: undefined;
+  ChooseServer: { address?: string } | undefined;
+  FirstAdministrator: { code: string };
+
+  Map: undefined;
+  List: undefined;
+  PostStatus: undefined;
+  NewRequest: undefined;
+  EditRequest: { id: string };
+  Request: { id: string };
+  Messages: { id: string };
+  Status: { id: string };
+  Responder: { id: string };
+  Place: { id: string };
+
+  Respond: undefined;
+  Dashboard: undefined;
+  TakeCall: undefined;
+  Supplies: undefined;
+  Places: undefined;
+  History: undefined;
+  Events: undefined;
+  Admin: undefined;
+
+  Inbox: undefined;
+  Menu: undefined;
+  MyPosts: undefined;
+  Outbox: undefined;
+  Profile: undefined;
+  Feedback: undefined;
+  Language: undefined;
+  DeleteAccount: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+
+/** A screen's name, followed by its params where it needs them. */
+export type Destination = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name]
+    ? [name: Name, params?: ScreenParams[Name]]
+    : [name: Name, params: ScreenParams[Name]];
+}[ScreenName];
