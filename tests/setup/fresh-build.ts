@@ -1,0 +1,2 @@
+// Tests that spawn `reliefmap` run the bundle, which must match the source.
+export { bundleServer as setup } from '../../scripts/bundle-server';
