@@ -1,0 +1,16 @@
+export const ALL_MAPS_CHANNEL = 'map:all';
+
+/** Posts tagged to this event, or to none; also every responder and place. */
+export function mapChannel(eventId: string | null): string {
+  return `map:${eventId ?? 'none'}`;
+}
+
+/** The request's messages and its own changes, for the members of its thread. */
+export function requestChannel(requestId: string): string {
+  return `request:${requestId}`;
+}
+
+/** A user's assignments, notifications, offers and account changes. */
+export function userChannel(userId: string): string {
+  return `user:${userId}`;
+}

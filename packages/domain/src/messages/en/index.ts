@@ -1,0 +1,8 @@
+import { errors } from './errors';
+import { terms } from './terms';
+
+/** The source catalogue. Every other language has the same keys. */
+export const english = {
+  ...errors,
+  ...terms,
+};

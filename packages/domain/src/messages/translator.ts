@@ -1,0 +1,34 @@
+import { createInstance } from 'i18next';
+
+import { english } from './en/index';
+
+type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+
+export type MessageKey = WithoutPlural<keyof typeof english>;
+export type MessageValues = Record<string, string | number>;
+export type Catalogue = Record<string, string>;
+
+/** A `count` value picks the plural form. The result is plain text, never markup. */
+export type Translate = (key: MessageKey, values?: MessageValues) => string;
+
+export function createTranslator(language: string, catalogue: Catalogue): Translate {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: english }, [language]: { translation: catalogue } },
+    initAsync: false,
+    keySeparator: false,
+    nsSeparator: false,
+    interpolation: { escapeValue: false },
+  });
+  // Values go under `replace`, so that one named like an i18next option stays a value.
+  return (key, values) =>
+    instance.t(key, { replace: values, count: values?.count as number | undefined });
+}
+
+export const translateEnglish = createTranslator('en', english);
+
+export function isMessageKey(text: string): text is MessageKey {
+  return Object.hasOwn(english, text);
+}
