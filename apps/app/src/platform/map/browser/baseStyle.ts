@@ -1,0 +1,66 @@
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+
+import { BASE_MAP } from '../baseMapTiles';
+import type { GroundColors } from '../groundColors';
+
+/** With no `glyphs` address in the style, labels are drawn with the device's own fonts. */
+export const LABEL_FONT = 'system-ui';
+
+function fill(name: string, color: string): LayerSpecification {
+  const paint = { 'fill-color': color };
+  return { id: `base-${name}`, type: 'fill', source: 'base', 'source-layer': name, paint };
+}
+
+function line(name: string, color: string, width: number, minzoom: number): LayerSpecification {
+  return {
+    id: `base-${name}`,
+    type: 'line',
+    source: 'base',
+    'source-layer': name,
+    minzoom,
+    paint: { 'line-color': color, 'line-width': width },
+  };
+}
+
+/** Land, water, borders and town names, from files that ship with the app. */
+export function baseStyle(colors: GroundColors): StyleSpecification {
+  return {
+    version: 8,
+    sources: {
+      base: {
+        type: 'vector',
+        tiles: [`${location.origin}/${BASE_MAP.folder}/{z}/{x}/{y}.pbf`],
+        maxzoom: BASE_MAP.deepestZoom,
+        attribution: 'Natural Earth · US Census · GeoNames',
+      },
+    },
+    layers: [
+      // The sea comes from the tiles too, so that a tile that fails to load does not look flooded.
+      { id: 'base-ground', type: 'background', paint: { 'background-color': colors.land } },
+      fill('water', colors.water),
+      fill('land', colors.land),
+      line('counties', colors.faintLine, 1, 6),
+      line('states', colors.border, 0.6, 2.5),
+      line('countries', colors.border, 1.1, 0),
+      {
+        id: 'base-towns',
+        type: 'symbol',
+        source: 'base',
+        'source-layer': 'towns',
+        filter: ['<=', ['get', 'zoom'], ['zoom']],
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-font': [LABEL_FONT],
+          'text-size': ['step', ['zoom'], 12, 7, ['step', ['get', 'zoom'], 15, 6, 13, 9, 12]],
+          'text-padding': 8,
+          'symbol-sort-key': ['get', 'zoom'],
+        },
+        paint: {
+          'text-color': colors.label,
+          'text-halo-color': colors.land,
+          'text-halo-width': 1.25,
+        },
+      },
+    ],
+  };
+}

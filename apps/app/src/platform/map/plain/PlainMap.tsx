@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GROUND_COLORS } from '../groundColors';
+import { ARROW_DIRECTIONS, type KeyPress } from '../pinSteps';
+import { clampZoom, shiftPoint, toPixel, toPoint } from '../projection';
+import type { Camera, MapCanvasProps } from '../types';
+import { PlainGround } from './PlainGround';
+import { PlainMarker, PlainPin } from './PlainMarkers';
+import { useDrag, type Drag } from './useDrag';
+
+const KEY_PAN_PIXELS = 100;
+
+function dragged({ center, zoom }: Camera, { x, y, scale }: Drag): Camera {
+  return {
+    center: shiftPoint(center, { x: -x, y: -y }, zoom),
+    zoom: clampZoom(zoom + Math.log2(scale)),
+  };
+}
+
+/** Markers on a plain background, for wherever no real map can be drawn. */
+export function PlainMap(props: MapCanvasProps) {
+  const { size, still, onCameraChange } = props;
+  const colors = GROUND_COLORS[props.scheme];
+  const { drag, handlers } = useDrag(
+    (total) => onCameraChange(dragged(props.camera, total)),
+    (pixel) => props.onPress(toPoint(pixel, props.camera, size)),
+  );
+  const camera = dragged(props.camera, drag);
+
+  function onKeyDown(press: KeyPress) {
+    const direction = ARROW_DIRECTIONS[press.key];
+    if (!direction) return;
+    press.preventDefault();
+    const step = { x: direction.x * KEY_PAN_PIXELS, y: direction.y * KEY_PAN_PIXELS };
+    onCameraChange({ ...camera, center: shiftPoint(camera.center, step, camera.zoom) });
+  }
+  const controls: object = still ? {} : { ...handlers, onKeyDown, tabIndex: 0 };
+
+  return (
+    <View testID="plain-map" style={[styles.map, { backgroundColor: colors.land }]}>
+      <View {...controls} role="region" aria-label={props.label} style={styles.ground}>
+        <PlainGround camera={camera} size={size} areas={props.areas} gridColor={colors.faintLine} />
+      </View>
+      {props.markers.map((marker) => (
+        <PlainMarker
+          key={marker.id}
+          marker={marker}
+          at={toPixel(marker, camera, size)}
+          onPress={still ? undefined : props.onMarkerPress}
+        />
+      ))}
+      {props.pins.map((pin) => (
+        <PlainPin key={pin.id} pin={pin} at={toPixel(pin, camera, size)} zoom={camera.zoom} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, overflow: 'hidden', alignItems: 'flex-start' },
+  ground: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
+});
