@@ -24,18 +24,28 @@ function allows<Value>(chosen: Value[] | undefined, value: Value | undefined): b
   return !chosen?.length || (value !== undefined && chosen.includes(value));
 }
 
-export function matchesFilter(marker: Marker, filter: MapFilter, now: number): boolean {
-  const isRequest = marker.type === 'request';
-  const isPost = isRequest || marker.type === 'status';
-  if (marker.state === REMOVED) return false;
-  if (!filter.closed && (marker.state === 'expired' || marker.state === 'cancelled')) return false;
-  if (!allows(filter.type, marker.type)) return false;
-  if (!allows(filter.category, marker.category)) return false;
-  if (!allows(filter.urgency, marker.urgency)) return false;
-  if (filter.eventId && isPost && marker.eventId !== filter.eventId) return false;
+export type FilteredFields = Pick<Marker, 'type' | 'state' | 'category' | 'urgency' | 'eventId'>;
 
-  const age = now - Date.parse(marker.at);
-  if (filter.age !== undefined) return age <= filter.age * HOUR;
-  const ageless = marker.type === 'place' || (isRequest && isLive(marker.state));
-  return ageless || age <= PERIODS.defaultMapAge;
+/**
+ * The last moment at which the filter shows a marker that last changed at `at`, in milliseconds:
+ * -Infinity for never and Infinity for always.
+ */
+export function shownUntil(marker: FilteredFields, at: number, filter: MapFilter): number {
+  const { type, state } = marker;
+  const isPost = type === 'request' || type === 'status';
+  const chosen =
+    state !== REMOVED &&
+    (filter.closed || (state !== 'expired' && state !== 'cancelled')) &&
+    allows(filter.type, type) &&
+    allows(filter.category, marker.category) &&
+    allows(filter.urgency, marker.urgency) &&
+    (!filter.eventId || !isPost || marker.eventId === filter.eventId);
+  if (!chosen) return -Infinity;
+  if (filter.age !== undefined) return at + filter.age * HOUR;
+  const ageless = type === 'place' || (type === 'request' && isLive(state));
+  return ageless ? Infinity : at + PERIODS.defaultMapAge;
+}
+
+export function matchesFilter(marker: Marker, filter: MapFilter, now: number): boolean {
+  return shownUntil(marker, Date.parse(marker.at), filter) >= now;
 }

@@ -5,10 +5,16 @@ import { boxParameter } from '../geo/box';
 import { latitude, longitude } from '../geo/point';
 import { changeSchema, markerSchema } from '../live/change';
 import { channelField, cursorField } from '../live/frames';
-import { pageQuery } from '../paging';
 import { CATEGORIES } from '../requests/vocabulary';
 import type { Route } from '../route';
 import { mapFilterSchema } from './filter';
+
+/** A list from the map ends after this page. To see the rest, narrow the box or the filter. */
+export const LAST_MAP_PAGE = 99;
+
+const pageQuery = z.object({
+  page: numberParameter(z.int().min(0).max(LAST_MAP_PAGE)).default(0),
+});
 
 export const clusterSchema = z.object({
   lat: z.number(),
@@ -16,6 +22,8 @@ export const clusterSchema = z.object({
   count: z.number(),
   /** Holds a live life-threatening request. */
   critical: z.boolean(),
+  /** The smallest box around its members. With no width or height, they share one spot. */
+  bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]).optional(),
 });
 export type Cluster = z.infer<typeof clusterSchema>;
 

@@ -1,0 +1,172 @@
+import { areaOf } from '@relief/domain/geo/area';
+import { WORLD, type Box } from '@relief/domain/geo/box';
+import { distanceKm, type Point } from '@relief/domain/geo/point';
+import type { Marker, MarkerType } from '@relief/domain/live/change';
+import { shownUntil, type MapFilter } from '@relief/domain/map/filter';
+import {
+  LIVE_STATES,
+  URGENCIES,
+  type Category,
+  type Urgency,
+} from '@relief/domain/requests/vocabulary';
+
+import { toMarker, type Entry } from './entry';
+import { AREA_LEVEL } from './grid';
+import { MarkerStore } from './marker-store';
+import { boxRegion, circleRegion, leastDistanceKm, type Region } from './region';
+import { RequestTally, type RequestCounts } from './request-tally';
+import type { Selection } from './selection';
+import { Tally } from './tally';
+
+export interface Circle {
+  center: Point;
+  radiusKm: number;
+}
+
+/** An empty list of categories or urgencies filters nothing. */
+export interface RequestQuery {
+  /** The live ones unless given. Requests closed in the last 24 h can be asked for too. */
+  states?: readonly string[];
+  category?: Category[];
+  urgency?: Urgency[];
+  eventId?: string;
+  /** Everywhere unless given. */
+  within?: Box | Circle;
+}
+
+export interface Slice {
+  offset?: number;
+  limit: number;
+}
+
+export type NearMarker = Marker & { distanceKm: number };
+
+function regionOf(within: Box | Circle = WORLD): Region {
+  return Array.isArray(within) ? boxRegion(within) : circleRegion(within.center, within.radiusKm);
+}
+
+export function take(entries: Iterable<Entry>, { offset = 0, limit }: Slice): Entry[] {
+  const taken: Entry[] = [];
+  for (const entry of entries) if (taken.push(entry) >= offset + limit) break;
+  return taken.slice(offset);
+}
+
+/**
+ * The current markers, in memory. It holds public points alone, so nothing computed from it can
+ * give away an exact position. The change feed keeps it up to date.
+ */
+export class MapIndex {
+  private store = new MarkerStore();
+  private latest = -Infinity;
+
+  constructor(private readonly clock: () => number) {}
+
+  get size(): number {
+    return this.store.size;
+  }
+
+  /** Never goes back, even if the clock is set back: cached tallies rely on that. */
+  now(): number {
+    return (this.latest = Math.max(this.latest, this.clock()));
+  }
+
+  apply(marker: Marker, json?: string): void {
+    this.store.apply(marker, json, this.now());
+  }
+
+  /** Swaps in a store that was filled aside, so that no read sees it half full. */
+  replace(store: MarkerStore): void {
+    this.store = store;
+  }
+
+  dropAged(): void {
+    this.store.dropAged(this.now());
+  }
+
+  has(type: MarkerType, id: string): boolean {
+    return this.store.get(type, id) !== undefined;
+  }
+
+  get(type: MarkerType, id: string): Marker | undefined {
+    const entry = this.store.get(type, id);
+    return entry && toMarker(entry);
+  }
+
+  select(filter: MapFilter, states?: readonly string[]): Selection<Tally> {
+    return this.selectWith(Tally, filter, states);
+  }
+
+  countRequests(query: RequestQuery = {}): RequestCounts {
+    return this.requests(RequestTally, query).total(regionOf(query.within), this.now()).toCounts();
+  }
+
+  /** The areas with the most requests come first. `area` is as from `areaOf`. */
+  countRequestsByArea(query: RequestQuery = {}, limit = Infinity) {
+    const region = regionOf(query.within);
+    const cells = this.requests(RequestTally, query).cells(region, this.now(), AREA_LEVEL);
+    return [...cells]
+      .sort(([oneKey, one], [otherKey, other]) => other.count - one.count || oneKey - otherKey)
+      .slice(0, limit)
+      .map(([, tally]) => ({ area: areaOf(tally.center()), ...tally.toCounts() }));
+  }
+
+  /** The most urgent first, then the newest. */
+  listRequests(query: RequestQuery, slice: Slice): Marker[] {
+    const entries = this.requests(Tally, query).inOrder(regionOf(query.within), this.now());
+    return take(entries, slice).map(toMarker);
+  }
+
+  /** Open requests unless `states` says otherwise, by urgency and then distance. */
+  nearbyRequests(circle: Circle, query: Omit<RequestQuery, 'within'>, slice: Slice): NearMarker[] {
+    return this.withDistances(circle, take(this.byUrgencyAndDistance(circle, query), slice));
+  }
+
+  /** Nearest first. A responder who has not been heard from for 24 h is left out. */
+  nearbyResponders(circle: Circle, statuses: readonly string[], slice: Slice): NearMarker[] {
+    const responders = this.select({ type: ['responder'] }, statuses);
+    return this.withDistances(circle, take(this.nearestFirst(responders, circle), slice));
+  }
+
+  private *byUrgencyAndDistance(circle: Circle, query: RequestQuery): Generator<Entry> {
+    for (const urgency of URGENCIES.toReversed()) {
+      if (query.urgency?.length && !query.urgency.includes(urgency)) continue;
+      const states = query.states ?? ['open'];
+      const requests = this.requests(Tally, { ...query, states, urgency: [urgency] });
+      yield* this.nearestFirst(requests, circle);
+    }
+  }
+
+  private nearestFirst(selection: Selection<Tally>, circle: Circle): Generator<Entry> {
+    return selection.inOrder(regionOf(circle), this.now(), {
+      ofEntry: (entry) => distanceKm(circle.center, entry),
+      ofBounds: (bounds) => leastDistanceKm(circle.center, bounds),
+    });
+  }
+
+  private withDistances({ center }: Circle, entries: Entry[]): NearMarker[] {
+    return entries.map((entry) =>
+      Object.assign(toMarker(entry), { distanceKm: distanceKm(center, entry) }),
+    );
+  }
+
+  private requests<T extends Tally>(Kind: new () => T, query: RequestQuery): Selection<T> {
+    const { category, urgency, eventId, states = LIVE_STATES } = query;
+    const filter: MapFilter = { type: ['request'], category, urgency, eventId, closed: true };
+    return this.selectWith(Kind, filter, states);
+  }
+
+  private selectWith<T extends Tally>(
+    Kind: new () => T,
+    { type, category, urgency, age, closed, eventId }: MapFilter,
+    states: readonly string[] | undefined,
+  ): Selection<T> {
+    const filter = { type, category, urgency, age, closed, eventId };
+    const key = [Kind === Tally, type, category, urgency, age, closed, eventId, states].join('|');
+    return this.store.select(
+      key,
+      (entry) =>
+        states && !states.includes(entry.state) ? -Infinity : shownUntil(entry, entry.at, filter),
+      () => new Kind(),
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import type { Box } from '@relief/domain/geo/box';
+
+import { byPriority, type Entry } from './entry';
+import { take, type Slice } from './map-index';
+import { boxRegion } from './region';
+import type { Selection } from './selection';
+import type { Tally } from './tally';
+
+/** One page of the matches in a box, by priority. */
+export class MarkerList {
+  private readonly end: number;
+  private added: Entry[] = [];
+  private addedCount = 0;
+
+  constructor(
+    private readonly box: Box,
+    private readonly slice: Required<Slice>,
+  ) {
+    this.end = slice.offset + slice.limit;
+  }
+
+  /** For a match that the index does not hold. Only those that may reach the page are kept. */
+  add(entry: Entry): void {
+    this.addedCount += 1;
+    if (this.added.push(entry) < 2 * this.end) return;
+    this.added = this.added.sort(byPriority).slice(0, this.end);
+  }
+
+  read(selection: Selection<Tally>, now: number): { markers: Entry[]; total: number } {
+    const region = boxRegion(this.box);
+    const leading = take(selection.inOrder(region, now), { limit: this.end });
+    return {
+      markers: leading.concat(this.added).sort(byPriority).slice(this.slice.offset, this.end),
+      total: selection.total(region, now).count + this.addedCount,
+    };
+  }
+}
