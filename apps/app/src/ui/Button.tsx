@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { type Glyph, Icon } from './Icon';
+import type { ColorName } from './palette';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { radius, space, TARGET, themedStyles, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+const TEXT_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  danger: 'onFill',
+  link: 'text',
+} as const satisfies Record<string, ColorName>;
+
+export interface ButtonProps {
+  label: string;
+  /** Where the visible label is not enough, as in a list of "Assign" buttons. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  /** `danger` is for asking for help and for what cannot be undone. */
+  variant?: keyof typeof TEXT_COLORS;
+  icon?: Glyph;
+  /** Shows that the work is under way, and ignores further presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a `ButtonRow` evenly with its neighbours. */
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = 'primary', icon, busy, disabled, grow } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = TEXT_COLORS[variant];
+  return (
+    <Touchable
+      label={props.accessibilityLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      testID={props.testID}
+      style={[styles.button, styles[variant], grow && styles.grow, props.style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size="small" color={colors[color]} />
+      ) : (
+        icon && <Icon icon={icon} color={color} />
+      )}
+      <Text
+        center
+        color={color}
+        variant={variant === 'link' ? 'body' : 'strong'}
+        style={variant === 'link' && styles.underlined}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, which stack when their labels no longer fit. Give each `grow`. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: colors.raised, borderColor: colors.primary },
+  danger: { backgroundColor: colors.dangerFill },
+  link: { paddingHorizontal: 0, borderWidth: 0 },
+  underlined: { textDecorationLine: 'underline' },
+  grow: { flexGrow: 1, minWidth: '40%' },
+}));

@@ -1,0 +1,73 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { type ChoiceProps, describeChoice } from './choice';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** Above this text scale a word no longer fits a quarter of a phone. */
+const LARGE_TEXT = 1.2;
+
+/** A grid of options, each an icon above a word. */
+export function ChoiceTiles<Value>(props: ChoiceProps<Value> & { columns?: number }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { groupRole, role, isChosen, choose } = describeChoice(props);
+  const columns = Math.min(props.columns ?? 4, fontScale > LARGE_TEXT ? 2 : Infinity);
+  return (
+    <Field {...props}>
+      <View role={groupRole} aria-label={props.label} style={styles.grid}>
+        {props.options.map(({ value, label, icon, fill }) => {
+          const chosen = isChosen(value);
+          const onChosen = fill ? 'onFill' : 'onPrimary';
+          return (
+            <View key={String(value)} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <Touchable
+                role={role}
+                label={label}
+                aria-checked={chosen}
+                onPress={() => choose(value)}
+                style={[
+                  styles.tile,
+                  chosen && styles.chosen,
+                  chosen && fill !== undefined && { backgroundColor: fill, borderColor: fill },
+                ]}
+              >
+                {icon && <Icon icon={icon} size={22} color={chosen ? onChosen : 'text'} />}
+                <Text
+                  center
+                  variant="caption"
+                  color={chosen ? onChosen : 'text'}
+                  style={styles.text}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            </View>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  text: { maxWidth: '100%' },
+}));

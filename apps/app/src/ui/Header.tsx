@@ -1,0 +1,68 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useT } from '../i18n/useT';
+import { IconButton } from './IconButton';
+import { Heading, Text } from './Text';
+import { space, themedStyles } from './theme';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** At the far end: a badge, or icon buttons. */
+  actions?: ReactNode;
+  onBack?: () => void;
+  /** For a pane beside other content. */
+  onClose?: () => void;
+  level?: 1 | 2;
+}
+
+export function Header({ title, subtitle, actions, onBack, onClose, level = 1 }: HeaderProps) {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          directional
+          label={t('ui.back')}
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      <View style={styles.words}>
+        <Heading level={level} variant="title">
+          {title}
+        </Heading>
+        {subtitle ? (
+          <Text variant="small" muted>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+      {onClose && (
+        <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    minHeight: 57,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  words: { flex: 1 },
+  back: { marginStart: -space.lg, marginEnd: -space.md },
+  close: { marginEnd: -space.md },
+}));

@@ -1,0 +1,116 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A plain icon, or for anything else `leading`. */
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** At the far end: a distance, an age, a current value. */
+  detail?: string;
+  /** In bold under `detail`: a word that must not be missed. */
+  flag?: string;
+  /** Controls of their own at the far end, outside the part that `onPress` covers. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  chevron?: boolean;
+  selected?: boolean;
+  danger?: boolean;
+  /** For a row inside something that already has a margin. */
+  flush?: boolean;
+  testID?: string;
+  ref?: Ref<View>;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, detail, flag, onPress, selected } = props;
+  const styles = useStyles();
+  const color = props.danger ? 'danger' : 'text';
+  const mainStyle = [styles.main, !props.flush && styles.inset];
+  const content = (
+    <>
+      {icon ? <Icon icon={icon} size={22} color={color} /> : props.leading}
+      <View style={styles.words}>
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" muted>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {Boolean(detail || flag) && (
+        <View style={styles.end}>
+          {detail ? (
+            <Text variant="small" muted>
+              {detail}
+            </Text>
+          ) : null}
+          {flag ? <Text variant="label">{flag}</Text> : null}
+        </View>
+      )}
+      {props.chevron && <Icon icon={ChevronRight} directional color="textMuted" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, selected && styles.selected]} testID={props.testID}>
+      {onPress ? (
+        <Touchable
+          ref={props.ref}
+          label={[title, subtitle, detail, flag].filter(Boolean).join(', ')}
+          aria-current={selected}
+          onPress={onPress}
+          style={mainStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {props.trailing ? (
+        <View style={props.flush ? styles.flushTrailing : styles.trailing}>{props.trailing}</View>
+      ) : null}
+      {selected && <View style={styles.mark} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  selected: { backgroundColor: colors.selected },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: 3,
+    backgroundColor: colors.primary,
+  },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+    outlineOffset: -2,
+  },
+  inset: { paddingHorizontal: space.lg },
+  words: { flex: 1 },
+  end: { maxWidth: '36%', alignItems: 'flex-end' },
+  trailing: { maxWidth: '50%', paddingEnd: space.lg, paddingVertical: space.xs },
+  flushTrailing: { maxWidth: '50%', paddingStart: space.sm, paddingVertical: space.xs },
+}));

@@ -1,0 +1,88 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+
+import { type Glyph, Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { radius, space, TARGET, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+const TONES = {
+  neutral: { ground: 'surface', glyph: Info, accent: 'text', ink: 'text' },
+  info: { ground: 'infoSurface', glyph: Info, accent: 'info', ink: 'text' },
+  success: { ground: 'successSurface', glyph: CircleCheck, accent: 'success', ink: 'text' },
+  warning: { ground: 'warningSurface', glyph: TriangleAlert, accent: 'text', ink: 'text' },
+  danger: { ground: 'dangerSurface', glyph: CircleAlert, accent: 'danger', ink: 'text' },
+  offline: { ground: 'primary', glyph: CloudOff, accent: 'onPrimary', ink: 'onPrimary' },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  /** A `danger` notice is spoken as soon as it appears. */
+  tone?: keyof typeof TONES;
+  icon?: Glyph;
+  /** Runs from edge to edge, for the top of a screen. */
+  banner?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, title, tone = 'neutral', icon, banner, action }: NoticeProps) {
+  const { colors } = useTheme();
+  const { ground, glyph, accent, ink } = TONES[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live={tone === 'danger' ? 'assertive' : 'polite'}
+      align={banner ? 'center' : 'flex-start'}
+      style={[banner ? styles.banner : styles.box, { backgroundColor: colors[ground] }]}
+    >
+      <Icon icon={icon ?? glyph} color={accent} />
+      <Stack grow gap="none" align="flex-start">
+        {title ? (
+          <Text variant="label" color={ink}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small" color={ink} style={styles.message}>
+          {message}
+        </Text>
+        {action && !banner && <NoticeAction {...action} ink={ink} />}
+      </Stack>
+      {action && banner && <NoticeAction {...action} ink={ink} banner />}
+    </Row>
+  );
+}
+
+function NoticeAction(props: {
+  label: string;
+  onPress: () => void;
+  ink: 'text' | 'onPrimary';
+  banner?: boolean;
+}) {
+  return (
+    <Touchable
+      label={props.label}
+      onPress={props.onPress}
+      style={[styles.action, props.banner ? styles.actionBeside : styles.actionBelow]}
+    >
+      <Text variant="label" color={props.ink} style={styles.underlined}>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: space.md, borderRadius: radius.md },
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  message: { maxWidth: '100%' },
+  action: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  actionBelow: { maxWidth: '100%', marginTop: -space.xs, marginBottom: -space.md },
+  actionBeside: { maxWidth: '40%', alignItems: 'flex-end', marginVertical: -space.sm },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Header, type HeaderProps } from './Header';
+import { contentWidth, space, themedStyles } from './theme';
+
+export interface PaneProps extends HeaderProps {
+  /** Between the header and the body, from edge to edge. It does not scroll. */
+  banner?: ReactNode;
+  /** The main action, pinned within reach of a thumb. */
+  footer?: ReactNode;
+  /** Off for a body that is a map or scrolls by itself. */
+  scroll?: boolean;
+  /** Off for rows that run from edge to edge. */
+  padded?: boolean;
+  width?: keyof typeof contentWidth;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** A header, a scrolling body and a pinned footer: a whole `Screen`, or one part of a `SplitView`. */
+export function Pane(props: PaneProps) {
+  const {
+    banner,
+    footer,
+    scroll = true,
+    padded = scroll,
+    width = 'form',
+    scrollRef,
+    children,
+    ...header
+  } = props;
+  const styles = useStyles();
+  const column = [styles.column, { maxWidth: contentWidth[width] }];
+  return (
+    <View style={styles.pane}>
+      <Header level={2} {...header} />
+      {banner}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          // Lets a keyboard scroll a body that holds no controls.
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={[column, styles.scrolling, padded && styles.padded]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fixed, padded && styles.padded]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[column, styles.buttons]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pane: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', alignSelf: 'center' },
+  scroll: { outlineOffset: -2 },
+  scrolling: { flexGrow: 1 },
+  fixed: { flex: 1 },
+  padded: { padding: space.lg, gap: space.lg },
+  footer: { borderTopWidth: 1, borderColor: colors.divider },
+  buttons: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

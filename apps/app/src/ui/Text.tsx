@@ -1,0 +1,44 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from './palette';
+import { typography, useTheme } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  /** Short for `color="textMuted"`. */
+  muted?: boolean;
+  center?: boolean;
+  /** Takes the room that is left in a row, and wraps inside it. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', color, muted, center, grow, style, ...rest }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: colors[color ?? (muted ? 'textMuted' : 'text')] },
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+/** Text that screen readers can jump to. Level 1 is the screen's title. */
+export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
