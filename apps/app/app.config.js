@@ -1,0 +1,72 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'org.reliefmap.app';
+const INK = '#14181f';
+
+/** Notifications are local, so the app needs no push certificate to be signed. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+}
+
+module.exports = {
+  name: 'Relief Map',
+  slug: 'reliefmap',
+  version,
+  scheme: 'reliefmap',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // A shelter's server is plain HTTP on the local network; everything else needs TLS.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        'Relief Map connects to a server on this network when there is no internet.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The cache holds addresses and messages, which do not belong in a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: INK,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    withoutPushEntitlement,
+    // Android cannot allow plain HTTP for address ranges, only for named hosts or for all.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'es', 'fr', 'ar'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Relief Map puts your posts where you are and shows what is near you. Others see the place only to about 100 m.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/icon-notification.png', color: '#b3121b' }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: INK },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
+  ],
+};
