@@ -1,0 +1,4 @@
+import { buildGazetteer } from './build';
+import { GAZETTEER_FILE } from './file';
+
+buildGazetteer(GAZETTEER_FILE);

@@ -1,0 +1,41 @@
+import editDistance from 'damerau-levenshtein';
+
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
+
+/** Shorter names turn into other real names with one keystroke. */
+export const SHORTEST_MISTYPED_NAME = 5;
+
+function digitsOf(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+/** One letter added, left out, replaced or swapped. 23rd Street is never a typo of 24th Street. */
+export function isOneTypoApart(typed: string, known: string): boolean {
+  return (
+    Math.abs(typed.length - known.length) <= 1 &&
+    Math.max(typed.length, known.length) >= SHORTEST_MISTYPED_NAME &&
+    digitsOf(typed) === digitsOf(known) &&
+    editDistance(typed, known).steps === 1
+  );
+}
+
+/** The key, and the key without each of its letters. Keys one typo apart share one of these. */
+export function withLetterDropped(key: string): string[] {
+  if (key.length < SHORTEST_MISTYPED_NAME) return [key];
+  const dropped = key
+    .split('')
+    .flatMap((letter, at) => (/\d/.test(letter) ? [] : key.slice(0, at) + key.slice(at + 1)));
+  return [key, ...dropped];
+}
+
+/** Everything that the key could be a typo of; about 54 entries a letter. */
+export function correctionsOf(key: string): string[] {
+  return Array.from({ length: key.length + 1 }, (_, at) => {
+    const [head, tail] = [key.slice(0, at), key.slice(at)];
+    return [
+      head + tail.slice(1),
+      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
+      ...LETTERS.flatMap((letter) => [head + letter + tail, head + letter + tail.slice(1)]),
+    ];
+  }).flat();
+}

@@ -1,0 +1,119 @@
+import { distanceKm, type Point } from '@relief/domain/geo/point';
+
+import { findZip, townsStartingWith, townsWithKeys } from '../gazetteer/gazetteer';
+import { fullLabel, qualifiersOf, type Town } from '../gazetteer/town';
+import { TRAILING_TYPES } from '../language/abbreviations';
+import { correctionsOf, SHORTEST_MISTYPED_NAME } from '../language/typos';
+import { by, COSTS } from './fit';
+import { distanceToFocus } from './focus';
+import { SHORTEST_UNFINISHED_NAME } from './name-fit';
+import { explain, positionsOf, type Query, type Span } from './query';
+
+/** A postcode belongs to a town, and a street to either, within this distance. */
+export const SAME_PLACE_KM = 40;
+const POSTCODE_LIKE = /\d/;
+const LONGEST_CORRECTED_KEY = 30;
+
+/** A town or ZIP code that the text names. */
+export interface Locality extends Point {
+  label: string;
+  precision: 'postcode' | 'town';
+  town: Town;
+  /** The positions of the words that it accounts for: its name, region and country. */
+  explains: number[];
+  /** How many of the words after its name it does not account for. */
+  strayWords: number;
+  cost: number;
+}
+
+/** A town's name begins a part of the text, or follows a street's type, direction or number. */
+function canBeginTown({ words, breaks }: Query, { start }: Span): boolean {
+  const before = words.slice(Math.max(0, start - 2), start);
+  const followsNumber = POSTCODE_LIKE.test(words[start - 1] ?? '');
+  const isPostcode = start === 1 && /^\d{4,}/.test(words[0] ?? '');
+  return (
+    breaks.has(start) ||
+    (followsNumber && (start > 1 || isPostcode)) ||
+    (start > 1 && before.some((word) => TRAILING_TYPES.has(word)))
+  );
+}
+
+function asLocality(query: Query, span: Span, town: Town, cost: number): Locality | undefined {
+  const stray = new Set([...query.words.keys()].slice(span.end));
+  const qualifiers = stray.size > 0 ? qualifiersOf(town) : [];
+  explain(query, stray, ({ placeKey }) => qualifiers.includes(placeKey));
+  const explains = [...query.words.keys()].filter((at) => at >= span.start && !stray.has(at));
+  const strayWords = [...stray].filter((at) => !POSTCODE_LIKE.test(query.words[at] ?? ''));
+  // "Mill" in "Mill pond" or "Mill 12" is not the town of Mill.
+  const next = query.words[span.end] ?? '';
+  if (!query.breaks.has(span.end) && stray.has(span.end) && !/\d{4}|\d[a-z]/.test(next)) {
+    return undefined;
+  }
+  const { lat, lng } = town;
+  const place = { label: fullLabel(town), precision: 'town', town, lat, lng } as const;
+  return { ...place, explains, strayWords: strayWords.length, cost };
+}
+
+function townsNamed(query: Query): Locality[] {
+  const spans = query.spans.filter(
+    (span) => canBeginTown(query, span) && !POSTCODE_LIKE.test(span.placeKey),
+  );
+  const towns = townsWithKeys(spans.map((span) => span.placeKey));
+  const exact = spans.flatMap((span) =>
+    towns.flatMap((town) => (town.key === span.placeKey && asLocality(query, span, town, 0)) || []),
+  );
+  if (exact.some((locality) => locality.strayWords === 0)) return exact;
+
+  const guesses = spans.flatMap((span) => {
+    const { length } = span.placeKey;
+    const isWhole = query.breaks.has(span.start) && query.breaks.has(span.end);
+    const isText = span.start === 0 && span.end === query.words.length;
+    const isCorrectable = length >= SHORTEST_MISTYPED_NAME && length <= LONGEST_CORRECTED_KEY;
+    const corrected =
+      isCorrectable && (isWhole || span.start === 0)
+        ? townsWithKeys(correctionsOf(span.placeKey))
+        : [];
+    const completed =
+      isText && length >= SHORTEST_UNFINISHED_NAME ? townsStartingWith(span.placeKey) : [];
+    return [...completed, ...corrected].flatMap(
+      (town) => asLocality(query, span, town, COSTS.typo) ?? [],
+    );
+  });
+  return [...exact, ...guesses.filter((locality) => locality.strayWords === 0)];
+}
+
+function zipsNamed(query: Query, towns: Locality[]): Locality[] {
+  return query.spans.flatMap((span) => {
+    const code = span.words.join(' ');
+    const zip = /^\d{5}$/.test(code) && findZip(code);
+    if (!zip) return [];
+    const { town, lat, lng } = zip;
+    const others = new Set(query.words.keys());
+    others.delete(span.start);
+    const qualifiers = qualifiersOf(town);
+    const agrees =
+      explain(query, others, ({ placeKey }) => qualifiers.includes(placeKey)) ||
+      towns.some((named) => distanceKm(named, zip) <= SAME_PLACE_KM);
+    // Five digits may also be a house number, or a postcode of another country.
+    const isLast = span.end === query.words.length;
+    if (!(isLast && towns.length === 0) && !(agrees && (span.start > 0 || isLast))) return [];
+    const place = { label: `${fullLabel(town)}, ${code}`, precision: 'postcode', town } as const;
+    return { ...place, lat, lng, explains: positionsOf(span), strayWords: 0, cost: 0 };
+  });
+}
+
+/** The ZIP codes and towns that the text names, best first. */
+export function findLocalities(query: Query, focus: readonly Point[]): Locality[] {
+  const named = townsNamed(query);
+  // "Paradise, CA" means the town that accounts for both words, and no other Paradise.
+  const misfit = (town: Locality) =>
+    town.strayWords * 100 + town.cost * 2 - town.explains.length * 3;
+  const best = Math.min(...named.map(misfit));
+  const towns = named
+    .filter((town) => misfit(town) === best)
+    .sort(by(({ town }) => -town.population))
+    .sort(by((town) => distanceToFocus(town, focus)));
+  const zips = zipsNamed(query, towns);
+  const beside = towns.filter((town) => zips.some((zip) => distanceKm(zip, town) <= SAME_PLACE_KM));
+  return [...zips, ...(beside.length > 0 ? beside : towns)];
+}

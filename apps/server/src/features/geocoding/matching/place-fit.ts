@@ -1,0 +1,60 @@
+import { distanceKm } from '@relief/domain/geo/point';
+
+import type { Street } from '../addresses/address-book';
+import { townNearest } from '../gazetteer/gazetteer';
+import { qualifiersOf } from '../gazetteer/town';
+import { isOneTypoApart } from '../language/typos';
+import { placeKey, wordsOf } from '../language/words';
+import { COSTS, type Fit } from './fit';
+import { SAME_PLACE_KM, type Locality } from './localities';
+import { explain, type Query, type Span } from './query';
+import type { Reading } from './readings';
+
+/** Compares the words around the street and number with where a street lies. */
+export function placeFit(
+  query: Query,
+  reading: Reading,
+  street: Street,
+  localities: Locality[],
+): Fit | undefined {
+  const unexplained = new Set(reading.rest);
+  const accountFor = (test: (span: Span) => boolean) => explain(query, unexplained, test);
+  const isBegun = (span: Span, key: string, typed: string) =>
+    span.end === query.words.length && typed !== '' && key.startsWith(typed);
+  const named = localities.filter(({ explains }) => explains.every((at) => unexplained.has(at)));
+  const nearby = named.filter((locality) => distanceKm(locality, street) <= SAME_PLACE_KM);
+  const region = placeKey(wordsOf(street.region));
+
+  const hasPostcode = accountFor((span) => span.postcodeKey === street.postcodeKey);
+  const hasTown = accountFor((span) => span.placeKey === street.townKey);
+  const hasMistypedTown = accountFor((span) => isOneTypoApart(span.placeKey, street.townKey));
+  accountFor((span) => span.placeKey === region);
+  let cost = hasMistypedTown ? COSTS.neighbouringPlace : 0;
+
+  if (unexplained.size > 0) {
+    const town = townNearest(street);
+    const qualifiers = town ? qualifiersOf(town) : [];
+    accountFor((span) => qualifiers.includes(span.placeKey));
+  }
+  // People write the postal town or the next ZIP code for a street just over the boundary.
+  for (const { explains } of nearby) {
+    if (explains.filter((at) => unexplained.delete(at)).length > 0) cost += COSTS.neighbouringPlace;
+  }
+  const isUnfinished =
+    named.length === nearby.length &&
+    accountFor(
+      (span) =>
+        isBegun(span, street.townKey, span.placeKey) ||
+        (span.postcodeKey.length < 4 && isBegun(span, street.postcodeKey, span.postcodeKey)),
+    );
+  if (isUnfinished) cost += COSTS.neighbouringPlace;
+  if (unexplained.size === 0) return { cost };
+
+  const isElsewhere = named.length > 0 && nearby.length === 0 && !hasPostcode;
+  const isConfirmed = hasPostcode || hasTown || hasMistypedTown || nearby.length > 0;
+  // In "12 Harrison Creek Road" the street is not Harrison, and in "Main St 12" 12 is no stray word.
+  const { end } = reading.street;
+  const isCutShort = unexplained.has(end) && !query.breaks.has(end) && !reading.name.type;
+  if (isElsewhere || !isConfirmed || isCutShort) return undefined;
+  return { cost: cost + COSTS.unknownWords + unexplained.size / 10, doubtful: true };
+}
