@@ -55,3 +55,16 @@ export function boxAround({ lat, lng }: Point, radiusKm: number): Box {
   const width = height / Math.cos((Math.max(-south, north) * Math.PI) / 180);
   return normalizeBox([lng - Math.min(width, 180), south, lng + Math.min(width, 180), north]);
 }
+
+/** The narrowest box that holds the points, across the date line if that is shorter. */
+export function boxOfPoints(points: readonly Point[]): Box {
+  const lngs = points.map(({ lng }) => lng).sort((first, second) => first - second);
+  const lats = points.map(({ lat }) => lat).sort((first, second) => first - second);
+  let [west, east] = [lngs[0] ?? -180, lngs.at(-1) ?? 180];
+  let widestGap = 360 - (east - west);
+  lngs.forEach((lng, index) => {
+    const previous = lngs[index - 1] ?? lng;
+    if (lng - previous > widestGap) [widestGap, west, east] = [lng - previous, lng, previous];
+  });
+  return [west, lats[0] ?? -90, east, lats.at(-1) ?? 90];
+}

@@ -1,0 +1,157 @@
+import type { Point } from '@relief/domain/geo/point';
+import type { Cluster } from '@relief/domain/map/routes';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useT } from '../../i18n/useT';
+import { MapCanvas } from '../../platform/map/MapCanvas';
+import { clampZoom } from '../../platform/map/projection';
+import { IconButton } from '../IconButton';
+import { radius, space, useTheme } from '../theme';
+import { toCanvasArea } from './areas';
+import { isOneSpot, type Group } from './clustering';
+import { pinFace } from './faces';
+import type { MapArea, MapFocus, MapItem, MapPin, MapViewport } from './mapItem';
+import { SpotDialog } from './SpotDialog';
+import { StreetsContext } from './streets';
+import { useCanvasMarkers } from './useCanvasMarkers';
+import { cameraFor, useViewport, type MapInset } from './useViewport';
+
+export interface MapHandle {
+  show: (focus: MapFocus) => void;
+}
+
+export interface MapViewProps {
+  /** What a screen reader calls this map. */
+  label: string;
+  /** The map goes here at first, and whenever the value changes. */
+  focus: MapFocus;
+  items?: MapItem[];
+  /** Markers that the server has counted together. */
+  clusters?: Cluster[];
+  pins?: MapPin[];
+  areas?: MapArea[];
+  /** The device's position. */
+  here?: Point | null;
+  selectedId?: string | null;
+  /** A picture only: no panning, zooming or pressing. */
+  still?: boolean;
+  /** Makes a rounded box of this height. Without it the map fills its parent. */
+  height?: number;
+  inset?: MapInset;
+  /** Buttons above those for zooming. */
+  controls?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<MapHandle>;
+  onSelect?: (id: string) => void;
+  /** Replaces the plain list that opens for markers on one spot. */
+  onOpenSpot?: (group: Group) => void;
+  /** A press on the ground. */
+  onPress?: (point: Point) => void;
+  onViewChange?: (viewport: MapViewport) => void;
+  /** The view changed by a gesture or a button, and not through `focus`. */
+  onMove?: () => void;
+}
+
+const NONE: never[] = [];
+const NO_INSET: MapInset = { top: 0, bottom: 0 };
+
+export function MapView({ ref, ...props }: MapViewProps) {
+  const { items = NONE, clusters = NONE, pins = NONE, areas = NONE, inset = NO_INSET } = props;
+  const { still = false, height } = props;
+  const t = useT();
+  const { colors, scheme } = useTheme();
+  const { size, viewport, onLayout, show } = useViewport(props.focus, inset);
+  const { markers, groups } = useCanvasMarkers({ ...props, items, clusters }, viewport, size);
+  const canvasAreas = useMemo(
+    () => areas.map((area) => toCanvasArea(area, colors.info)),
+    [areas, colors],
+  );
+  const [spot, setSpot] = useState<Group>();
+
+  function move(focus: MapFocus) {
+    show(focus);
+    props.onMove?.();
+  }
+  useImperativeHandle(ref, () => ({ show: move }));
+
+  const reportView = useEffectEvent((view: MapViewport) => props.onViewChange?.(view));
+  useEffect(() => reportView(viewport), [viewport]);
+
+  function zoomBy(steps: number) {
+    const center = pins.length === 1 && pins[0] ? pins[0] : viewport.center;
+    move({ center, zoom: clampZoom(Math.round(viewport.zoom) + steps) });
+  }
+
+  function onMarkerPress(id: string) {
+    const group = groups.find((candidate) => candidate.id === id);
+    if (group && isOneSpot(group)) (props.onOpenSpot ?? setSpot)(group);
+    else if (group) {
+      const { center, zoom } = cameraFor({ box: group.box }, size, inset);
+      move({ center, zoom: clampZoom(Math.max(zoom, Math.floor(viewport.zoom) + 1)) });
+    } else if (items.some((item) => item.id === id)) props.onSelect?.(id);
+  }
+
+  const frame = height ? [styles.box, { height, borderColor: colors.divider }] : styles.fill;
+  return (
+    <View style={[styles.map, frame, props.style]} onLayout={onLayout}>
+      <MapCanvas
+        label={props.label}
+        size={size}
+        camera={viewport}
+        markers={markers}
+        pins={pins.map((pin) => ({ ...pin, face: pinFace(colors) }))}
+        areas={canvasAreas}
+        scheme={scheme}
+        streets={use(StreetsContext)}
+        still={still}
+        bottomInset={inset.bottom}
+        onCameraChange={move}
+        onMarkerPress={onMarkerPress}
+        onPress={(point) => props.onPress?.(point)}
+      />
+      {!still && (
+        <View style={[styles.controls, { top: inset.top + space.sm }]}>
+          {props.controls}
+          <IconButton
+            variant="floating"
+            icon={Plus}
+            label={t('map.zoomIn')}
+            onPress={() => zoomBy(1)}
+          />
+          <IconButton
+            variant="floating"
+            icon={Minus}
+            label={t('map.zoomOut')}
+            onPress={() => zoomBy(-1)}
+          />
+        </View>
+      )}
+      {spot && (
+        <SpotDialog
+          items={spot.items}
+          onSelect={(id) => props.onSelect?.(id)}
+          onClose={() => setSpot(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  box: { borderRadius: radius.md, borderWidth: 1 },
+  controls: { position: 'absolute', end: space.sm, gap: space.sm, pointerEvents: 'box-none' },
+});

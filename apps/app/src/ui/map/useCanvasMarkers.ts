@@ -1,0 +1,56 @@
+import type { Point } from '@relief/domain/geo/point';
+import type { Cluster } from '@relief/domain/map/routes';
+import { useMemo } from 'react';
+
+import { useT } from '../../i18n/useT';
+import { MARKER_SIZE } from '../../platform/map/MarkerArt';
+import { toPixel } from '../../platform/map/projection';
+import type { CanvasMarker, Size } from '../../platform/map/types';
+import { useTheme } from '../theme';
+import { groupMarkers } from './clustering';
+import { clusterFace, faceOf, hereFace } from './faces';
+import type { MapItem, MapViewport } from './mapItem';
+
+interface Content {
+  items: MapItem[];
+  clusters: Cluster[];
+  selectedId?: string | null;
+  here?: Point | null;
+}
+
+function isInSight(point: Point, viewport: MapViewport, size: Size): boolean {
+  const { x, y } = toPixel(point, viewport, size);
+  const margin = MARKER_SIZE / 2;
+  return x > -margin && x < size.width + margin && y > -margin && y < size.height + margin;
+}
+
+/** What is drawn: lone markers, groups, the selected marker even inside a group, and the user. */
+export function useCanvasMarkers(content: Content, viewport: MapViewport, size: Size) {
+  const { items, clusters, selectedId, here } = content;
+  const t = useT();
+  const { colors } = useTheme();
+  const level = Math.floor(viewport.zoom);
+  const { singles, groups } = useMemo(
+    () => groupMarkers(items, clusters, level),
+    [items, clusters, level],
+  );
+
+  const selected = items.find(({ id }) => id === selectedId);
+  const shown = selected && !singles.includes(selected) ? [...singles, selected] : singles;
+  const markers: CanvasMarker[] = [
+    ...shown.map((item) => ({
+      ...item,
+      face: { ...faceOf(item.look, colors), halo: item === selected ? colors.primary : undefined },
+    })),
+    ...groups.map(({ id, lat, lng, count, critical }) => ({
+      id,
+      lat,
+      lng,
+      label: t(critical ? 'map.criticalGroup' : 'map.group', { count }),
+      face: clusterFace(count, critical, colors),
+    })),
+  ];
+  if (here) markers.push({ ...here, id: 'here', label: t('map.here'), face: hereFace(colors) });
+
+  return { groups, markers: markers.filter((marker) => isInSight(marker, viewport, size)) };
+}
