@@ -3,7 +3,11 @@ import { format } from './format';
 import { location } from './location';
 import { map } from './map';
 import { navigation } from './navigation';
+import { requests } from './requests';
+import { responders } from './responders';
+import { statuses } from './statuses';
 import { terms } from './terms';
+import { threads } from './threads';
 import { ui } from './ui';
 
 /** The source catalogue. Every other language has the same keys. */
@@ -14,5 +18,9 @@ export const english = {
   ...map,
   ...location,
   ...terms,
+  ...responders,
+  ...statuses,
+  ...threads,
+  ...requests,
   ...ui,
 };
