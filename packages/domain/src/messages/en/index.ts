@@ -1,5 +1,7 @@
 import { errors } from './errors';
 import { format } from './format';
+import { imports } from './imports';
+import { intake } from './intake';
 import { location } from './location';
 import { map } from './map';
 import { navigation } from './navigation';
@@ -13,6 +15,8 @@ import { ui } from './ui';
 /** The source catalogue. Every other language has the same keys. */
 export const english = {
   ...errors,
+  ...imports,
+  ...intake,
   ...navigation,
   ...format,
   ...map,

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+import { idParams, timestamp } from '../fields';
+import { geocodeMatchSchema } from '../geocoding/routes';
+import { pageQuery } from '../paging';
+import { requestSchema } from '../requests/request';
+import { requestContent } from '../requests/routes';
+import { CATEGORIES, URGENCIES } from '../requests/vocabulary';
+import type { Route } from '../route';
+
+export const INTAKE_SOURCES = ['call_log', 'text_message'] as const;
+export type IntakeSource = (typeof INTAKE_SOURCES)[number];
+
+/** Someone who asked for help from a place that is not known yet. All of it is private. */
+export const intakeEntrySchema = z.object({
+  id: z.string(),
+  source: z.enum(INTAKE_SOURCES),
+  name: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** Oldest first. */
+  texts: z.array(z.object({ body: z.string(), at: timestamp })),
+  /** What they gave as their address. */
+  address: z.string().nullable(),
+  /** The geocoder's best guess, for a coordinator to confirm. */
+  suggestion: geocodeMatchSchema.nullable(),
+  category: z.enum(CATEGORIES),
+  urgency: z.enum(URGENCIES),
+  headcount: z.number(),
+  writtenAt: timestamp,
+});
+export type IntakeEntry = z.output<typeof intakeEntrySchema>;
+
+/** The public description is generated, so that nothing a caller said becomes public. */
+export const placementSchema = requestContent.omit({ description: true });
+export type Placement = z.output<typeof placementSchema>;
+
+export const listIntakeRoute = {
+  method: 'GET',
+  path: '/api/intake',
+  summary: 'The "needs a location" queue: most urgent first, then longest waiting',
+  access: ['coordinator'],
+  query: pageQuery,
+  reply: z.object({ entries: z.array(intakeEntrySchema), total: z.number(), more: z.boolean() }),
+} as const satisfies Route;
+
+export const placeIntakeRoute = {
+  method: 'POST',
+  path: '/api/intake/:id/place',
+  summary: "Turn an entry into a request on that person's behalf, with the entry's id",
+  access: ['coordinator'],
+  params: idParams,
+  body: placementSchema,
+  reply: requestSchema,
+} as const satisfies Route;
+
+export const dismissIntakeRoute = {
+  method: 'POST',
+  path: '/api/intake/:id/dismiss',
+  summary: 'Take an entry off the queue and erase what it holds',
+  access: ['coordinator'],
+  params: idParams,
+} as const satisfies Route;
