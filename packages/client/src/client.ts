@@ -49,9 +49,7 @@ export class Client {
     onSent: SenderOptions['onSent'] = () => undefined,
   ) {
     const { clock, random, stores } = device;
-    const serverClock = new ServerClock(clock, (skew) => {
-      stores.preferences.write(SKEW_KEY, String(skew)).catch(() => undefined);
-    });
+    const serverClock = new ServerClock(clock);
     const session = new Session(server, device.tokenStore);
     const token = () => tokenOf(session.state);
     const api = new Api({
@@ -99,6 +97,9 @@ export class Client {
     if (this.isStopped) return;
     this.serverClock.restore(Number(skew) || 0);
     this.cleanUps.push(
+      this.serverClock.skew.subscribe((measured) => {
+        stores.preferences.write(SKEW_KEY, String(measured)).catch(() => undefined);
+      }),
       stores.outbox.watch(() => void this.adoptOtherTabsItems()),
       this.session.store.subscribe((state, before) => this.followSession(state, before)),
       this.link.store.subscribe((state, before) => {

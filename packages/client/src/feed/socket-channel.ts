@@ -29,6 +29,21 @@ export class SocketChannel {
   }
 
   setMembers(members: Subscription[]): void {
+    if (!this.keepsSubscription(members)) this.resubscribe(members);
+  }
+
+  /** Newcomers with no cursor join at the present one, if the server has nothing to change. */
+  private keepsSubscription(members: Subscription[]): boolean {
+    const cursor = this.members.find(({ isInStep }) => isInStep)?.cursor;
+    const newcomers = members.filter((member) => !this.members.includes(member));
+    if (!cursor || members.length === 0 || newcomers.some((member) => member.cursor)) return false;
+    if (String(boxOf(members)) !== String(boxOf(this.members))) return false;
+    for (const member of newcomers) Object.assign(member, { cursor, isInStep: true });
+    this.members = members;
+    return true;
+  }
+
+  private resubscribe(members: Subscription[]): void {
     this.members = members;
     this.generation += 1;
     for (const member of members) member.isInStep = false;
@@ -38,7 +53,7 @@ export class SocketChannel {
       this.link.send({ op: 'unsubscribe', channel: this.name });
     } else {
       const cursor = members.find((member) => member.cursor)?.cursor;
-      const bbox = coveringBox(members.map(({ listener }) => listener.box));
+      const bbox = boxOf(members);
       this.asked = { cursor, isOutdated: false };
       this.link.send({ op: 'subscribe', channel: this.name, bbox, cursor });
     }
@@ -70,7 +85,7 @@ export class SocketChannel {
     }
     this.asked = undefined;
     if (frame.op === 'reset') for (const member of members) member.cursor = undefined;
-    if (frame.op === 'reset' || asked?.isOutdated) this.setMembers(members);
+    if (frame.op === 'reset' || asked?.isOutdated) this.resubscribe(members);
     else if (frame.op === 'error') for (const member of members) member.refuse();
     else if (asked) this.start(asked.cursor, frame.cursor);
   }
@@ -91,4 +106,8 @@ export class SocketChannel {
     const isCaughtUp = await this.link.catchUp(member);
     if (isCaughtUp && generation === this.generation) member.isInStep = true;
   }
+}
+
+function boxOf(members: Subscription[]) {
+  return coveringBox(members.map(({ listener }) => listener.box));
 }

@@ -9,7 +9,7 @@ export interface Listener {
   channel: string;
   /** Changes from outside it can arrive too, since listeners to one channel share a socket. */
   box?: Box;
-  /** Where to start, as a map reply gives it. Without one, `onGap` marks the start. */
+  /** Where to start, as a map reply gives it. Without one, it starts from about now. */
   cursor?: string;
   /** A change can arrive twice or late; its `version` tells. */
   onChanges(changes: Change[]): void;

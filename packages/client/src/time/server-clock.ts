@@ -1,4 +1,5 @@
 import { SECOND } from '@relief/domain/limits';
+import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from './clock';
 
@@ -8,13 +9,10 @@ const HEADER_RESOLUTION = SECOND;
 /** The device's time, corrected by the Date header of the server's replies. */
 export class ServerClock {
   /** Server time minus device time, in milliseconds. */
-  private skew = 0;
+  readonly skew = createStore(() => 0);
   private hasReading = false;
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly onSkewChange: (skew: number) => void,
-  ) {}
+  constructor(private readonly clock: Clock) {}
 
   /** False until a reply has arrived in this run: the device's clock may have been set since. */
   get isChecked(): boolean {
@@ -26,12 +24,12 @@ export class ServerClock {
   }
 
   fromDeviceTime(time: number): number {
-    return time + this.skew;
+    return time + this.skew.getState();
   }
 
   /** Starts from the skew of an earlier run. */
   restore(skew: number): void {
-    if (!this.hasReading) this.skew = skew;
+    if (!this.hasReading) this.skew.setState(skew);
   }
 
   /** The skew moves only when a reply rules it out, so that time does not jitter between posts. */
@@ -39,8 +37,8 @@ export class ServerClock {
     const least = serverTime - this.clock.now();
     const most = serverTime + HEADER_RESOLUTION - sentAt;
     this.hasReading = true;
-    if (this.skew >= least - HEADER_RESOLUTION && this.skew <= most + HEADER_RESOLUTION) return;
-    this.skew = least <= 0 && most >= 0 ? 0 : Math.round(least + HEADER_RESOLUTION / 2);
-    this.onSkewChange(this.skew);
+    const skew = this.skew.getState();
+    if (skew >= least - HEADER_RESOLUTION && skew <= most + HEADER_RESOLUTION) return;
+    this.skew.setState(least <= 0 && most >= 0 ? 0 : Math.round(least + HEADER_RESOLUTION / 2));
   }
 }

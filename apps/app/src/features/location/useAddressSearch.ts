@@ -26,7 +26,7 @@ export function useAddressSearch(text: string, near: Point): AddressSearch {
     let current = true;
     async function lookUp(): Promise<AddressSearch> {
       const query = { address, near: around };
-      const found = await api.call(geocodeRoute, { query }, { timeoutMs: PERIODS.geocodeTimeout });
+      const found = await api.call(geocodeRoute, { query }, { deadline: PERIODS.geocodeTimeout });
       if (found.length === 0) return { status: 'not_found' };
       return { status: 'found', matches: found.slice(0, MOST_SUGGESTIONS) };
     }

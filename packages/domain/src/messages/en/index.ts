@@ -5,6 +5,7 @@ import { intake } from './intake';
 import { location } from './location';
 import { map } from './map';
 import { navigation } from './navigation';
+import { outbox } from './outbox';
 import { requests } from './requests';
 import { responders } from './responders';
 import { statuses } from './statuses';
@@ -21,6 +22,7 @@ export const english = {
   ...format,
   ...map,
   ...location,
+  ...outbox,
   ...terms,
   ...responders,
   ...statuses,

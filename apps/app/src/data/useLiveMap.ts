@@ -1,0 +1,60 @@
+import { LiveMap, type LiveMapState } from '@relief/client/map/live-map';
+import { snapToTiles, type MapView } from '@relief/client/map/map-query';
+import type { Box } from '@relief/domain/geo/box';
+import type { MapFilter } from '@relief/domain/map/filter';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useT } from '../i18n/useT';
+import { toFailure } from './result';
+import { useClient } from './useClient';
+
+const NOTHING_YET: LiveMapState = {
+  markers: [],
+  clusters: [],
+  updatedAt: undefined,
+  isStale: false,
+  error: undefined,
+};
+
+/**
+ * The markers in and around a box, kept current. While a new view loads the last one stays, and
+ * with no connection the device's copy is shown as `isStale`.
+ */
+export function useLiveMap(box: Box | null, zoom: number, filter: MapFilter) {
+  const t = useT();
+  const client = useClient();
+  const [state, setState] = useState(NOTHING_YET);
+  const [loadedView, setLoadedView] = useState<string | null>(null);
+  const map = useRef<LiveMap>(undefined);
+  const view = box && JSON.stringify(snapToTiles({ box, zoom, filter }));
+
+  useEffect(() => {
+    if (!view) return undefined;
+    const isFirstView = !map.current;
+    const current = new LiveMap(client, JSON.parse(view) as MapView);
+    map.current = current;
+    const unsubscribe = current.store.subscribe((next) => {
+      // Between two live views, a glimpse of an older copy would only flicker.
+      if (next.isStale && !next.error && !isFirstView) return;
+      setState(next);
+      setLoadedView(view);
+    });
+    current.start();
+    return () => {
+      unsubscribe();
+      current.stop();
+    };
+  }, [client, view]);
+
+  const { markers, clusters, updatedAt, isStale, error } = state;
+  return {
+    markers,
+    clusters,
+    total: clusters.reduce((sum, { count }) => sum + count, markers.length),
+    updatedAt,
+    isLoading: loadedView !== view || (isStale && !error),
+    isStale: isStale || (error !== undefined && updatedAt !== undefined),
+    failure: error ? toFailure(error, t) : null,
+    refetch: useCallback(async () => map.current?.load(), []),
+  };
+}
