@@ -3,7 +3,7 @@ import editDistance from 'damerau-levenshtein';
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 /** Shorter names turn into other real names with one keystroke. */
-export const SHORTEST_MISTYPED_NAME = 5;
+const SHORTEST_MISTYPED_NAME = 5;
 
 function digitsOf(text: string): string {
   return text.replace(/\D/g, '');

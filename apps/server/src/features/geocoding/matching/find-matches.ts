@@ -47,16 +47,14 @@ export async function findMatches(
   const query = readQuery(text);
   const localities = findLocalities(query, focus);
   const search = { query, readings: readingsOf(query), localities, focus };
-  const fromBooks = await Promise.all(
-    books.flatMap((book) => [matchStreets(book, search), matchImportedLocality(book, query)]),
-  );
-  const matches = [...fromBooks.flat(), ...asMatches(query, localities)]
-    .map((match) => ({
-      match,
-      km: match.precision === 'postcode' ? 0 : distanceToFocus(match, focus),
-    }))
-    .sort((one, other) => one.km - other.km)
-    .map(({ match }) => match)
+  const streets = await Promise.all(books.map((book) => matchStreets(book, search)));
+  const imported = await Promise.all(books.map((book) => matchImportedLocality(book, query)));
+  const unlisted = imported
+    .flat()
+    .filter((one) => localities.every((listed) => distanceKm(one, listed) > SAME_PLACE_KM));
+  // The sorts are stable: cost decides, then nearness, and a ZIP code stays ahead of its town.
+  const matches = [...streets.flat(), ...unlisted, ...asMatches(query, localities)]
+    .sort(by((match) => (match.precision === 'postcode' ? 0 : distanceToFocus(match, focus))))
     .sort(by((match) => match.cost));
   const worst = (matches[0]?.cost ?? 0) + COST_WINDOW;
   const shown: RankedMatch[] = [];

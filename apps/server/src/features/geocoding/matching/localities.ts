@@ -3,15 +3,16 @@ import { distanceKm, type Point } from '@relief/domain/geo/point';
 import { findZip, townsStartingWith, townsWithKeys } from '../gazetteer/gazetteer';
 import { fullLabel, qualifiersOf, type Town } from '../gazetteer/town';
 import { TRAILING_TYPES } from '../language/abbreviations';
-import { correctionsOf, SHORTEST_MISTYPED_NAME } from '../language/typos';
+import { correctionsOf } from '../language/typos';
 import { by, COSTS } from './fit';
 import { distanceToFocus } from './focus';
-import { SHORTEST_UNFINISHED_NAME } from './name-fit';
 import { explain, positionsOf, type Query, type Span } from './query';
 
 /** A postcode belongs to a town, and a street to either, within this distance. */
 export const SAME_PLACE_KM = 40;
 const POSTCODE_LIKE = /\d/;
+const SHORTEST_COMPLETED_KEY = 4;
+const SHORTEST_CORRECTED_KEY = 6;
 const LONGEST_CORRECTED_KEY = 30;
 
 /** A town or ZIP code that the text names. */
@@ -54,6 +55,20 @@ function asLocality(query: Query, span: Span, town: Town, cost: number): Localit
   return { ...place, explains, strayWords: strayWords.length, cost };
 }
 
+/** With so many towns in the world, short words and other first letters would match by chance. */
+function townsResembling({ breaks, words }: Query, { start, end, placeKey }: Span): Town[] {
+  const isText = start === 0 && end === words.length;
+  const isCorrectable =
+    placeKey.length >= SHORTEST_CORRECTED_KEY &&
+    placeKey.length <= LONGEST_CORRECTED_KEY &&
+    (start === 0 || (breaks.has(start) && breaks.has(end)));
+  const corrections = isCorrectable ? correctionsOf(placeKey) : [];
+  return [
+    ...(isText && placeKey.length >= SHORTEST_COMPLETED_KEY ? townsStartingWith(placeKey) : []),
+    ...townsWithKeys(corrections.filter((key) => key[0] === placeKey[0])),
+  ];
+}
+
 function townsNamed(query: Query): Locality[] {
   const spans = query.spans.filter(
     (span) => canBeginTown(query, span) && !POSTCODE_LIKE.test(span.placeKey),
@@ -64,21 +79,9 @@ function townsNamed(query: Query): Locality[] {
   );
   if (exact.some((locality) => locality.strayWords === 0)) return exact;
 
-  const guesses = spans.flatMap((span) => {
-    const { length } = span.placeKey;
-    const isWhole = query.breaks.has(span.start) && query.breaks.has(span.end);
-    const isText = span.start === 0 && span.end === query.words.length;
-    const isCorrectable = length >= SHORTEST_MISTYPED_NAME && length <= LONGEST_CORRECTED_KEY;
-    const corrected =
-      isCorrectable && (isWhole || span.start === 0)
-        ? townsWithKeys(correctionsOf(span.placeKey))
-        : [];
-    const completed =
-      isText && length >= SHORTEST_UNFINISHED_NAME ? townsStartingWith(span.placeKey) : [];
-    return [...completed, ...corrected].flatMap(
-      (town) => asLocality(query, span, town, COSTS.typo) ?? [],
-    );
-  });
+  const guesses = spans.flatMap((span) =>
+    townsResembling(query, span).flatMap((town) => asLocality(query, span, town, COSTS.typo) ?? []),
+  );
   return [...exact, ...guesses.filter((locality) => locality.strayWords === 0)];
 }
 

@@ -40,15 +40,15 @@ export function placeFit(
   for (const { explains } of nearby) {
     if (explains.filter((at) => unexplained.delete(at)).length > 0) cost += COSTS.neighbouringPlace;
   }
-  const isUnfinished =
-    named.length === nearby.length &&
-    accountFor(
-      (span) =>
-        isBegun(span, street.townKey, span.placeKey) ||
-        (span.postcodeKey.length < 4 && isBegun(span, street.postcodeKey, span.postcodeKey)),
-    );
-  if (isUnfinished) cost += COSTS.neighbouringPlace;
   if (unexplained.size === 0) return { cost };
+
+  accountFor(
+    (span) =>
+      isBegun(span, street.townKey, span.placeKey) ||
+      (span.postcodeKey.length < 4 && isBegun(span, street.postcodeKey, span.postcodeKey)),
+  );
+  // "Spring" may be half of Springfield, or the whole of another town.
+  if (unexplained.size === 0) return { cost: cost + COSTS.omittedWord, doubtful: true };
 
   const isElsewhere = named.length > 0 && nearby.length === 0 && !hasPostcode;
   const isConfirmed = hasPostcode || hasTown || hasMistypedTown || nearby.length > 0;
