@@ -23,7 +23,8 @@ export function correctionOf(
   const { kind, input } = record;
   const fields = EDITABLE_FIELDS[kind as PostKind];
   const isStored = (field: string) =>
-    input.body[field] === undefined || String(input.body[field]) === String(reply[field]);
+    input.body[field] === undefined ||
+    JSON.stringify(input.body[field]) === JSON.stringify(reply[field]);
   if (fields.every(isStored)) return undefined;
 
   const fresh = { ...record, revision: record.revision + 1, wasTried: false, wasEdited: false };

@@ -35,8 +35,6 @@ export const outbox = {
   'outbox.isItYours': 'This was written before you signed in. It is sent only if it is yours.',
   'outbox.waitsForRequest': 'This waits until its request is sent.',
 
-  'outbox.kind.status': 'Status',
-  'outbox.kind.request': 'Request',
   'outbox.kind.message': 'Message',
   'outbox.kind.edit': 'Change to a request',
   'outbox.kind.en_route': 'Mark en route',
@@ -59,6 +57,7 @@ export const outbox = {
   'outbox.keep': 'Keep it',
   'outbox.editStatus': 'Edit status',
   'outbox.editMessage': 'Edit message',
+  'outbox.status': 'Status',
   'outbox.note': 'Note (public)',
   'outbox.save': 'Save and send',
 } as const;
