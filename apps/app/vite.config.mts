@@ -1,6 +1,8 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { installableApp } from './web/installableApp';
+
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 /** `x.web.ts` wins over `x.ts`, here and inside React Native libraries. */
 const extensions = [...SOURCE_EXTENSIONS.map((end) => `.web${end}`), ...SOURCE_EXTENSIONS, '.json'];
@@ -11,7 +13,7 @@ const DEVELOPMENT_SERVER = 'http://127.0.0.1:8080';
 
 export default defineConfig(({ mode }) => ({
   root: `${import.meta.dirname}/web`,
-  plugins: [react()],
+  plugins: [react(), installableApp()],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },

@@ -1,5 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { keepForOffline } from './keepForOffline';
 
 createRoot(document.getElementById('root')!).render(<App />);
+keepForOffline();
