@@ -26,6 +26,7 @@ export type ScreenParams = {
   Places: undefined;
   History: undefined;
   Events: undefined;
+  NewEvent: undefined;
   Admin: undefined;
 
   Inbox: undefined;

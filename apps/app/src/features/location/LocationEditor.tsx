@@ -18,8 +18,8 @@ import { AddressSuggestions } from './AddressSuggestions';
 import type { ChosenLocation } from './choice';
 import { LocationSummary } from './LocationSummary';
 import { centerOf, PinMap } from './PinMap';
+import { useStartingFocus } from './startingFocus';
 import { useAddressSearch } from './useAddressSearch';
-import { useStartingFocus } from './useLastView';
 
 const ZOOMS: Record<Precision, number> = {
   address: STREET_ZOOM,

@@ -1,4 +1,5 @@
 export type { ChosenLocation } from './choice';
 export { LocationField } from './LocationField';
 export { useDevicePosition } from './useDevicePosition';
-export { useLastView, useStartingFocus } from './useLastView';
+export { MainViewContext, useLastRegion, useStartingFocus } from './startingFocus';
+export { PlaceSearch } from './PlaceSearch';

@@ -1,3 +1,4 @@
+import { disasters } from './disasters';
 import { errors } from './errors';
 import { format } from './format';
 import { imports } from './imports';
@@ -23,6 +24,7 @@ export const english = {
   ...map,
   ...location,
   ...outbox,
+  ...disasters,
   ...terms,
   ...responders,
   ...statuses,

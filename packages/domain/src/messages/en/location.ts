@@ -22,6 +22,7 @@ export const location = {
   'location.addressHint': 'A street address, a town, or coordinates.',
   'location.searching': 'Looking for the address…',
   'location.matches': 'Matching addresses',
+  'location.placeNotFound': 'Nothing was found. Move the map by hand.',
   'location.notFound': 'Address not found; drag the pin',
   'location.noLookup': 'Addresses cannot be looked up now; drag the pin',
   'location.precision.address': 'Exact address',

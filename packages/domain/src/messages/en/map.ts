@@ -5,6 +5,8 @@ export const map = {
   'map.zoomOut': 'Zoom out',
   'map.locate': 'Show my location',
   'map.here': 'You are here',
+  'map.locationOff': 'Location is off for this app',
+  'map.locationUnknown': 'Your location could not be found',
   'map.group_one': 'Group of {{count}} marker',
   'map.group_other': 'Group of {{count}} markers',
   'map.criticalGroup_one': 'Group of {{count}} marker, with a life-threatening request',

@@ -1,0 +1,140 @@
+import { boxContains } from '@relief/domain/geo/box';
+import type { Marker } from '@relief/domain/live/change';
+import type { MapFilter } from '@relief/domain/map/filter';
+import Info from 'lucide-react-native/icons/info';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+
+import { useT } from '../../i18n/useT';
+import { showToast } from '../../platform/toast';
+import { IconButton } from '../../ui/IconButton';
+import type { Group } from '../../ui/map/clustering';
+import type { MapArea, MapFocus, MapViewport } from '../../ui/map/mapItem';
+import { MapView, type MapHandle, type MapViewProps } from '../../ui/map/MapView';
+import { useDisasters } from '../disasters';
+import { useDevicePosition, useLastRegion } from '../location';
+import { toMapItem } from './describeMarker';
+import { Legend } from './Legend';
+import { SpotList } from './SpotList';
+import type { LiveMapData } from './useMarkerList';
+import { useOpeningFocus } from './useOpeningFocus';
+
+const NEIGHBOURHOOD_ZOOM = 13;
+
+export interface LiveMapProps extends Pick<MapViewProps, 'inset' | 'still' | 'height' | 'style'> {
+  live: LiveMapData;
+  filter: MapFilter;
+  viewport: MapViewport | undefined;
+  onViewChange: (viewport: MapViewport) => void;
+  /** Drawn with a ring even inside a cluster, and brought into view. */
+  selected?: Marker | null;
+  onSelect?: (marker: Marker | null) => void;
+  /** The map goes here each time this is a new object. */
+  request?: MapFocus;
+  /** Drawn beside the boxes of the active events. */
+  areas?: MapArea[];
+}
+
+export function LiveMap(props: LiveMapProps) {
+  const {
+    live,
+    filter,
+    viewport,
+    selected,
+    onSelect,
+    request,
+    areas: extraAreas,
+    ...frame
+  } = props;
+  const t = useT();
+  const map = useRef<MapHandle>(null);
+  const opening = useOpeningFocus();
+  const { position, locate } = useDevicePosition();
+  const { remember } = useLastRegion();
+  const disasters = useDisasters().data;
+  const [spot, setSpot] = useState<Group>();
+  const [legendOpen, setLegendOpen] = useState(false);
+
+  const markers = useMemo(
+    () =>
+      selected && !live.markers.some(({ id }) => id === selected.id) && live.clusters.length > 0
+        ? [...live.markers, selected]
+        : live.markers,
+    [live.markers, live.clusters, selected],
+  );
+  const items = useMemo(() => markers.map((marker) => toMapItem(marker, t)), [markers, t]);
+  const areas = useMemo(() => {
+    const shown = disasters?.events.filter(({ id, active }) =>
+      filter.eventId ? id === filter.eventId : active,
+    );
+    return [...(shown ?? []).map(({ id, bbox }) => ({ id, box: bbox })), ...(extraAreas ?? [])];
+  }, [disasters, filter.eventId, extraAreas]);
+
+  const reveal = useEffectEvent(() => {
+    if (!selected) return;
+    opening.settle();
+    if (viewport && boxContains(viewport.box, selected)) return;
+    map.current?.show({
+      center: selected,
+      zoom: Math.max(viewport?.zoom ?? 0, NEIGHBOURHOOD_ZOOM),
+    });
+  });
+  useEffect(() => reveal(), [selected?.id]);
+  useEffect(() => request && map.current?.show(request), [request]);
+
+  async function showMe() {
+    const result = await locate();
+    if (result.ok) map.current?.show({ center: result.fix, zoom: NEIGHBOURHOOD_ZOOM + 1 });
+    else showToast(t(result.reason === 'denied' ? 'map.locationOff' : 'map.locationUnknown'));
+  }
+
+  return (
+    <>
+      <MapView
+        {...frame}
+        ref={map}
+        label={t('map.label')}
+        focus={opening.focus}
+        items={items}
+        clusters={live.clusters}
+        areas={areas}
+        here={position}
+        selectedId={selected?.id}
+        onSelect={(id) => onSelect?.(markers.find((marker) => marker.id === id) ?? null)}
+        onOpenSpot={setSpot}
+        onPress={() => onSelect?.(null)}
+        onMove={opening.settle}
+        onViewChange={(view) => {
+          props.onViewChange(view);
+          if (!opening.isGuess) remember(view);
+        }}
+        controls={
+          <>
+            <IconButton
+              variant="floating"
+              icon={Info}
+              label={t('map.legend')}
+              onPress={() => setLegendOpen(true)}
+            />
+            <IconButton
+              variant="floating"
+              icon={LocateFixed}
+              label={t('map.locate')}
+              onPress={showMe}
+            />
+          </>
+        }
+      />
+      {legendOpen && <Legend onClose={() => setLegendOpen(false)} />}
+      {spot && (
+        <SpotList
+          group={spot}
+          live={live}
+          filter={filter}
+          onSelect={(marker) => onSelect?.(marker)}
+          onClose={() => setSpot(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { MapFilter } from '@relief/domain/map/filter';
+import { useState } from 'react';
+
+import { useLiveMap } from '../../data/useLiveMap';
+import type { MapViewport } from '../../ui/map/mapItem';
+import { LiveMap, type LiveMapProps } from './LiveMap';
+
+const EVERYTHING: MapFilter = {};
+
+type LiveMapPaneProps = Partial<Omit<LiveMapProps, 'live' | 'viewport'>>;
+
+/** A live map that loads its own markers and fills its parent, for use beside other content. */
+export function LiveMapPane({ filter = EVERYTHING, onViewChange, ...rest }: LiveMapPaneProps) {
+  const [viewport, setViewport] = useState<MapViewport>();
+  const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
+  return (
+    <LiveMap
+      {...rest}
+      live={live}
+      filter={filter}
+      viewport={viewport}
+      onViewChange={(view) => {
+        setViewport(view);
+        onViewChange?.(view);
+      }}
+    />
+  );
+}
+
+/** The public map as a live picture. */
+export function MapPreview(frame: Pick<LiveMapProps, 'height' | 'style'>) {
+  return <LiveMapPane {...frame} still />;
+}

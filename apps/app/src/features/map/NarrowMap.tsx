@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { space } from '../../ui/theme';
+import { FilterBar } from './FilterBar';
+import { Freshness } from './Freshness';
+import { InfoWindow } from './InfoWindow';
+import { LiveMap } from './LiveMap';
+import { PostButtons } from './PostButtons';
+import { useMainMap } from './useMainMap';
+
+/** The height of the filter bar and of a row of buttons, until they have been measured. */
+const BAR_HEIGHT = 56;
+
+export function NarrowMap() {
+  const { chosen: _chosen, ...map } = useMainMap();
+  const [top, setTop] = useState(BAR_HEIGHT);
+  const [bottom, setBottom] = useState(BAR_HEIGHT);
+  const heightTo = (set: (height: number) => void) => (event: LayoutChangeEvent) => {
+    if (event.nativeEvent.layout.width > 0) set(event.nativeEvent.layout.height);
+  };
+  return (
+    <View style={styles.screen}>
+      <View style={styles.top} onLayout={heightTo(setTop)}>
+        <FilterBar />
+        <View style={styles.inset}>
+          <Freshness live={map.live} />
+        </View>
+      </View>
+      <LiveMap {...map} inset={{ top: top - space.xs, bottom }} />
+      <View style={styles.bottom}>
+        {map.selected && (
+          <View style={styles.info}>
+            <InfoWindow marker={map.selected} onClose={() => map.onSelect(null)} />
+          </View>
+        )}
+        <View style={styles.buttons} onLayout={heightTo(setBottom)}>
+          <PostButtons />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'box-none' },
+  bottom: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
+  inset: { paddingHorizontal: space.md },
+  // Leaves the map's scale and credit in sight.
+  info: { marginHorizontal: space.md, marginBottom: 20 },
+  buttons: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
+});

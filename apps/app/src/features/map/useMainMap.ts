@@ -1,0 +1,54 @@
+import { isOfKind } from '@relief/client/outbox/item';
+import { boxContains } from '@relief/domain/geo/box';
+import type { Marker } from '@relief/domain/live/change';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useLiveMap } from '../../data/useLiveMap';
+import { useOutbox } from '../../data/useOutbox';
+import type { MapFocus } from '../../ui/map/mapItem';
+import { useDisasters } from '../disasters';
+import { useMapState } from './MapProvider';
+
+const OWN_POST_ZOOM = 13;
+/** Further out than this, a new post is lost among the others. */
+const REGION_ZOOM = 8;
+
+/** The state of the Map screen, in the shape that `LiveMap` takes. */
+export function useMainMap() {
+  const { filter, viewport, setViewport } = useMapState();
+  const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
+  const [chosen, onSelect] = useState<Marker | null>(null);
+  const [request, setRequest] = useState<MapFocus>();
+
+  const disasters = useDisasters().data?.events;
+  const showDisaster = useEffectEvent((eventId: string | undefined) => {
+    const disaster = disasters?.find(({ id }) => id === eventId);
+    if (disaster) setRequest({ box: disaster.bbox });
+  });
+  useEffect(() => showDisaster(filter.eventId), [filter.eventId]);
+
+  // Whoever has just posted expects to see the post.
+  const ownPost = useOutbox().items.filter(isOfKind('status', 'request')).at(-1);
+  const showOwnPost = useEffectEvent(() => {
+    if (!ownPost) return;
+    const { lat, lng } = ownPost.input.body;
+    const inSight =
+      viewport && viewport.zoom >= REGION_ZOOM && boxContains(viewport.box, { lat, lng });
+    if (!inSight) setRequest({ center: { lat, lng }, zoom: OWN_POST_ZOOM });
+  });
+  useEffect(() => showOwnPost(), [ownPost?.id]);
+
+  const current = live.markers.find(({ id }) => id === chosen?.id);
+  return {
+    live,
+    filter,
+    viewport,
+    onViewChange: setViewport,
+    request,
+    onSelect,
+    /** As it now stands. One that has left the map is null, unless a cluster may hold it. */
+    selected: current ?? (live.clusters.length > 0 ? chosen : null),
+    /** As it was when it was chosen. */
+    chosen,
+  };
+}

@@ -1,0 +1,1 @@
+export { StreetsProvider } from './StreetsProvider';
