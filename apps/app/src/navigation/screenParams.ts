@@ -28,6 +28,7 @@ export type ScreenParams = {
   Events: undefined;
   NewEvent: undefined;
   Admin: undefined;
+  StreetMap: undefined;
 
   Inbox: undefined;
   Menu: undefined;

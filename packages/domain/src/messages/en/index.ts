@@ -12,6 +12,7 @@ import { responders } from './responders';
 import { statuses } from './statuses';
 import { terms } from './terms';
 import { threads } from './threads';
+import { tiles } from './tiles';
 import { ui } from './ui';
 
 /** The source catalogue. Every other language has the same keys. */
@@ -25,6 +26,7 @@ export const english = {
   ...location,
   ...outbox,
   ...disasters,
+  ...tiles,
   ...terms,
   ...responders,
   ...statuses,
