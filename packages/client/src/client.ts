@@ -6,6 +6,7 @@ import { Api, type ApiOptions } from './api/api';
 import { Feed } from './feed/feed';
 import type { Socket } from './feed/socket-connection';
 import { Link } from './link';
+import { Courier } from './outbox/courier';
 import { Outbox } from './outbox/outbox';
 import type { SenderOptions } from './outbox/sender';
 import { Session, type TokenStore } from './session/session';
@@ -70,7 +71,7 @@ export class Client {
     this.outbox = new Outbox(stores.outbox, {
       ...device,
       server,
-      api,
+      courier: new Courier(api, serverClock, stores.preferences),
       session,
       serverClock,
       onSent,

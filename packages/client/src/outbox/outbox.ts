@@ -1,7 +1,7 @@
 import { CallError, toCallError } from '../api/call-error';
 import { accountIdOf } from '../session/session-state';
 import type { Store } from '../storage/store';
-import { deliver } from './deliver';
+import type { ServerClock } from '../time/server-clock';
 import { correctionOf, withdrawalOf } from './follow-up';
 import { itemsFor, type OutboxItem } from './item';
 import { isPostKind, type Kind, type QueueInput } from './kinds';
@@ -24,7 +24,7 @@ export class Outbox {
 
   constructor(
     store: Store,
-    private readonly options: SenderOptions & { server: string },
+    private readonly options: SenderOptions & { server: string; serverClock: ServerClock },
   ) {
     this.shelf = new Shelf(store, options.server);
     this.sender = new Sender(this.shelf, options);
@@ -64,7 +64,6 @@ export class Outbox {
       const body = prepareBody(record.kind, { ...record.input.body, ...changes }, postId);
       return {
         ...record,
-        ...(record.kind === 'status' && this.stamp()),
         input: { ...record.input, body },
         revision: record.revision + 1,
         wasEdited: record.wasTried,
@@ -126,7 +125,9 @@ export class Outbox {
     if (session.status !== 'signed_in') throw new CallError('failed', { code: 'not_saved' });
     this.offered.add(record.id);
     try {
-      const receipt = await deliver(record, session.token, this.options);
+      const { courier } = this.options;
+      const writtenAt = await courier.date(record);
+      const receipt = await courier.deliver({ ...record, writtenAt }, session.token);
       this.options.onSent(record.kind, receipt);
       const correction = correctionOf(record, receipt, this.options.newId);
       if (correction) await this.sendDirectly(correction);

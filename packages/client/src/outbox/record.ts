@@ -28,7 +28,7 @@ export const recordSchema = z.object({
   writtenAt: z.number(),
   /** The device's own time of writing, if no reply had yet shown how wrong its clock was. */
   uncheckedTime: z.number().optional(),
-  /** A send has begun, so the server may hold it. */
+  /** A send has begun, so the server may hold it, and `writtenAt` is final. */
   wasTried: z.boolean().optional(),
   /** The server may hold an earlier text under the same id. */
   wasEdited: z.boolean().optional(),

@@ -1,12 +1,10 @@
 import { HOUR, SECOND } from '@relief/domain/limits';
 
-import type { Api } from '../api/api';
-import { toCallError, type CallError } from '../api/call-error';
+import { CallError, toCallError } from '../api/call-error';
 import type { Session } from '../session/session';
 import { backoff } from '../time/backoff';
 import { Timer, type Clock } from '../time/clock';
-import type { ServerClock } from '../time/server-clock';
-import { deliver, type Receipt } from './deliver';
+import type { Courier, Receipt } from './courier';
 import { correctionOf } from './follow-up';
 import type { Kind } from './kinds';
 import { nextToSend } from './order';
@@ -16,12 +14,13 @@ import type { Shelf } from './shelf';
 /** A Retry-After beyond this is taken for a mistake. */
 const LONGEST_HOLD = HOUR;
 const OTHER_TABS_TURN = 3 * SECOND;
+/** Spans over a minute, since a withdrawn request can still be on its way through the network. */
+const WITHDRAWAL_TRIES = 8;
 
 export interface SenderOptions {
-  api: Api;
+  courier: Courier;
   session: Session;
   clock: Clock;
-  serverClock: ServerClock;
   random: () => number;
   newId: () => string;
   /** Called before the item leaves the outbox, so that a screen never shows neither. */
@@ -101,16 +100,18 @@ export class Sender {
     return true;
   }
 
-  private async send(record: OutboxRecord, token: string): Promise<void> {
-    if (!record.wasTried && !(await this.markTried(record))) return;
+  private async send(next: OutboxRecord, token: string): Promise<void> {
+    const record = next.wasTried ? next : await this.markTried(next);
+    if (!record) return;
     let outcome: (stored: OutboxRecord) => OutboxRecord | undefined;
     try {
-      const receipt = await deliver(record, token, this.options);
+      const receipt = await this.options.courier.deliver(record, token);
       this.report(record, receipt);
       outcome = (stored) => correctionOf(stored, receipt, this.options.newId);
     } catch (thrown) {
       const { kind, details, message } = toCallError(thrown);
       if (kind !== 'refused') throw thrown;
+      if (this.mayStillArrive(record, details.code)) throw new CallError('failed');
       const refusal = { code: details.code, message };
       outcome = (stored) => (stored.isWithdrawal ? undefined : { ...stored, refusal });
     }
@@ -125,18 +126,26 @@ export class Sender {
     if (isStillTheirs && !this.isStopped) this.options.onSent(record.kind, receipt);
   }
 
-  /** False if it was changed or withdrawn since it was read. Full storage must not stop a send. */
-  private async markTried({ id, revision }: OutboxRecord): Promise<boolean> {
-    let isCurrent = false;
+  /** Fixes its time. Undefined if it was changed or withdrawn since it was read. */
+  private async markTried(record: OutboxRecord): Promise<OutboxRecord | undefined> {
+    const writtenAt = await this.options.courier.date(record);
+    let current: OutboxRecord | undefined;
     try {
-      await this.shelf.change(id, (stored) => {
-        isCurrent = stored.revision === revision;
-        return { ...stored, wasTried: true };
+      await this.shelf.change(record.id, (stored) => {
+        if (stored.revision !== record.revision) return stored;
+        current = stored.wasTried ? stored : { ...stored, writtenAt, wasTried: true };
+        return current;
       });
     } catch {
-      return true;
+      // Full storage must not stop a send.
+      return { ...record, writtenAt };
     }
-    return isCurrent;
+    return current;
+  }
+
+  private mayStillArrive({ id, isWithdrawal }: OutboxRecord, code: string): boolean {
+    const tries = this.faults.get(id)?.count ?? 0;
+    return isWithdrawal === true && code === 'not_found' && tries < WITHDRAWAL_TRIES;
   }
 
   private rest({ id }: OutboxRecord): void {
