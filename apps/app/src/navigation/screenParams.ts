@@ -22,6 +22,8 @@ export type ScreenParams = {
   Respond: undefined;
   Dashboard: undefined;
   TakeCall: undefined;
+  NeedsLocation: undefined;
+  Import: { kind?: string } | undefined;
   Supplies: undefined;
   Places: undefined;
   History: undefined;

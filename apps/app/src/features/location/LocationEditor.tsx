@@ -40,6 +40,7 @@ interface LocationEditorProps {
   /** Why the device's position is not being used. */
   reason?: string;
   proposal?: Proposal;
+  reportedAddress?: string;
   autoFocus: boolean;
   /** Absent where the device's position must not be used. */
   onUseDevice?: () => void;
@@ -49,7 +50,7 @@ interface LocationEditorProps {
 export function LocationEditor({ value, onChange, onUseDevice, ...props }: LocationEditorProps) {
   const t = useT();
   const startingFocus = useStartingFocus();
-  const [text, setText] = useState(value?.address ?? '');
+  const [text, setText] = useState(value?.address ?? props.reportedAddress ?? '');
   const [query, setQuery] = useState('');
   const [proposal, setProposal] = useState(props.proposal);
   const [placedByHand, setPlacedByHand] = useState(false);

@@ -1,3 +1,4 @@
+import type { Point } from '@relief/domain/geo/point';
 import { useEffect, useEffectEvent, useState, type Ref } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ interface LocationFieldProps {
   error?: string;
   /** The location is not the user's own, so the device's position is never used. */
   forSomeoneElse?: boolean;
+  /** What someone reported: the address to start with, and a guess at it to confirm. */
+  reported?: { address: string; guess: Point | null };
   /** For the form to move the focus to when the location is missing. */
   ref?: Ref<View>;
 }
@@ -69,6 +72,7 @@ function Chooser(props: LocationFieldProps) {
   const { step } = state;
   const failed = step === 'denied' || step === 'timeout' || step === 'unavailable';
   const doubted = state.step === 'old' || state.step === 'rough' ? state : undefined;
+  const guess = props.reported?.guess ?? undefined;
   function locateAgain() {
     onChange(null);
     setState({ step: 'locating' });
@@ -79,11 +83,14 @@ function Chooser(props: LocationFieldProps) {
       onChange={onChange}
       reason={failed ? t(`location.${step}`) : undefined}
       proposal={
-        doubted && {
-          point: doubted.fix,
-          reason: t(`location.${doubted.step}`, describe(doubted.fix)),
-        }
+        doubted
+          ? {
+              point: doubted.fix,
+              reason: t(`location.${doubted.step}`, describe(doubted.fix)),
+            }
+          : guess && { point: guess, reason: t('location.coarse') }
       }
+      reportedAddress={props.reported?.address}
       autoFocus={state.step === 'editing' && state.askedFor && !value}
       onUseDevice={forSomeoneElse ? undefined : locateAgain}
     />

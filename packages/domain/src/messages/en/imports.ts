@@ -15,7 +15,6 @@ export const imports = {
   'error.option_unknown': '"{{value}}" is not known. Use one such as: {{choices}}.',
   'error.too_many_uploads': 'Other imports are under way. Try again when one has finished.',
 
-  'imports.problem.number': '"{{value}}" is not a number.',
   'imports.problem.wholeNumber': '"{{value}}" is not a whole number.',
   'imports.problem.coordinate':
     '"{{value}}" is not a position in degrees from -{{limit}} to {{limit}}.',
@@ -56,4 +55,55 @@ export const imports = {
   'imports.field.town': 'Town',
   'imports.field.region': 'State or region',
   'imports.field.postcode': 'Postcode',
+
+  'imports.title': 'Import a table',
+  'imports.kind': 'What the file holds',
+  'imports.kind.requests': 'Call log',
+  'imports.kind.places': 'Places',
+  'imports.kind.addresses': 'Addresses',
+  'imports.about.requests':
+    'Each row becomes a request on that person’s behalf. What they said stays private. Rows with no exact location wait in "Needs a location".',
+  'imports.about.places':
+    'Shelters, rally points, distribution points and stores, each with a name and a position or an exact address. They are public.',
+  'imports.about.addresses':
+    'Street addresses with positions, such as an OpenAddresses file. People can then find them with no internet.',
+  'imports.usualColumns': 'Columns that can be read',
+  'imports.formats':
+    'CSV or .xlsx, up to {{limit}} MB. You see a preview first, and importing a file again adds nothing twice.',
+  'imports.chooseFile': 'Choose a file',
+  'imports.otherFile': 'Choose another file',
+  'imports.uploading': 'Uploading {{name}}',
+  'imports.preview': 'First rows',
+  'imports.noRows': 'The file has column names but no rows.',
+  'imports.columns': 'Columns',
+  'imports.columnFor': 'Column for {{field}}',
+  'imports.notRead': 'Not read',
+  'imports.moreFields': 'Show the other fields',
+  'imports.sheet': 'Sheet',
+  'imports.encoding': 'Text encoding',
+  'imports.dateOrder': 'Dates such as 01/02/2027',
+  'imports.dateOrder.unset': 'Tell from the file',
+  'imports.dateOrder.dmy': 'Day first',
+  'imports.dateOrder.mdy': 'Month first',
+  'imports.row': 'Row {{row}}',
+  'imports.rowAndColumn': 'Row {{row}}, column {{column}}',
+  'imports.start': 'Import',
+  'imports.running': 'Importing. It goes on if you leave this screen.',
+  'imports.stop': 'Stop',
+  'imports.stoppedByUser': 'The import was stopped.',
+  'imports.stopped': 'The rows up to that point are loaded. Import the file again to go on.',
+  'imports.finished': 'The import is complete.',
+  'imports.finishedWithProblems_one':
+    '{{count}} row was not loaded. Mend it and import the file again; nothing is added twice.',
+  'imports.finishedWithProblems_other':
+    '{{count}} rows were not loaded. Mend them and import the file again; nothing is added twice.',
+  'imports.tally.added': 'Added',
+  'imports.tally.queued': 'Need a location',
+  'imports.tally.known': 'Already there',
+  'imports.tally.refused': 'Not loaded',
+  'imports.problems': 'Rows that were not loaded',
+  'imports.moreProblems': 'Show more',
+  'imports.unlistedProblems': 'Only the first {{limit}} are listed.',
+  'imports.openQueue': 'Open "Needs a location"',
+  'imports.another': 'Import another file',
 } as const;

@@ -58,7 +58,7 @@ export function houseFit(own: House[], onward: House[], wanted: HouseNumber): Ho
   if (estimate) {
     return {
       ...estimate,
-      label: wanted.text.toUpperCase(),
+      label: String(wanted.value),
       cost: COSTS.interpolated,
       doubtful: true,
     };

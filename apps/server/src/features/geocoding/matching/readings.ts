@@ -1,3 +1,4 @@
+import { DIRECTIONS } from '../language/abbreviations';
 import { readStreetName, type StreetName } from '../language/street-name';
 import { positionsOf, type Query, type Span } from './query';
 
@@ -9,6 +10,8 @@ export interface HouseNumber {
   value: number;
   /** With its suffix and without spaces: "12a". */
   text: string;
+  /** The suffix stands apart and is N, S, E or W, so it may belong to the street. */
+  endsInDirection: boolean;
 }
 
 /** One way to read the text: these words are the street, those the number, the rest the place. */
@@ -23,7 +26,11 @@ export interface Reading {
 function numberIn({ words: [first = '', suffix, third] }: Span): HouseNumber | undefined {
   const digits = HOUSE_NUMBER.exec(first)?.[1];
   if (!digits || third || (suffix && !NUMBER_SUFFIX.test(suffix))) return undefined;
-  return { value: Number(digits), text: first + (suffix ?? '') };
+  return {
+    value: Number(digits),
+    text: first + (suffix ?? ''),
+    endsInDirection: DIRECTIONS.has(suffix ?? ''),
+  };
 }
 
 /** Every reading with the number before the street, after it, or missing. */

@@ -33,6 +33,8 @@ function bestFit(search: Search, street: Street): StreetFit | undefined {
   const { query, readings, localities } = search;
   const known = streetNameOf(street.name);
   const fits = readings.flatMap((reading) => {
+    // "110 N 23rd St" is not house 110N of West 23rd Street.
+    if (known.direction && reading.number?.endsInDirection) return [];
     const name = nameFit(reading.name, known, reading.street.end === query.words.length);
     const place = name && placeFit(query, reading, street, localities);
     if (!name || !place) return [];

@@ -43,7 +43,7 @@ async function* filledRows(source: RowSource, after: number): AsyncGenerator<Tab
 /** Names that are recognised count most. Failing those, a header is a wide row of words. */
 function headerScore(cells: string[], isKnown: IsKnown): number {
   const words = cells.filter((cell) => /^\P{N}/u.test(cell) && /\p{L}/u.test(cell));
-  return new Set(words).size + 2 * new Set(cells.filter(isKnown)).size;
+  return words.length + 2 * new Set(cells.filter(isKnown)).size;
 }
 
 /** The likeliest header among the first rows of every sheet, or under every separator. */

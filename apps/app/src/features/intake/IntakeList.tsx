@@ -1,0 +1,86 @@
+import type { IntakeEntry } from '@relief/domain/intake/routes';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import { useState } from 'react';
+
+import { useFormat } from '../../i18n/useFormat';
+import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
+import { Button, ButtonRow } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { joinFacts } from '../../ui/joinFacts';
+import { Notice } from '../../ui/Notice';
+import { QueryState } from '../../ui/QueryState';
+import { RequestRow } from '../../ui/RequestRow';
+import { Stack } from '../../ui/Stack';
+import { useIntakeQueue } from './useIntakeQueue';
+
+const EXCERPT_LENGTH = 60;
+
+interface IntakeListProps {
+  selectedId?: string;
+  onSelect: (entry: IntakeEntry) => void;
+}
+
+function excerptOf({ name, address, texts }: IntakeEntry): string {
+  const letters = Array.from(joinFacts(name, address ?? texts.at(-1)?.body).replace(/\s+/g, ' '));
+  return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
+}
+
+export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
+  const t = useT();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const [page, setPage] = useState(0);
+  const queue = useIntakeQueue(page);
+  if (!queue.data) return <QueryState query={queue} />;
+
+  const { entries, total, more } = queue.data;
+  if (total === 0) {
+    return (
+      <EmptyState
+        icon={MapPinCheck}
+        title={t('intake.empty')}
+        message={t('intake.emptyHint')}
+        action={{
+          label: t('intake.importCalls'),
+          onPress: () => navigator.open('Import', { kind: 'requests' }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {queue.failure && <Notice banner tone="warning" message={queue.failure.message} />}
+      {entries.map((entry) => (
+        <RequestRow
+          key={entry.id}
+          request={entry}
+          note={excerptOf(entry)}
+          detail={format.age(entry.writtenAt)}
+          selected={entry.id === selectedId}
+          onPress={() => onSelect(entry)}
+        />
+      ))}
+      {(page > 0 || more) && (
+        <Stack padded>
+          <ButtonRow>
+            <Button
+              grow
+              variant="secondary"
+              label={t('intake.earlier')}
+              disabled={page === 0}
+              onPress={() => setPage(page - 1)}
+            />
+            <Button
+              grow
+              variant="secondary"
+              label={t('intake.later')}
+              disabled={!more}
+              onPress={() => setPage(page + 1)}
+            />
+          </ButtonRow>
+        </Stack>
+      )}
+    </>
+  );
+}

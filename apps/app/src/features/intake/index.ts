@@ -1,0 +1,2 @@
+export { IntakePane } from './IntakePane';
+export { useIntakeQueue } from './useIntakeQueue';
