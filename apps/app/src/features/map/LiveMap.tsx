@@ -3,13 +3,13 @@ import type { Marker } from '@relief/domain/live/change';
 import type { MapFilter } from '@relief/domain/map/filter';
 import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
 
 import { useT } from '../../i18n/useT';
 import { showToast } from '../../platform/toast';
 import { IconButton } from '../../ui/IconButton';
 import type { Group } from '../../ui/map/clustering';
-import type { MapArea, MapFocus, MapViewport } from '../../ui/map/mapItem';
+import type { MapArea, MapViewport } from '../../ui/map/mapItem';
 import { MapView, type MapHandle, type MapViewProps } from '../../ui/map/MapView';
 import { useDisasters } from '../disasters';
 import { useDevicePosition, useLastRegion } from '../location';
@@ -29,8 +29,7 @@ export interface LiveMapProps extends Pick<MapViewProps, 'inset' | 'still' | 'he
   /** Drawn with a ring even inside a cluster, and brought into view. */
   selected?: Marker | null;
   onSelect?: (marker: Marker | null) => void;
-  /** The map goes here each time this is a new object. */
-  request?: MapFocus;
+  mapRef: RefObject<MapHandle | null>;
   /** Drawn beside the boxes of the active events. */
   areas?: MapArea[];
 }
@@ -42,12 +41,12 @@ export function LiveMap(props: LiveMapProps) {
     viewport,
     selected,
     onSelect,
-    request,
+    mapRef: map,
     areas: extraAreas,
     ...frame
   } = props;
   const t = useT();
-  const map = useRef<MapHandle>(null);
+
   const opening = useOpeningFocus();
   const { position, locate } = useDevicePosition();
   const { remember } = useLastRegion();
@@ -80,7 +79,6 @@ export function LiveMap(props: LiveMapProps) {
     });
   });
   useEffect(() => reveal(), [selected?.id]);
-  useEffect(() => request && map.current?.show(request), [request]);
 
   async function showMe() {
     const result = await locate();

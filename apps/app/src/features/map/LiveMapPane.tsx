@@ -1,8 +1,9 @@
 import type { MapFilter } from '@relief/domain/map/filter';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useLiveMap } from '../../data/useLiveMap';
 import type { MapViewport } from '../../ui/map/mapItem';
+import type { MapHandle } from '../../ui/map/MapView';
 import { LiveMap, type LiveMapProps } from './LiveMap';
 
 const EVERYTHING: MapFilter = {};
@@ -12,9 +13,11 @@ type LiveMapPaneProps = Partial<Omit<LiveMapProps, 'live' | 'viewport'>>;
 /** A live map that loads its own markers and fills its parent, for use beside other content. */
 export function LiveMapPane({ filter = EVERYTHING, onViewChange, ...rest }: LiveMapPaneProps) {
   const [viewport, setViewport] = useState<MapViewport>();
+  const mapRef = useRef<MapHandle>(null);
   const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
   return (
     <LiveMap
+      mapRef={mapRef}
       {...rest}
       live={live}
       filter={filter}

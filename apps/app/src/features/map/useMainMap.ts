@@ -1,11 +1,11 @@
 import { isOfKind } from '@relief/client/outbox/item';
 import { boxContains } from '@relief/domain/geo/box';
 import type { Marker } from '@relief/domain/live/change';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useLiveMap } from '../../data/useLiveMap';
 import { useOutbox } from '../../data/useOutbox';
-import type { MapFocus } from '../../ui/map/mapItem';
+import type { MapHandle } from '../../ui/map/MapView';
 import { useDisasters } from '../disasters';
 import { useMapState } from './MapProvider';
 
@@ -18,12 +18,12 @@ export function useMainMap() {
   const { filter, viewport, setViewport } = useMapState();
   const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
   const [chosen, onSelect] = useState<Marker | null>(null);
-  const [request, setRequest] = useState<MapFocus>();
+  const mapRef = useRef<MapHandle>(null);
 
   const disasters = useDisasters().data?.events;
   const showDisaster = useEffectEvent((eventId: string | undefined) => {
     const disaster = disasters?.find(({ id }) => id === eventId);
-    if (disaster) setRequest({ box: disaster.bbox });
+    if (disaster) mapRef.current?.show({ box: disaster.bbox });
   });
   useEffect(() => showDisaster(filter.eventId), [filter.eventId]);
 
@@ -34,7 +34,7 @@ export function useMainMap() {
     const { lat, lng } = ownPost.input.body;
     const inSight =
       viewport && viewport.zoom >= REGION_ZOOM && boxContains(viewport.box, { lat, lng });
-    if (!inSight) setRequest({ center: { lat, lng }, zoom: OWN_POST_ZOOM });
+    if (!inSight) mapRef.current?.show({ center: { lat, lng }, zoom: OWN_POST_ZOOM });
   });
   useEffect(() => showOwnPost(), [ownPost?.id]);
 
@@ -44,7 +44,7 @@ export function useMainMap() {
     filter,
     viewport,
     onViewChange: setViewport,
-    request,
+    mapRef,
     onSelect,
     /** As it now stands. One that has left the map is null, unless a cluster may hold it. */
     selected: current ?? (live.clusters.length > 0 ? chosen : null),

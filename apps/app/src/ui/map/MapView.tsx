@@ -7,7 +7,6 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useMemo,
   useState,
   type ReactNode,
   type Ref,
@@ -19,12 +18,12 @@ import { MapCanvas } from '../../platform/map/MapCanvas';
 import { clampZoom } from '../../platform/map/projection';
 import { IconButton } from '../IconButton';
 import { radius, space, useTheme } from '../theme';
-import { toCanvasArea } from './areas';
 import { isOneSpot, type Group } from './clustering';
 import { pinFace } from './faces';
 import type { MapArea, MapFocus, MapItem, MapPin, MapViewport } from './mapItem';
 import { SpotDialog } from './SpotDialog';
 import { StreetsContext } from './streets';
+import { useCanvasAreas } from './useCanvasAreas';
 import { useCanvasMarkers } from './useCanvasMarkers';
 import { cameraFor, useViewport, type MapInset } from './useViewport';
 
@@ -74,10 +73,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const { colors, scheme } = useTheme();
   const { size, viewport, onLayout, show } = useViewport(props.focus, inset);
   const { markers, groups } = useCanvasMarkers({ ...props, items, clusters }, viewport, size);
-  const canvasAreas = useMemo(
-    () => areas.map((area) => toCanvasArea(area, colors.info)),
-    [areas, colors],
-  );
+  const canvasAreas = useCanvasAreas(areas);
   const [spot, setSpot] = useState<Group>();
 
   function move(focus: MapFocus) {

@@ -37,9 +37,9 @@ export function BrowserMarker({ map, marker, button, onMove }: BrowserMarkerProp
     onMove?.({ lat: dropped.lat, lng: wrapLongitude(dropped.lng) });
   });
   useEffect(() => {
-    const { unsubscribe } = placed.addTo(map).on('dragend', () => onDragEnd());
+    const dragging = placed.addTo(map).on('dragend', () => onDragEnd());
     return () => {
-      unsubscribe();
+      dragging.unsubscribe();
       placed.remove();
     };
   }, [placed, map]);

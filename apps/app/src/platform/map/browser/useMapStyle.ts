@@ -34,13 +34,13 @@ function useStreetStyle(map: MapLibreMap, streets: StreetMap, scheme: Scheme) {
 
   // An online style paints its own background, which would hide the base map when its tiles fail.
   useEffect(() => {
-    const { unsubscribe } = map.on('error', () =>
+    const failures = map.on('error', () =>
       setStyle((shown) => {
         const layers = shown?.layers.filter(({ type }) => type !== 'background') ?? [];
         return shown && layers.length < shown.layers.length ? { ...shown, layers } : shown;
       }),
     );
-    return unsubscribe;
+    return () => failures.unsubscribe();
   }, [map]);
 
   return style;

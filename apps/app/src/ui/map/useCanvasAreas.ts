@@ -1,9 +1,11 @@
 import { boxWidth } from '@relief/domain/geo/box';
+import { useMemo } from 'react';
 
 import type { CanvasArea } from '../../platform/map/types';
+import { useTheme } from '../theme';
 import type { MapArea } from './mapItem';
 
-export function toCanvasArea(area: MapArea, defaultColor: string): CanvasArea {
+function toCanvasArea(area: MapArea, defaultColor: string): CanvasArea {
   const { id, color = defaultColor } = area;
   if ('outline' in area) return { id, color, outline: area.outline };
   const [west, south, , north] = area.box;
@@ -15,4 +17,9 @@ export function toCanvasArea(area: MapArea, defaultColor: string): CanvasArea {
     { lat: north, lng: west },
   ];
   return { id, color, outline };
+}
+
+export function useCanvasAreas(areas: MapArea[]): CanvasArea[] {
+  const { info } = useTheme().colors;
+  return useMemo(() => areas.map((area) => toCanvasArea(area, info)), [areas, info]);
 }
