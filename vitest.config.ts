@@ -21,7 +21,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{packages/*/src,apps/server/src,scripts,bench}/**/*.test.ts'],
+          include: ['{packages/*/src,apps/*/src,scripts,bench}/**/*.test.ts'],
           exclude,
           ...deadlines(1),
         },

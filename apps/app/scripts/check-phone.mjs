@@ -17,7 +17,7 @@ const NATIVE_LIBRARIES = [
 /** WatermelonDB needs its own copy of simdjson on iOS; burnt is plain JavaScript on Android. */
 const IOS_ONLY_LIBRARIES = ['@nozbe/simdjson', 'burnt'];
 /** Configures the build, and has no code that the app calls. */
-const BUILD_ONLY_LIBRARIES = ['expo-build-properties', 'expo-status-bar'];
+const BUILD_ONLY_LIBRARIES = ['expo-build-properties'];
 
 const appFolder = join(import.meta.dirname, '..');
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));

@@ -5,8 +5,8 @@ export type ScreenParams = {
   SignUp: undefined;
   Recover: undefined;
   LocationPermission: undefined;
-  ChooseServer: { address?: string } | undefined;
-  FirstAdministrator: { code: string };
+  ChooseServer: { url?: string } | undefined;
+  FirstAdministrator: undefined;
 
   Map: undefined;
   List: undefined;
@@ -38,7 +38,6 @@ export type ScreenParams = {
   Outbox: undefined;
   Profile: undefined;
   Feedback: undefined;
-  Language: undefined;
   DeleteAccount: undefined;
   NotFound: undefined;
 };

@@ -9,8 +9,10 @@ export interface Navigator {
   replace: (...destination: Destination) => void;
   /** Goes to the map when there is nothing to go back to. */
   back: () => void;
-  /** Forgets the history and starts again, as after signing in or out. */
+  /** Forgets the history and starts again, as after signing out. */
   restart: (...destination: Destination) => void;
+  /** Closes the screens of the way in, and returns to what sent the user there, or to the map. */
+  enter: () => void;
   /** Changes this screen's own params, and with them its URL. */
   setParams: (params: Record<string, string | undefined>) => void;
 }

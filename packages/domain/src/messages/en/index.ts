@@ -1,10 +1,13 @@
+import { accounts } from './accounts';
 import { disasters } from './disasters';
 import { errors } from './errors';
 import { format } from './format';
 import { imports } from './imports';
+import { inbox } from './inbox';
 import { intake } from './intake';
 import { location } from './location';
 import { map } from './map';
+import { menu } from './menu';
 import { navigation } from './navigation';
 import { outbox } from './outbox';
 import { requests } from './requests';
@@ -18,6 +21,9 @@ import { ui } from './ui';
 /** The source catalogue. Every other language has the same keys. */
 export const english = {
   ...errors,
+  ...menu,
+  ...inbox,
+  ...accounts,
   ...imports,
   ...intake,
   ...navigation,

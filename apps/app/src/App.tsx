@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DataProvider } from './data/DataProvider';
+import { useNow } from './data/useNow';
+import { MapProvider } from './features/map/MapProvider';
+import { NowContext } from './i18n/useFormat';
+import { AppNavigator } from './navigation/AppNavigator';
+import { SystemBars } from './platform/SystemBars';
+import { ToastHost } from './platform/ToastHost';
+import { ConfirmProvider } from './ui/confirm';
+
+export function App() {
+  return (
+    <SafeAreaProvider>
+      <SystemBars />
+      <DataProvider>
+        <NowProvider>
+          <ConfirmProvider>
+            <MapProvider>
+              <AppNavigator />
+            </MapProvider>
+          </ConfirmProvider>
+        </NowProvider>
+      </DataProvider>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}
+
+function NowProvider({ children }: { children: ReactNode }) {
+  return <NowContext value={useNow()}>{children}</NowContext>;
+}

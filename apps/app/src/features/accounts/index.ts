@@ -1,0 +1,3 @@
+export { DemoRoles } from './DemoRoles';
+export { PendingNotice } from './PendingNotice';
+export { useSignOut } from './useSignOut';

@@ -1,0 +1,2 @@
+export { ScreenViews } from './ScreenViews';
+export { useTrack } from './useTrack';

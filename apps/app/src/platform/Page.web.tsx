@@ -1,0 +1,37 @@
+import { useEffect, useRef } from 'react';
+
+import type { PageProps } from './Page';
+
+const STYLE = { flex: 1, flexDirection: 'column', minHeight: 0, outline: 'none' } as const;
+
+/** Does for a screen what loading a page would: hides the last one, takes the focus, names the tab. */
+export function Page({ isFocused, appName, children }: PageProps) {
+  const ref = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    const page = ref.current;
+    if (!isFocused || !page) return undefined;
+    if (!page.contains(document.activeElement)) page.focus({ preventScroll: true });
+
+    const nameTab = () => {
+      const heading = page.querySelector('h1')?.textContent;
+      const title = heading && heading !== appName ? `${heading} · ${appName}` : appName;
+      if (document.title !== title) document.title = title;
+    };
+    nameTab();
+    const observer = new MutationObserver(nameTab);
+    observer.observe(page, { subtree: true, childList: true, characterData: true });
+    return () => observer.disconnect();
+  }, [isFocused, appName]);
+
+  return (
+    <main ref={ref} tabIndex={-1} style={{ ...STYLE, display: isFocused ? 'flex' : 'none' }}>
+      {children}
+    </main>
+  );
+}
+
+/** A browser remembers that a module failed to load until the page is loaded again. */
+export function reloadPage(): void {
+  location.reload();
+}

@@ -1,0 +1,1 @@
+export const LINK_FRAGMENT = location.hash.slice(1);
