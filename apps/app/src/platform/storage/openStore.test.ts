@@ -1,8 +1,18 @@
 import 'fake-indexeddb/auto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import type { Store, StoreName } from '@relief/client/storage/store';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { openStore as openWatermelonStore } from './openStore';
 import { openStore as openIndexedDbStore } from './openStore.web';
+
+// Under Node, WatermelonDB's SQLite adapter keeps its files in the working folder.
+const folder = mkdtempSync(join(tmpdir(), 'relief-'));
+process.chdir(folder);
+afterAll(() => rmSync(folder, { recursive: true }));
 
 describe.each([
   ['WatermelonDB', openWatermelonStore],
