@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from './data/DataProvider';
 import { useNow } from './data/useNow';
 import { MapProvider } from './features/map/MapProvider';
+import { DutyReporter } from './features/responders/DutyReporter';
 import { NowContext } from './i18n/useFormat';
 import { AppNavigator } from './navigation/AppNavigator';
 import { SystemBars } from './platform/SystemBars';
@@ -15,6 +16,7 @@ export function App() {
     <SafeAreaProvider>
       <SystemBars />
       <DataProvider>
+        <DutyReporter />
         <NowProvider>
           <ConfirmProvider>
             <MapProvider>

@@ -11,7 +11,7 @@ export type ScreenParams = {
   Map: undefined;
   List: undefined;
   PostStatus: undefined;
-  NewRequest: undefined;
+  NewRequest: { from?: string } | undefined;
   EditRequest: { id: string };
   Request: { id: string };
   Messages: { id: string };
@@ -19,8 +19,8 @@ export type ScreenParams = {
   Responder: { id: string };
   Place: { id: string };
 
-  Respond: undefined;
-  Dashboard: undefined;
+  Respond: { request?: string } | undefined;
+  Dashboard: { request?: string } | undefined;
   TakeCall: undefined;
   NeedsLocation: undefined;
   Import: { kind?: string } | undefined;

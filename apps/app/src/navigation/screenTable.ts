@@ -1,5 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileText from 'lucide-react-native/icons/file-text';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Inbox from 'lucide-react-native/icons/inbox';
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
@@ -18,6 +20,20 @@ export const screenTable: ScreenTable = {
     path: 'list',
     load: () => import('../features/map/ListScreen'),
     link: { icon: List, label: 'nav.list', tab: 'everyone' },
+    preload: true,
+  },
+  Respond: {
+    path: 'respond',
+    load: () => import('../features/responders/RespondScreen'),
+    access: ['responder'],
+    link: { icon: HandHelping, label: 'nav.respond', tab: ['responder'], side: true },
+    preload: true,
+  },
+  MyPosts: {
+    path: 'my-posts',
+    load: () => import('../features/posts/MyPostsScreen'),
+    access: 'signed_in',
+    link: { icon: FileText, label: 'nav.myPosts', side: true },
     preload: true,
   },
   Events: {
@@ -42,6 +58,38 @@ export const screenTable: ScreenTable = {
     load: () => import('../features/outbox/OutboxScreen'),
     link: { icon: CloudUpload, label: 'nav.outbox' },
     preload: true,
+  },
+  PostStatus: {
+    path: 'statuses/new',
+    load: () => import('../features/statuses/PostStatusScreen'),
+    access: 'signed_in',
+    preload: true,
+  },
+  Status: { path: 'statuses/:id', load: () => import('../features/statuses/StatusScreen') },
+  NewRequest: {
+    path: 'requests/new',
+    load: () => import('../features/requests/NewRequestScreen'),
+    preload: true,
+  },
+  Request: {
+    path: 'requests/:id',
+    load: () => import('../features/requests/RequestScreen'),
+    preload: true,
+  },
+  EditRequest: {
+    path: 'requests/:id/edit',
+    load: () => import('../features/requests/EditRequestScreen'),
+    preload: true,
+  },
+  Messages: {
+    path: 'requests/:id/messages',
+    load: () => import('../features/messages/MessagesScreen'),
+    access: 'signed_in',
+    preload: true,
+  },
+  Responder: {
+    path: 'responders/:id',
+    load: () => import('../features/responders/ResponderScreen'),
   },
   NewEvent: {
     path: 'events/new',

@@ -11,6 +11,7 @@ interface Question {
   message?: string;
   /** Shown as a warning above the message. */
   warning?: string;
+  warningAction?: { label: string; onPress: () => void };
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
@@ -64,7 +65,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
             </>
           }
         >
-          {question.warning ? <Notice tone="warning" message={question.warning} /> : null}
+          {question.warning ? (
+            <Notice tone="warning" message={question.warning} action={question.warningAction} />
+          ) : null}
           {question.message ? <Text>{question.message}</Text> : null}
         </Dialog>
       )}

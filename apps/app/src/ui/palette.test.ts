@@ -1,3 +1,5 @@
+import { describe, expect, it } from 'vitest';
+
 import { DARK, LIGHT, RESPONDER_COLORS, URGENCY_COLORS } from './palette';
 
 function luminance(color: string) {

@@ -47,3 +47,12 @@ export const verifyResponderRoute = {
   body: z.object({ verified: z.boolean() }),
   reply: responderSchema,
 } as const satisfies Route;
+
+export const moveResponderRoute = {
+  method: 'PUT',
+  path: '/api/me/responder/position',
+  summary: 'Report own position. It never changes the status, and off duty it is ignored.',
+  access: ['responder'],
+  body: z.object({ lat: latitude, lng: longitude }),
+  reply: responderSchema,
+} as const satisfies Route;

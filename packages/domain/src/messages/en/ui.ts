@@ -11,6 +11,7 @@ export const ui = {
   'ui.chooseOne': 'Choose one.',
   'ui.chooseDate': 'Choose a date',
   'ui.loading': 'Loading…',
+  'ui.savedCopy': 'Last updated {{time}}. It may have changed since.',
   'ui.tryAgain': 'Try again',
   'ui.errorTitle': 'This could not be loaded',
   'ui.offlineTitle': 'No connection',

@@ -1,0 +1,2 @@
+export { OfferDialog } from './OfferDialog';
+export { OfferList, useOffers } from './OfferList';

@@ -1,0 +1,127 @@
+import { refusalOf } from '@relief/domain/requests/actions';
+import { useState } from 'react';
+
+import type { Result } from '../../data/result';
+import { useOutbox } from '../../data/useOutbox';
+import { useQueue } from '../../data/useQueue';
+import { useRequest } from '../../data/useRequest';
+import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/confirm';
+import { EmptyState } from '../../ui/EmptyState';
+import { useZodForm } from '../../ui/form/useZodForm';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { DescriptionField, NeedFields, PlaceField, PrivateFields } from './form/RequestFields';
+import {
+  type RequestContent,
+  type RequestFormOutput,
+  requestFormSchema,
+  toEdit,
+  toFormValues,
+} from './form/requestForm';
+import { SubmitProblem } from './form/SubmitProblem';
+import { useEmergencyNotice } from './useEmergencyNotice';
+import { withWaitingSteps } from './waitingSteps';
+
+export default function EditRequestScreen({ id }: { id: string }) {
+  const t = useT();
+  const navigator = useNavigator();
+  const queue = useQueue();
+  const outbox = useOutbox();
+  const query = useRequest(id);
+  const { unsent } = query;
+  const request = query.data && withWaitingSteps(query.data, query.steps);
+
+  // Both go to the same form, so that what is typed survives the request being sent meanwhile.
+  if (unsent) {
+    const { body } = unsent.input;
+    return (
+      <EditForm
+        request={body}
+        forSomeoneElse={Boolean(body.onBehalfOf)}
+        save={(edit) => outbox.edit(unsent.id, edit)}
+      />
+    );
+  }
+  if (request && !refusalOf('edit', request.state, request.standing)) {
+    return (
+      <EditForm
+        request={request}
+        forSomeoneElse={request.forSomeoneElse}
+        save={(body) => queue('edit', { params: { id }, body })}
+      />
+    );
+  }
+  return (
+    <Screen title={t('requests.editTitle')}>
+      {request ? (
+        <EmptyState
+          title={t('requests.cannotEdit')}
+          message={t('requests.cannotEditWhy')}
+          action={{
+            label: t('requests.open'),
+            onPress: () => navigator.replace('Request', { id }),
+          }}
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
+    </Screen>
+  );
+}
+
+interface EditFormProps {
+  request: RequestContent;
+  forSomeoneElse: boolean;
+  save: (edit: ReturnType<typeof toEdit>) => Promise<Result<unknown>>;
+}
+
+function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
+  const t = useT();
+  const navigator = useNavigator();
+  const confirm = useConfirm();
+  const acceptsNotice = useEmergencyNotice();
+  const [original] = useState(request);
+  const form = useZodForm(requestFormSchema, toFormValues(original));
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function submit(values: RequestFormOutput) {
+    const edit = toEdit(original, values);
+    if (edit.urgency === 'life_threatening' && !(await acceptsNotice())) return;
+    const result = await save(edit);
+    if (result.ok) navigator.back();
+    else form.setError('root', { message: result.failure.message });
+  }
+
+  async function leave() {
+    const question = {
+      title: t('requests.dropChangesTitle'),
+      confirmLabel: t('requests.dropChanges'),
+    };
+    if (!isDirty || (await confirm(question))) navigator.back();
+  }
+
+  return (
+    <Screen
+      title={t('requests.editTitle')}
+      onBack={leave}
+      footer={
+        <>
+          <SubmitProblem form={form} />
+          <Button
+            label={t('requests.saveChanges')}
+            busy={isSubmitting}
+            onPress={form.handleSubmit(submit)}
+          />
+        </>
+      }
+    >
+      <NeedFields form={form} />
+      <DescriptionField form={form} />
+      <PlaceField form={form} forSomeoneElse={forSomeoneElse} />
+      <PrivateFields form={form} />
+    </Screen>
+  );
+}

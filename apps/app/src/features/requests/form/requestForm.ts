@@ -1,0 +1,93 @@
+import { PERIODS } from '@relief/domain/limits';
+import type { HelpRequest } from '@relief/domain/requests/request';
+import { newRequestSchema, requestContent, type RequestEdit } from '@relief/domain/requests/routes';
+import type { DefaultValues, UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+
+const PLACE = { lat: true, lng: true, address: true } as const;
+
+const placeSchema = requestContent.pick(PLACE);
+
+/** One field for the point and its address, which is null until the user has a place. */
+export const locationField = placeSchema
+  .nullable()
+  .pipe(z.object(placeSchema.shape, 'requests.locationMissing'));
+
+/** The server's own rules, with the place gathered into one field. */
+export const requestFormSchema = newRequestSchema
+  .omit({ ...PLACE, id: true, writtenAt: true })
+  .extend({ location: locationField });
+
+export type RequestFormInput = z.input<typeof requestFormSchema>;
+export type RequestFormOutput = z.output<typeof requestFormSchema>;
+export type RequestFormValues = DefaultValues<RequestFormInput>;
+export type RequestForm = UseFormReturn<RequestFormInput, unknown, RequestFormOutput>;
+
+export const EMPTY_REQUEST: RequestFormValues = {
+  urgency: 'medium',
+  headcount: 1,
+  description: '',
+  privateDetails: '',
+  needs: [],
+  onBehalfOf: null,
+  location: null,
+};
+
+export function toRequestBody({ location, ...fields }: RequestFormOutput) {
+  return { ...fields, ...location };
+}
+
+/** What a request says, whether it came from the server or waits in the outbox. */
+export type RequestContent = Pick<HelpRequest, keyof typeof requestContent.shape>;
+
+export function toFormValues(request: RequestContent): RequestFormValues {
+  const { category, urgency, headcount, description, lat, lng } = request;
+  return {
+    category,
+    urgency,
+    headcount,
+    description,
+    privateDetails: request.privateDetails ?? '',
+    needs: request.needs ?? [],
+    location: { lat, lng, address: request.address ?? null },
+  };
+}
+
+/** Only what the user changed, so that an edit never moves the pin or undoes another's edit. */
+export function toEdit(
+  before: RequestContent,
+  { location, ...after }: RequestFormOutput,
+): RequestEdit {
+  const saved = { ...before, needs: before.needs ?? [] };
+  const moved = location.lat !== before.lat || location.lng !== before.lng;
+  const differs = (one: unknown, other: unknown) =>
+    JSON.stringify(one ?? null) !== JSON.stringify(other ?? null);
+  const fields = [
+    'category',
+    'urgency',
+    'headcount',
+    'description',
+    'privateDetails',
+    'needs',
+  ] as const;
+  const changed = fields.filter((field) => differs(saved[field], after[field]));
+  return {
+    ...Object.fromEntries(changed.map((field) => [field, after[field]])),
+    ...(moved && { lat: location.lat, lng: location.lng }),
+    ...(differs(before.address, location.address) && { address: location.address ?? null }),
+  };
+}
+
+export interface RequestDraft {
+  values: RequestFormValues;
+  /** When the place was chosen, in milliseconds on the device's clock. */
+  locatedAt: number;
+}
+
+/** The writer may have moved since, so their own bare position is asked for again. */
+export function restoreDraft({ values, locatedAt }: RequestDraft, now: number): RequestFormValues {
+  const stillHolds =
+    Boolean(values.onBehalfOf || values.location?.address) ||
+    now - locatedAt <= PERIODS.positionFixCurrent;
+  return { ...EMPTY_REQUEST, ...values, location: stillHolds ? values.location : null };
+}

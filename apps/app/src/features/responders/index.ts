@@ -1,0 +1,2 @@
+export { describeEquipment } from './describeEquipment';
+export { ResponderPane } from './ResponderScreen';

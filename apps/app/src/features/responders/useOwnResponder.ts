@@ -1,0 +1,24 @@
+import { hasRole } from '@relief/domain/accounts/roles';
+import type { Point } from '@relief/domain/geo/point';
+import type { Responder } from '@relief/domain/responders/responder';
+import { getResponderRoute } from '@relief/domain/responders/routes';
+
+import { useRouteQuery } from '../../data/useRouteQuery';
+import { useSession } from '../../data/useSession';
+
+/** The signed-in responder's own status, position and equipment. */
+export function useOwnResponder() {
+  const { user } = useSession();
+  const enabled = hasRole(user, 'responder');
+  const query = useRouteQuery(
+    getResponderRoute,
+    { params: { id: user?.id ?? '' } },
+    { enabled, persist: true },
+  );
+  return enabled ? query : { ...query, data: undefined };
+}
+
+/** Where a responder is. Off duty, the last position says nothing about that. */
+export function dutyPosition({ status, lat, lng }: Responder): Point | null {
+  return status === 'offline' || lat === null || lng === null ? null : { lat, lng };
+}

@@ -1,0 +1,121 @@
+import { boxAround } from '@relief/domain/geo/box';
+import { publicPoint } from '@relief/domain/geo/point';
+import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
+import { getStatusRoute } from '@relief/domain/statuses/routes';
+import type { Status } from '@relief/domain/statuses/status';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+
+import { useChanges } from '../../data/useChanges';
+import { useRouteQuery } from '../../data/useRouteQuery';
+import { useFormat } from '../../i18n/useFormat';
+import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
+import { Fact } from '../../ui/Fact';
+import { IconTile } from '../../ui/Icon';
+import { joinFacts } from '../../ui/joinFacts';
+import { STREET_ZOOM } from '../../ui/map/mapItem';
+import { MapView } from '../../ui/map/MapView';
+import { PRESET_ICONS } from '../../ui/meanings';
+import { Notice } from '../../ui/Notice';
+import { personName } from '../../ui/personName';
+import { QueryState } from '../../ui/QueryState';
+import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const WATCHED_RADIUS_KM = 1;
+
+function StatusDetail({ id, ...frame }: Embedding & { id: string }) {
+  const t = useT();
+  const navigator = useNavigator();
+  const query = useRouteQuery(getStatusRoute, { params: { id } }, { persist: true });
+  const status = query.data;
+  useChanges(
+    status?.current ? ALL_MAPS_CHANNEL : null,
+    (changes) => changes.some((change) => change.id === id) && void query.refetch(),
+    { box: status && boxAround(publicPoint(status), WATCHED_RADIUS_KM) },
+  );
+  return (
+    <DetailFrame
+      {...frame}
+      title={t('statuses.one')}
+      banner={<SavedCopyNotice query={query} />}
+      footer={
+        status?.mine && (
+          <Button label={t('statuses.update')} onPress={() => navigator.open('PostStatus')} />
+        )
+      }
+    >
+      {status ? (
+        <StatusFacts status={status} showsMap={!frame.embedded} />
+      ) : (
+        <QueryState query={query} />
+      )}
+    </DetailFrame>
+  );
+}
+
+function StatusFacts({ status, showsMap }: { status: Status; showsMap: boolean }) {
+  const t = useT();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { id, preset, author, lat, lng, placeId } = status;
+  const label = t(`preset.${preset}`);
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <IconTile icon={PRESET_ICONS[preset]} />
+          <Stack grow gap="none">
+            <Text variant="heading">{label}</Text>
+            <Text variant="small" muted>
+              {joinFacts(
+                author.displayName && personName(author, t),
+                t(`userType.${author.userType}`),
+                format.ago(status.writtenAt),
+              )}
+            </Text>
+          </Stack>
+        </Row>
+        {status.note ? <Text selectable>{status.note}</Text> : null}
+      </Card>
+      {!status.current && <Notice tone="info" message={t('statuses.replaced')} />}
+      {status.hidden && <Notice tone="warning" message={t('statuses.hidden')} />}
+      {showsMap && (
+        <MapView
+          still
+          height={200}
+          label={t('statuses.mapLabel')}
+          items={[{ id, lat, lng, label, look: { type: 'status', preset } }]}
+          focus={{ center: { lat, lng }, zoom: STREET_ZOOM - 1 }}
+        />
+      )}
+      {status.address ? <Fact icon={Lock} text={status.address} /> : null}
+      <Fact
+        muted
+        icon={Info}
+        text={t(status.mine ? 'statuses.approximate' : 'statuses.unverified')}
+      />
+      {placeId ? (
+        <Button
+          variant="secondary"
+          label={t('statuses.openPlace')}
+          onPress={() => navigator.open('Place', { id: placeId })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export default function StatusScreen({ id }: { id: string }) {
+  return <StatusDetail id={id} />;
+}
+
+/** The same detail beside a map. */
+export function StatusPane(props: { id: string; onClose?: () => void }) {
+  return <StatusDetail {...props} embedded />;
+}

@@ -1,0 +1,1 @@
+export { StatusPane } from './StatusScreen';
