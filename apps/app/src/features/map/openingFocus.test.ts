@@ -1,4 +1,5 @@
 import { boxContains } from '@relief/domain/geo/box';
+import { expect, test } from 'vitest';
 
 import { openingFocus } from './openingFocus';
 

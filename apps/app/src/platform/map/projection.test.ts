@@ -1,5 +1,6 @@
 import { boxContains } from '@relief/domain/geo/box';
 import fc from 'fast-check';
+import { expect, test } from 'vitest';
 
 import { fromRegion, toRegion } from './native/region';
 import { cameraForBox, isSameCamera, toPixel, toPoint, visibleBox } from './projection';

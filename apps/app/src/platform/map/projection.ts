@@ -88,3 +88,11 @@ export function isSameCamera(first: Camera, second: Camera): boolean {
   const { x, y } = toPixel(first.center, second, { width: 0, height: 0 });
   return Math.abs(first.zoom - second.zoom) < 0.01 && Math.hypot(x, y) < 1;
 }
+
+/** The nearest camera that shows nothing above or below the world, as every map insists. */
+export function keepOnWorld({ center, zoom: wanted }: Camera, size: Size): Camera {
+  const zoom = clampZoom(Math.max(wanted, zoomForSpan(360, size.height)));
+  const edge = size.height / 2 / worldPixels(zoom);
+  const lat = clamp(center.lat, latitudeAt(1 - edge), latitudeAt(edge));
+  return { center: { lat, lng: center.lng }, zoom };
+}

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { expect, test } from 'vitest';
 
 import { groupMarkers, isOneSpot } from './clustering';
 import type { MapItem } from './mapItem';

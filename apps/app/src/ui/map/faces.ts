@@ -60,9 +60,18 @@ export function clusterFace(count: number, critical: boolean, colors: Colors): M
   };
 }
 
+export function selectionRing(colors: Colors) {
+  return { outline: colors.onPrimary, halo: colors.primary };
+}
+
 export function pinFace(colors: Colors): MarkerFace {
-  const { primary: fill, onPrimary: ink } = colors;
-  return { shape: 'pin', icon: Crosshair, fill, outline: ink, ink, halo: fill };
+  return {
+    shape: 'pin',
+    icon: Crosshair,
+    fill: colors.primary,
+    ink: colors.onPrimary,
+    ...selectionRing(colors),
+  };
 }
 
 /** The device's own position. */

@@ -8,7 +8,7 @@ import { toPixel } from '../../platform/map/projection';
 import type { CanvasMarker, Size } from '../../platform/map/types';
 import { useTheme } from '../theme';
 import { groupMarkers } from './clustering';
-import { clusterFace, faceOf, hereFace } from './faces';
+import { clusterFace, faceOf, hereFace, selectionRing } from './faces';
 import type { MapItem, MapViewport } from './mapItem';
 
 interface Content {
@@ -40,7 +40,7 @@ export function useCanvasMarkers(content: Content, viewport: MapViewport, size: 
   const markers: CanvasMarker[] = [
     ...shown.map((item) => ({
       ...item,
-      face: { ...faceOf(item.look, colors), halo: item === selected ? colors.primary : undefined },
+      face: { ...faceOf(item.look, colors), ...(item === selected && selectionRing(colors)) },
     })),
     ...groups.map(({ id, lat, lng, count, critical }) => ({
       id,

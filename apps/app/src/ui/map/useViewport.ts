@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import { cameraForBox, shiftPoint, visibleBox } from '../../platform/map/projection';
+import { cameraForBox, keepOnWorld, shiftPoint, visibleBox } from '../../platform/map/projection';
 import type { Camera, Size } from '../../platform/map/types';
 import { STREET_ZOOM, type MapFocus, type MapViewport } from './mapItem';
 
@@ -35,7 +35,8 @@ export function useViewport(focus: MapFocus, inset: MapInset) {
   const focusKey = JSON.stringify(focus);
   const [moved, setMoved] = useState<{ from: string; to: MapFocus }>();
 
-  const { center, zoom } = cameraFor(moved?.from === focusKey ? moved.to : focus, size, inset);
+  const wanted = cameraFor(moved?.from === focusKey ? moved.to : focus, size, inset);
+  const { center, zoom } = keepOnWorld(wanted, size);
   const { lat, lng } = center;
   const viewport = useMemo<MapViewport>(() => {
     const camera = { center: { lat, lng }, zoom };
