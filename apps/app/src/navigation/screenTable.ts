@@ -6,6 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import Menu from 'lucide-react-native/icons/menu';
+import Route from 'lucide-react-native/icons/route';
 
 import type { ScreenTable } from './screenEntry';
 
@@ -95,6 +96,12 @@ export const screenTable: ScreenTable = {
     path: 'events/new',
     load: () => import('../features/disasters/NewDisasterScreen'),
     access: ['coordinator', 'admin'],
+  },
+  StreetMap: {
+    path: 'street-map',
+    load: () => import('../features/tiles/StreetMapScreen'),
+    access: ['admin'],
+    link: { icon: Route, label: 'tiles.title' },
   },
   Feedback: { path: 'feedback', load: () => import('../features/menu/FeedbackScreen') },
 

@@ -6,6 +6,7 @@ import { SplitView } from '../../ui/SplitView';
 import { Divider, Row } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { DetailPane, hasDetailPane } from './DetailPane';
 import { FilterBar } from './FilterBar';
 import { Freshness } from './Freshness';
 import { InfoWindow } from './InfoWindow';
@@ -37,6 +38,7 @@ export function WideMap() {
       <Divider />
       <Freshness banner live={map.live} />
       <SplitView
+        end={chosen && hasDetailPane(chosen) && <DetailPane marker={chosen} onClose={close} />}
         start={
           <MarkerList
             list={list}
@@ -47,7 +49,7 @@ export function WideMap() {
         }
       >
         <LiveMap {...map} />
-        {map.selected && (
+        {map.selected && !hasDetailPane(map.selected) && (
           <View style={styles.info}>
             <InfoWindow marker={map.selected} onClose={close} />
           </View>
