@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { installableApp } from './web/installableApp';
+import { installableApp } from './web/installableApp.mts';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 /** `x.web.ts` wins over `x.ts`, here and inside React Native libraries. */
@@ -9,17 +9,25 @@ const extensions = [...SOURCE_EXTENSIONS.map((end) => `.web${end}`), ...SOURCE_E
 /** burnt publishes JSX in `.js` files. */
 const moduleTypes = { '.js': 'jsx' } as const;
 
+const alias = [
+  { find: 'react-native', replacement: 'react-native-web' },
+  // The same icons as plain SVG, which keeps react-native-svg out of the first download.
+  { find: /^lucide-react-native\/icons\/(.+)/, replacement: 'lucide-react/dist/esm/icons/$1.mjs' },
+];
+
 const DEVELOPMENT_SERVER = 'http://127.0.0.1:8080';
 
 export default defineConfig(({ mode }) => ({
   root: `${import.meta.dirname}/web`,
   plugins: [react(), installableApp()],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: { alias, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
     outDir: `${import.meta.dirname}/../../dist/web`,
     emptyOutDir: true,
+    // Read by `npm run check:size`.
+    manifest: true,
     reportCompressedSize: false,
     // The map library is one large chunk, loaded after the first screen.
     chunkSizeWarningLimit: 1500,

@@ -1,7 +1,7 @@
 // Checks what can be checked of the phone app without Xcode or the Android SDK.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -27,13 +27,22 @@ function run(command, ...parameters) {
   return execFileSync(command, parameters, { cwd: appFolder, env, encoding: 'utf8' });
 }
 
+/** Generates the projects afresh beside the committed ones, which keep their local build files. */
 function checkProjectsMatchConfig() {
-  const changes = () =>
-    run('git', 'status', '--short', ...PLATFORMS) + run('git', 'diff', '--', ...PLATFORMS);
-  const before = changes();
-  run('npx', 'expo', 'prebuild', '--no-install', '--no-clean');
-  assert.equal(changes(), before, 'android/ and ios/ did not match app.config.js: commit the diff');
-  console.log('The native projects match app.config.js');
+  const fresh = join(appFolder, '.expo', 'prebuild');
+  rmSync(fresh, { recursive: true, force: true });
+  for (const source of ['package.json', 'app.config.js', 'index.ts', 'assets']) {
+    cpSync(join(appFolder, source), join(fresh, source), { recursive: true });
+  }
+  run('npx', 'expo', 'prebuild', fresh, '--no-install');
+  const read = (folder, file) => readFileSync(join(folder, file));
+  const files = run('git', 'ls-files', ...PLATFORMS)
+    .trim()
+    .split('\n');
+  const stale = files.filter((file) => !read(appFolder, file).equals(read(fresh, file)));
+  rmSync(fresh, { recursive: true });
+  assert.deepEqual(stale, [], `Run "npx expo prebuild --no-install" to update ${stale.join(', ')}`);
+  console.log(`The ${files.length} files of the native projects match app.config.js`);
 }
 
 function checkAutolinking(platform) {

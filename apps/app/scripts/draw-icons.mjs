@@ -24,12 +24,12 @@ function drawIcon({ scale = 1, ground = false, cornerRadius = 0, plain = false }
 }
 
 const PICTURES = [
-  ['assets/icon.png', 1024, { ground: true, scale: 0.9 }],
-  ['assets/icon-foreground.png', 1024, { scale: 0.62 }],
-  ['assets/icon-monochrome.png', 1024, { scale: 0.62, plain: true }],
-  ['assets/icon-notification.png', 96, { scale: 1.1, plain: true }],
-  ['web/public/icon-192.png', 192, { ground: true, scale: 0.85 }],
-  ['web/public/icon-512.png', 512, { ground: true, scale: 0.85 }],
+  { file: 'assets/icon.png', size: 1024, ground: true, scale: 0.9 },
+  { file: 'assets/icon-foreground.png', size: 1024, scale: 0.62 },
+  { file: 'assets/icon-monochrome.png', size: 1024, scale: 0.62, plain: true },
+  { file: 'assets/icon-notification.png', size: 96, scale: 1.1, plain: true },
+  { file: 'web/public/icon-192.png', size: 192, ground: true, scale: 0.85 },
+  { file: 'web/public/icon-512.png', size: 512, ground: true, scale: 0.85 },
 ];
 
 const appFolder = `${import.meta.dirname}/..`;
@@ -37,7 +37,7 @@ await writeFile(`${appFolder}/web/public/icon.svg`, drawIcon({ ground: true, cor
 
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
-for (const [file, size, form] of PICTURES) {
+for (const { file, size, ...form } of PICTURES) {
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`<style>*{margin:0}svg{display:block}</style>${drawIcon(form)}`);
   await page.screenshot({ path: `${appFolder}/${file}`, omitBackground: true });

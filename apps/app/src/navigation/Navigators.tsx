@@ -1,12 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-
+import { createStackNavigator, createTabNavigator } from '../platform/navigators';
 import { frameScreen } from './ScreenFrame';
 import { HOME, isSection, screens } from './screens';
 import { TabBar } from './TabBar';
 
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+const Tabs = createTabNavigator();
 
 const framed = screens.map((screen) => ({ name: screen.name, component: frameScreen(screen) }));
 const sections = framed.filter(({ name }) => isSection(name));
