@@ -11,6 +11,8 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 const alias = [
   { find: 'react-native', replacement: 'react-native-web' },
+  // Its CommonJS build requires all of react-native-web, which would then load with the first screen.
+  { find: /^@shopify\/flash-list$/, replacement: '@shopify/flash-list/src/FlashList.ts' },
   // The same icons as plain SVG, which keeps react-native-svg out of the first download.
   { find: /^lucide-react-native\/icons\/(.+)/, replacement: 'lucide-react/dist/esm/icons/$1.mjs' },
 ];
