@@ -21,6 +21,7 @@ export const ERROR_STATUS = {
   suspended: 403,
   wrong_password: 403,
   link_used: 403,
+  wrong_recovery_code: 403,
   not_found: 404,
   name_taken: 409,
   id_taken: 409,

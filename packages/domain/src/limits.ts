@@ -47,6 +47,7 @@ export const TEXT_LENGTHS = {
   privateDetails: 1000,
   message: 1000,
   offerNote: 280,
+  reason: 280,
   feedback: 2000,
   passwordMinimum: 8,
   password: 200,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { phoneField } from '../fields';
 import type { Route } from '../route';
 
 export const configSchema = z.object({
@@ -17,4 +18,12 @@ export const getConfigRoute = {
   summary: 'What the app needs to know of this server',
   access: 'public',
   reply: configSchema,
+} as const satisfies Route;
+
+export const setEmergencyNumberRoute = {
+  method: 'PUT',
+  path: '/api/admin/emergency-number',
+  summary: 'Set the number that the emergency notice names, or clear it',
+  access: ['admin'],
+  body: z.object({ emergencyNumber: phoneField }),
 } as const satisfies Route;

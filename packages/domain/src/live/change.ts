@@ -37,7 +37,16 @@ export type Marker = z.infer<typeof markerSchema>;
 
 /** Says that a record which is not on the map has changed. The reader fetches it. */
 export const signalSchema = z.object({
-  type: z.enum(['message', 'offer', 'assignment', 'notification', 'account', 'intake']),
+  type: z.enum([
+    'message',
+    'member',
+    'offer',
+    'reading',
+    'assignment',
+    'notification',
+    'account',
+    'intake',
+  ]),
   id: z.string(),
   /** An assignment's or offer's state, or a notification's kind. */
   state: z.string(),

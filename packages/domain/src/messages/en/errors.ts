@@ -6,6 +6,7 @@ export const errors = {
   'error.pending_approval': 'Your account is pending approval by an administrator.',
   'error.suspended': 'This account is suspended. Contact the people who run this server.',
   'error.wrong_password': 'That password is not right.',
+  'error.wrong_recovery_code': 'That name and recovery code do not match.',
   'error.link_used': 'This link has been used or is no longer valid.',
   'error.not_found': 'This could not be found.',
   'error.name_taken': 'That name is taken. "{{suggestion}}" is free.',

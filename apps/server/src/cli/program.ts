@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+
+import { addAdminCommands } from './admin';
+import { addServeCommand } from './serve';
+
+export function createProgram(): Command {
+  const program = new Command('reliefmap').description(
+    'A live, open map of statuses, help requests and responders in a disaster',
+  );
+  addServeCommand(program);
+  addAdminCommands(program);
+  return program;
+}

@@ -1,0 +1,25 @@
+import type { Migration } from '../migration';
+import { createAccounts } from './accounts';
+import { createAdmin } from './admin';
+import { createAssignments } from './assignments';
+import { createChangeLog } from './change-log';
+import { createDisasters } from './disasters';
+import { createInbox } from './inbox';
+import { createRequests } from './requests';
+import { createResponders } from './responders';
+import { createStatuses } from './statuses';
+import { createThreads } from './threads';
+
+/** Applied in this order and recorded by name. A released one never changes: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  'change-log': createChangeLog,
+  accounts: createAccounts,
+  disasters: createDisasters,
+  requests: createRequests,
+  statuses: createStatuses,
+  responders: createResponders,
+  threads: createThreads,
+  assignments: createAssignments,
+  inbox: createInbox,
+  admin: createAdmin,
+};

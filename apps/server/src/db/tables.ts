@@ -1,0 +1,41 @@
+import type { Generated } from 'kysely';
+
+import type { AuditRow, FeedbackRow } from './rows/admin';
+import type { AssignmentRow } from './rows/assignments';
+import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
+import type { DisasterRow } from './rows/disasters';
+import type { NotificationRow } from './rows/inbox';
+import type {
+  ClaimRow,
+  ContactReadingRow,
+  OperationRow,
+  RequestHistoryRow,
+  RequestRow,
+} from './rows/requests';
+import type { ResponderRow } from './rows/responders';
+import type { StatusRow } from './rows/statuses';
+import type { MessageRow, OfferRow, ThreadMemberRow } from './rows/threads';
+
+export interface Tables {
+  migrations: { name: string };
+  meta: MetaRow;
+  changes: ChangeColumns & { seq: Generated<number> };
+  unnumbered_changes: ChangeColumns & { id: Generated<number> };
+  users: UserRow;
+  tokens: TokenRow;
+  disasters: DisasterRow;
+  requests: RequestRow;
+  request_history: RequestHistoryRow;
+  claims: ClaimRow;
+  operations: OperationRow;
+  contact_readings: ContactReadingRow;
+  statuses: StatusRow;
+  responders: ResponderRow;
+  messages: MessageRow;
+  thread_members: ThreadMemberRow;
+  offers: OfferRow;
+  assignments: AssignmentRow;
+  notifications: NotificationRow;
+  audit_log: AuditRow;
+  feedback: FeedbackRow;
+}

@@ -1,0 +1,37 @@
+import type { Clock } from './clock';
+import { openDatabase, type Database, type Storage } from './db/database';
+import type { Feature } from './feature';
+import { accounts } from './features/accounts/index';
+import { admin } from './features/admin/index';
+import { assignments } from './features/assignments/index';
+import { audit } from './features/audit/index';
+import { config } from './features/config/index';
+import { disasters } from './features/disasters/index';
+import { feedback } from './features/feedback/index';
+import { inbox } from './features/inbox/index';
+import { requests } from './features/requests/index';
+import { responders } from './features/responders/index';
+import { statuses } from './features/statuses/index';
+import { threads } from './features/threads/index';
+
+/** Reactions run in this order. The inbox is last, so that a deletion leaves nothing in it. */
+export const FEATURES: readonly Feature[] = [
+  config,
+  accounts,
+  admin,
+  audit,
+  feedback,
+  disasters,
+  statuses,
+  requests,
+  responders,
+  assignments,
+  threads,
+  inbox,
+];
+
+/** The database with every feature listening, for the server and for commands alike. */
+export function openFeatureDatabase(storage: Storage, clock: Clock = Date.now): Promise<Database> {
+  const listeners = FEATURES.flatMap((feature) => feature.reactions ?? []);
+  return openDatabase(storage, clock, listeners);
+}

@@ -1,0 +1,47 @@
+import { hasRole } from '@relief/domain/accounts/roles';
+import { PERIODS } from '@relief/domain/limits';
+
+import { toActor } from '../../auth/actor';
+import type { AssignmentRow } from '../../db/rows/assignments';
+import type { Transaction } from '../../db/transaction';
+import type { Timer } from '../../feature';
+import type { Reactions } from '../../reactions';
+import { endAssignment, lockAssignment, selectPending } from './commands';
+
+async function endAll(tx: Transaction, rows: AssignmentRow[], state: 'expired' | 'withdrawn') {
+  for (const { id } of rows) {
+    const { request, assignment } = await lockAssignment(tx, id);
+    if (assignment.state === 'pending') await endAssignment(tx, assignment, request, state, null);
+  }
+}
+
+export const expireAssignments: Timer = async ({ database, clock }) => {
+  const due = await selectPending(database.read)
+    .where('created_at', '<=', clock() - PERIODS.assignmentAnswer)
+    .limit(50)
+    .execute();
+  if (due.length > 0) await database.write((tx) => endAll(tx, due, 'expired'));
+  return due.length > 0;
+};
+
+async function withdrawFrom(tx: Transaction, responderId: string): Promise<void> {
+  const pending = await selectPending(tx.db).where('responder_id', '=', responderId).execute();
+  await endAll(tx, pending, 'withdrawn');
+}
+
+/** A pending assignment ends when its request or its responder is no longer there for it. */
+export const assignmentReactions: Reactions<Transaction> = {
+  async requestChanged(tx, { before, after, actor }) {
+    if (before.state !== 'open' || (after.state === 'open' && !after.hidden)) return;
+    const pending = await selectPending(tx.db)
+      .where('request_id', '=', after.id)
+      .executeTakeFirst();
+    if (!pending) return;
+    const state = after.responder_id === pending.responder_id ? 'accepted' : 'withdrawn';
+    await endAssignment(tx, pending, after, state, actor);
+  },
+  async accountChanged(tx, { after }) {
+    if (after.suspended || !hasRole(toActor(after), 'responder')) await withdrawFrom(tx, after.id);
+  },
+  accountDeleted: (tx, { user }) => withdrawFrom(tx, user.id),
+};

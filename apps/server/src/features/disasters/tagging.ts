@@ -1,0 +1,38 @@
+import { smallestContaining } from '@relief/domain/disasters/disaster';
+import { Refusal } from '@relief/domain/errors';
+import type { Point } from '@relief/domain/geo/point';
+import { publicPoint } from '@relief/domain/geo/point';
+
+import type { Queries } from '../../db/engine';
+import { presentDisaster } from './commands';
+
+interface Post extends Point {
+  eventId?: string | null;
+}
+
+/** Loads what it takes to give each of these posts its event, or none. */
+export async function loadTagger(
+  db: Queries,
+  posts: readonly Post[],
+): Promise<(post: Post) => string | null | Refusal> {
+  const named = [...new Set(posts.flatMap((post) => post.eventId ?? []))];
+  const rows = await db
+    .selectFrom('disasters')
+    .selectAll()
+    .where((row) => {
+      const isActive = row('ended_at', 'is', null);
+      return named.length > 0 ? isActive.or('id', 'in', named) : isActive;
+    })
+    .execute();
+  const disasters = rows.map(presentDisaster);
+  const active = disasters.filter((disaster) => disaster.active);
+
+  return (post) => {
+    if (post.eventId === null) return null;
+    const chosen = disasters.find(({ id }) => id === post.eventId);
+    if (post.eventId && !chosen) return new Refusal('invalid', { field: 'eventId' });
+    // An event may close while a post waits in an outbox, which is no reason to refuse the post.
+    // The tag is public, so it comes from the public point.
+    return chosen?.active ? chosen.id : (smallestContaining(active, publicPoint(post))?.id ?? null);
+  };
+}

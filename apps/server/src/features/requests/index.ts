@@ -1,0 +1,20 @@
+import type { Feature } from '../../feature';
+import { eraseRequests, reopenClaims } from './account-reactions';
+import { registerRequestReads, registerRequestWrites } from './routes';
+import { fireRequestTimers } from './timers';
+
+export { changeRequest, renewed } from './change';
+export { claimRequest } from './claim';
+export { createRequest, createRequests, type Submission } from './create';
+export { lockRequest, readRequest, requestMarker, requireAction, standingOf } from './rows';
+export { cancelRequest, confirmRequest, fulfilRequest, markEnRoute, releaseRequest } from './steps';
+export { loadRequestViewer, needsOf, requireVisible, viewRequest, viewRequests } from './view';
+
+export const requests: Feature = {
+  routes(router, services) {
+    registerRequestWrites(router, services);
+    registerRequestReads(router, services);
+  },
+  timers: [fireRequestTimers],
+  reactions: { accountDeleted: eraseRequests, accountChanged: reopenClaims },
+};

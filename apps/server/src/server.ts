@@ -1,0 +1,66 @@
+import { Refusal } from '@relief/domain/errors';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import { createAuthenticator } from './auth/tokens';
+import type { Clock } from './clock';
+import { readMeta } from './db/meta';
+import { FEATURES, openFeatureDatabase } from './features';
+import { replyWithError } from './http/error-replies';
+import { acceptEmptyJsonBodies } from './http/json-bodies';
+import { describeApi } from './http/openapi';
+import { Router } from './http/router';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { startTimers, type Timers } from './timers';
+
+export interface Server {
+  app: FastifyInstance;
+  router: Router;
+  services: Services;
+  timers: Timers;
+}
+
+/** Builds the server without listening. `app.close()` stops all of it. */
+export async function buildServer(settings: Settings, clock: Clock = Date.now): Promise<Server> {
+  const database = await openFeatureDatabase(settings, clock);
+  const app = Fastify({
+    logger: { level: settings.logLevel },
+    disableRequestLogging: true,
+    frameworkErrors: replyWithError,
+  });
+  // Hooks run in reverse order at closing, so the database outlives everything that uses it.
+  app.addHook('onClose', () => database.close());
+
+  const authenticate = createAuthenticator(database, clock);
+  const services: Services = { settings, clock, log: app.log, database, authenticate };
+
+  acceptEmptyJsonBodies(app);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) =>
+    replyWithError(new Refusal('not_found'), request, reply),
+  );
+  // Devices correct their clocks by this header.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('date', new Date(clock()).toUTCString());
+    done();
+  });
+
+  const router = new Router(app, authenticate);
+  for (const feature of FEATURES) feature.routes?.(router, services);
+
+  let apiDescription: string | undefined;
+  app.get('/api/openapi.json', (_request, reply) =>
+    reply.type('application/json').send((apiDescription ??= JSON.stringify(describeApi(router)))),
+  );
+  app.get('/health', async () => {
+    await readMeta(database.read, 'epoch');
+    return { status: 'ready' };
+  });
+
+  const timers = startTimers(
+    FEATURES.flatMap((feature) => feature.timers ?? []),
+    services,
+  );
+  app.addHook('onClose', () => timers.stop());
+  return { app, router, services, timers };
+}
