@@ -28,7 +28,7 @@ export function MessageBubble({
     <View style={[styles.entry, mine && styles.own]}>
       <View style={[styles.bubble, mine && styles.sent]}>
         <Text selectable color={mine ? 'onPrimary' : 'text'}>
-          {body || t('threads.erased')}
+          {body}
         </Text>
       </View>
       <Text variant="small" muted>

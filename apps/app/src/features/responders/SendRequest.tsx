@@ -20,6 +20,7 @@ export function SendRequest({ responder }: { responder: Responder }) {
   const mine = useMyRequests();
   const send = useRouteAction(sendToResponderRoute);
   const [sentIds, setSentIds] = useState<string[]>([]);
+  if (responder.status === 'offline') return <Notice message={t('responders.cannotSend')} />;
   if (!mine.data) return <QueryState query={mine} />;
 
   async function sendOne(id: string) {

@@ -49,6 +49,18 @@ export async function setResponder(
   return presentResponder(after, user, actor);
 }
 
+/** A position report that crosses a change of status must not undo it, or share a place off duty. */
+export async function moveResponder(
+  tx: Transaction,
+  actor: Actor,
+  point: Point,
+): Promise<Responder> {
+  const user = await lockActor(tx, actor);
+  const row = await readResponderRow(tx.db, user);
+  if (row.status === 'offline') return presentResponder(row, user, actor);
+  return setResponder(tx, actor, { status: row.status, ...point });
+}
+
 /** For an account that is no longer a responder: off the map, with no position kept. */
 export async function retireResponder(tx: Transaction, user: UserRow): Promise<void> {
   const before = await readResponderRow(tx.db, user);

@@ -1,5 +1,6 @@
 import {
   getResponderRoute,
+  moveResponderRoute,
   setResponderRoute,
   verifyResponderRoute,
 } from '@relief/domain/responders/routes';
@@ -8,7 +9,7 @@ import { toFlag } from '../../db/rows/core';
 import type { Feature } from '../../feature';
 import { changeAccount } from '../accounts/index';
 import { recordAudit } from '../audit/index';
-import { retireResponder, setResponder } from './commands';
+import { moveResponder, retireResponder, setResponder } from './commands';
 import { isActiveResponder, viewResponder } from './view';
 
 export { setResponder } from './commands';
@@ -18,6 +19,9 @@ export const responders: Feature = {
   routes(router, { database }) {
     router.handle(setResponderRoute, ({ user, body }) =>
       database.write((tx) => setResponder(tx, user, body)),
+    );
+    router.handle(moveResponderRoute, ({ user, body }) =>
+      database.write((tx) => moveResponder(tx, user, body)),
     );
     router.handle(getResponderRoute, ({ user, params }) =>
       viewResponder(database.read, params.id, user),

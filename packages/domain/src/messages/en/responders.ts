@@ -35,6 +35,7 @@ export const responders = {
   'responders.sendRequest': 'Send',
   'responders.sendRequestNamed': 'Send: {{request}}',
   'responders.requestSent': 'Sent to {{name}}. Nobody is coming until they claim it.',
+  'responders.cannotSend': 'They are off duty, so a request cannot be sent to them now.',
   'responders.sentFlag': 'Sent',
   'responders.noOpenRequest': 'You have no open request. Ask for help first, then send it to them.',
   'responders.askForHelp': 'Ask for help',

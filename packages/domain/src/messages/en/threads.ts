@@ -2,7 +2,6 @@ export const threads = {
   'threads.title': 'Messages',
   'threads.write': 'Write a message',
   'threads.send': 'Send',
-  'threads.you': 'You',
   'threads.audience':
     'Read only by the person who asked, the responder, and anyone shown here as having joined.',
   'threads.emptyTitle': 'No messages yet',
@@ -14,7 +13,6 @@ export const threads = {
   'threads.refused': 'Not sent: {{reason}}',
   'threads.retry': 'Send again',
   'threads.discard': 'Discard',
-  'threads.erased': 'This message was erased.',
   'threads.joinTitle': 'Join this conversation?',
   'threads.joinMessage': 'Its members will see that you joined.',
   'threads.join': 'Join',
