@@ -9,6 +9,7 @@ import { config } from './features/config/index';
 import { disasters } from './features/disasters/index';
 import { feedback } from './features/feedback/index';
 import { inbox } from './features/inbox/index';
+import { places } from './features/places/index';
 import { requests } from './features/requests/index';
 import { responders } from './features/responders/index';
 import { statuses } from './features/statuses/index';
@@ -25,6 +26,7 @@ export const FEATURES: readonly Feature[] = [
   statuses,
   requests,
   responders,
+  places,
   assignments,
   threads,
   inbox,

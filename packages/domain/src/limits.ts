@@ -47,6 +47,8 @@ export const TEXT_LENGTHS = {
   privateDetails: 1000,
   message: 1000,
   offerNote: 280,
+  placeName: 200,
+  placeSupplies: 500,
   reason: 280,
   feedback: 2000,
   passwordMinimum: 8,

@@ -5,10 +5,11 @@ import type { SelectQueryBuilder, Simplify } from 'kysely';
 export async function readPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   page: number,
+  size = PAGE_SIZE,
 ): Promise<{ rows: Simplify<Row>[]; more: boolean }> {
   const rows = await query
-    .limit(PAGE_SIZE + 1)
-    .offset(page * PAGE_SIZE)
+    .limit(size + 1)
+    .offset(page * size)
     .execute();
-  return { rows: rows.slice(0, PAGE_SIZE), more: rows.length > PAGE_SIZE };
+  return { rows: rows.slice(0, size), more: rows.length > size };
 }

@@ -5,6 +5,7 @@ import type { AssignmentRow } from './rows/assignments';
 import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
 import type { DisasterRow } from './rows/disasters';
 import type { NotificationRow } from './rows/inbox';
+import type { PlaceRow } from './rows/places';
 import type {
   ClaimRow,
   ContactReadingRow,
@@ -31,6 +32,7 @@ export interface Tables {
   contact_readings: ContactReadingRow;
   statuses: StatusRow;
   responders: ResponderRow;
+  places: PlaceRow;
   messages: MessageRow;
   thread_members: ThreadMemberRow;
   offers: OfferRow;

@@ -5,6 +5,7 @@ import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
 import { createInbox } from './inbox';
+import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
 import { createStatuses } from './statuses';
@@ -18,6 +19,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   requests: createRequests,
   statuses: createStatuses,
   responders: createResponders,
+  places: createPlaces,
   threads: createThreads,
   assignments: createAssignments,
   inbox: createInbox,

@@ -5,6 +5,7 @@ import type { Cancellation, RequestEdit, StepOptions } from '@relief/domain/requ
 import { isLive } from '@relief/domain/requests/vocabulary';
 
 import { lockActor, type Actor } from '../../auth/actor';
+import { definedColumns } from '../../db/defined-columns';
 import { toFlag } from '../../db/rows/core';
 import type { RequestRow } from '../../db/rows/requests';
 import type { Transaction } from '../../db/transaction';
@@ -97,7 +98,7 @@ export const cancelRequest = step<Cancellation>('cancel', async (tx, actor, row,
 function editedColumns(edit: RequestEdit): RequestPatch {
   const { lat, lng } = edit;
   const shown = lat === undefined || lng === undefined ? undefined : publicPoint({ lat, lng });
-  const columns: RequestPatch = {
+  return definedColumns<RequestRow>({
     category: edit.category,
     urgency: edit.urgency,
     headcount: edit.headcount,
@@ -110,8 +111,7 @@ function editedColumns(edit: RequestEdit): RequestPatch {
     lng,
     public_lat: shown?.lat,
     public_lng: shown?.lng,
-  };
-  return Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== undefined));
+  });
 }
 
 export const editRequest = step<RequestEdit>('edit', (tx, actor, row, edit) => {
