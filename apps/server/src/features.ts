@@ -14,6 +14,7 @@ import { requests } from './features/requests/index';
 import { responders } from './features/responders/index';
 import { statuses } from './features/statuses/index';
 import { threads } from './features/threads/index';
+import { tiles } from './features/tiles/index';
 
 /** Reactions run in this order. The inbox is last, so that a deletion leaves nothing in it. */
 export const FEATURES: readonly Feature[] = [
@@ -29,6 +30,7 @@ export const FEATURES: readonly Feature[] = [
   places,
   assignments,
   threads,
+  tiles,
   inbox,
 ];
 

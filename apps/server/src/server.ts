@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import { readMeta } from './db/meta';
 import { FEATURES, openFeatureDatabase } from './features';
 import { replyWithError } from './http/error-replies';
+import { acceptFileBodies } from './http/file-bodies';
 import { acceptEmptyJsonBodies } from './http/json-bodies';
 import { describeApi } from './http/openapi';
 import { Router } from './http/router';
@@ -35,6 +36,7 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
   const services: Services = { settings, clock, log: app.log, database, authenticate };
 
   acceptEmptyJsonBodies(app);
+  acceptFileBodies(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) =>
     replyWithError(new Refusal('not_found'), request, reply),

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { addAdminCommands } from './admin';
+import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
 
 export function createProgram(): Command {
@@ -9,5 +10,7 @@ export function createProgram(): Command {
   );
   addServeCommand(program);
   addAdminCommands(program);
+  const imports = program.command('import').description('load files');
+  addImportTilesCommand(imports);
   return program;
 }

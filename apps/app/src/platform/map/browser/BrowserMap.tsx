@@ -6,6 +6,7 @@ import { GROUND_COLORS } from '../groundColors';
 import { MAX_ZOOM, MIN_ZOOM } from '../projection';
 import type { MapCanvasProps } from '../types';
 import { BrowserMarkers } from './BrowserMarkers';
+import { routeTileRequest } from './onlineStyle';
 import { useMapCamera } from './useMapCamera';
 import { useMapStyle } from './useMapStyle';
 
@@ -24,6 +25,7 @@ function createMap(container: HTMLElement, { camera, still, label }: MapCanvasPr
     dragRotate: false,
     touchPitch: false,
     boxZoom: false,
+    transformRequest: routeTileRequest,
     attributionControl: { compact: false },
     locale: { 'Map.Title': label },
   });

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { GROUND_COLORS } from '../groundColors';
 import type { CanvasArea, MapCanvasProps } from '../types';
 import { baseStyle } from './baseStyle';
+import { onlineStyle } from './onlineStyle';
 
 type Scheme = MapCanvasProps['scheme'];
 
@@ -13,9 +14,7 @@ async function loadStreets(streets: StreetMap, scheme: Scheme) {
   if (streets.source === 'file') {
     return (await import('./streetStyle')).fileStyle(streets.path, scheme);
   }
-  const reply = await fetch(streets.styleUrl, { referrerPolicy: 'origin' });
-  const style = (await reply.json()) as StyleSpecification;
-  return Array.isArray(style.layers) ? style : undefined;
+  return onlineStyle(streets.styleUrl);
 }
 
 /** The street layers once they are known. A style that cannot be had leaves the base map alone. */
