@@ -1,5 +1,6 @@
 import type { Actor } from './auth/actor';
 import type { Queries } from './db/engine';
+import type { MarkerSource } from './db/marker-scan';
 import type { Transaction } from './db/transaction';
 import type { Router } from './http/router';
 import type { Reactions } from './reactions';
@@ -24,4 +25,5 @@ export interface Feature {
   timers?: readonly Timer[];
   reactions?: Reactions<Transaction>;
   channel?: PrivateChannel;
+  markers?: MarkerSource;
 }

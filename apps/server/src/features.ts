@@ -9,6 +9,8 @@ import { config } from './features/config/index';
 import { disasters } from './features/disasters/index';
 import { feedback } from './features/feedback/index';
 import { inbox } from './features/inbox/index';
+import { map } from './features/map/index';
+import { nearby } from './features/nearby/index';
 import { places } from './features/places/index';
 import { requests } from './features/requests/index';
 import { responders } from './features/responders/index';
@@ -28,6 +30,8 @@ export const FEATURES: readonly Feature[] = [
   requests,
   responders,
   places,
+  map,
+  nearby,
   assignments,
   threads,
   tiles,

@@ -10,6 +10,9 @@ import { acceptFileBodies } from './http/file-bodies';
 import { acceptEmptyJsonBodies } from './http/json-bodies';
 import { describeApi } from './http/openapi';
 import { Router } from './http/router';
+import { Feed } from './live/feed';
+import { MapIndex } from './live/map-index/map-index';
+import { startLive } from './live/start-live';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { startTimers, type Timers } from './timers';
@@ -33,7 +36,16 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
   app.addHook('onClose', () => database.close());
 
   const authenticate = createAuthenticator(database, clock);
-  const services: Services = { settings, clock, log: app.log, database, authenticate };
+  const services: Services = {
+    settings,
+    clock,
+    log: app.log,
+    database,
+    authenticate,
+    feed: new Feed(database),
+    mapIndex: new MapIndex(clock),
+    markerSources: FEATURES.flatMap((feature) => feature.markers ?? []),
+  };
 
   acceptEmptyJsonBodies(app);
   acceptFileBodies(app);
@@ -49,6 +61,7 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
 
   const router = new Router(app, authenticate);
   for (const feature of FEATURES) feature.routes?.(router, services);
+  await startLive(router, services, FEATURES);
 
   let apiDescription: string | undefined;
   app.get('/api/openapi.json', (_request, reply) =>

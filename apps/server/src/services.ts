@@ -3,6 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Authenticate } from './auth/tokens';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { MarkerSource } from './db/marker-scan';
+import type { Feed } from './live/feed';
+import type { MapIndex } from './live/map-index/map-index';
 import type { Settings } from './settings';
 
 /** What a running server hands to each feature. */
@@ -12,4 +15,7 @@ export interface Services {
   log: FastifyBaseLogger;
   database: Database;
   authenticate: Authenticate;
+  feed: Feed;
+  mapIndex: MapIndex;
+  markerSources: readonly MarkerSource[];
 }

@@ -43,6 +43,7 @@ export const ERROR_STATUS = {
   last_administrator: 409,
   already_handled: 409,
   too_many_uploads: 409,
+  view_too_large: 409,
   too_large: 413,
   file_too_large: 413,
   rate_limited: 429,

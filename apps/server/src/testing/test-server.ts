@@ -59,7 +59,10 @@ export async function startTestServer(overrides: SettingsInput = {}) {
     async advance(milliseconds: number) {
       offset += milliseconds;
       await server.timers.runDue();
+      await server.services.feed.catchUp();
     },
+    /** Resolves once the map and the feed show every write that has been answered. */
+    settle: () => server.services.feed.catchUp(),
     /** Stops and keeps the data; `start` brings it back on the same port. */
     stop,
     start,

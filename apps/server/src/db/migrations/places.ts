@@ -24,4 +24,5 @@ export const createPlaces: Migration = async (db) => {
     .execute();
   await db.schema.createIndex('places_by_position').on('places').columns(['lat', 'lng']).execute();
   await db.schema.createIndex('places_by_creator').on('places').columns(['created_by']).execute();
+  await db.schema.createIndex('places_by_age').on('places').columns(['confirmed_at']).execute();
 };

@@ -71,6 +71,11 @@ export const createRequests: Migration = async (db) => {
     .where(sql<boolean>`responder_id is not null`)
     .execute();
   await db.schema
+    .createIndex('requests_by_age')
+    .on('requests')
+    .columns(['state', 'updated_at', 'public_lat', 'public_lng'])
+    .execute();
+  await db.schema
     .createIndex('requests_by_timer')
     .on('requests')
     .columns(['due_at'])

@@ -14,4 +14,9 @@ export const createResponders: Migration = async (db) => {
     .addColumn('updated_at', 'bigint', required)
     .addColumn('version', 'integer', required)
     .execute();
+  await db.schema
+    .createIndex('responders_by_age')
+    .on('responders')
+    .columns(['updated_at'])
+    .execute();
 };

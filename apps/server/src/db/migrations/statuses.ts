@@ -37,6 +37,12 @@ export const createStatuses: Migration = async (db) => {
     .where(sql<boolean>`replaced_at is null`)
     .execute();
   await db.schema
+    .createIndex('current_statuses_by_age')
+    .on('statuses')
+    .columns(['written_at', 'public_lat', 'public_lng'])
+    .where(sql<boolean>`replaced_at is null`)
+    .execute();
+  await db.schema
     .createIndex('statuses_to_fade')
     .on('statuses')
     .columns(['replaced_at'])

@@ -15,6 +15,7 @@ import type { PlaceRow } from '../../db/rows/places';
 import { withinBox } from '../../db/within-box';
 import type { Feature } from '../../feature';
 import { changePlace, placeColumns, readPlace, savePlaces, selectPlaces } from './commands';
+import { placeMarkers } from './markers';
 import { presentPlace } from './view';
 
 export { changePlace, readPlace, savePlaces, selectPlaces } from './commands';
@@ -52,4 +53,5 @@ export const places: Feature = {
       await change(user, params.id, { removed: 1 });
     });
   },
+  markers: placeMarkers,
 };

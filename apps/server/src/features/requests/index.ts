@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature';
 import { eraseRequests, reopenClaims } from './account-reactions';
+import { requestMarkers } from './markers';
 import { registerRequestReads, registerRequestWrites } from './routes';
 import { fireRequestTimers } from './timers';
 
@@ -17,4 +18,5 @@ export const requests: Feature = {
   },
   timers: [fireRequestTimers],
   reactions: { accountDeleted: eraseRequests, accountChanged: reopenClaims },
+  markers: requestMarkers,
 };

@@ -10,6 +10,7 @@ import type { Feature } from '../../feature';
 import { changeAccount } from '../accounts/index';
 import { recordAudit } from '../audit/index';
 import { moveResponder, retireResponder, setResponder } from './commands';
+import { responderMarkers } from './markers';
 import { isActiveResponder, viewResponder } from './view';
 
 export { setResponder } from './commands';
@@ -43,4 +44,5 @@ export const responders: Feature = {
       await tx.db.deleteFrom('responders').where('user_id', '=', user.id).execute();
     },
   },
+  markers: responderMarkers,
 };

@@ -10,6 +10,7 @@ import { People } from '../../auth/people';
 import { readPage } from '../../db/page';
 import type { Feature } from '../../feature';
 import { eraseStatuses, fadeStatuses, postStatus, selectStatuses } from './commands';
+import { statusMarkers } from './markers';
 import { presentStatus, seesPrivateStatus } from './view';
 
 export { changeStatus, postStatus, readCurrentStatus } from './commands';
@@ -42,4 +43,5 @@ export const statuses: Feature = {
   },
   timers: [fadeStatuses],
   reactions: { accountDeleted: eraseStatuses },
+  markers: statusMarkers,
 };

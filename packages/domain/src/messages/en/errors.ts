@@ -34,6 +34,7 @@ export const errors = {
   'error.too_large': 'That is more than the server accepts at once.',
   'error.rate_limited': 'Too many attempts. Wait a moment and try again.',
   'error.internal': 'The server ran into a fault. Try again.',
+  'error.view_too_large': 'There are too many old posts here. Zoom in or choose a shorter age.',
   'error.unavailable': 'The server cannot do this right now. Try again shortly.',
 
   'invalid.field': '{{field}}: {{problem}}',

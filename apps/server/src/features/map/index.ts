@@ -1,0 +1,41 @@
+import { WORLD } from '@relief/domain/geo/box';
+import { getMapRoute, LAST_MAP_PAGE, listMarkersRoute } from '@relief/domain/map/routes';
+import { PAGE_SIZE } from '@relief/domain/paging';
+
+import type { Feature } from '../../feature';
+import { sendJson } from '../../http/send-json';
+import { toJsonArray } from '../../live/logged-change';
+import { MapView } from '../../live/map-index/map-view';
+import { MarkerList } from '../../live/map-index/marker-list';
+import { pruneChanges } from '../../live/pruning';
+import { olderMarkers, reachesPastIndex } from './older-markers';
+
+export const map: Feature = {
+  routes(router, services) {
+    const { feed, mapIndex } = services;
+    const readOlder = olderMarkers(services);
+
+    router.handle(getMapRoute, async ({ query, reply }) => {
+      const { bbox = WORLD, zoom = Infinity } = query;
+      // Taken first: what changes during the read is then sent again, which does no harm.
+      const { cursor } = feed;
+      const view = new MapView(bbox, zoom);
+      if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => view.add(entry));
+      const { markers, clusters } = view.draw(mapIndex.select(query), mapIndex.now());
+      return sendJson(
+        reply,
+        `{"cursor":"${cursor}","markers":${toJsonArray(markers)},"clusters":${JSON.stringify(clusters)}}`,
+      );
+    });
+
+    router.handle(listMarkersRoute, async ({ query, reply }) => {
+      const { bbox = WORLD, page } = query;
+      const list = new MarkerList(bbox, { offset: page * PAGE_SIZE, limit: PAGE_SIZE });
+      if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => list.add(entry));
+      const { markers, total } = list.read(mapIndex.select(query), mapIndex.now());
+      const more = page < LAST_MAP_PAGE && total > (page + 1) * PAGE_SIZE;
+      return sendJson(reply, `{"markers":${toJsonArray(markers)},"total":${total},"more":${more}}`);
+    });
+  },
+  timers: [pruneChanges],
+};
