@@ -44,7 +44,7 @@ export class TestLink {
   private readonly inFlight = new Set<Promise<unknown>>();
 
   constructor(
-    private readonly serverUrl: () => string,
+    private readonly serverUrl: string,
     private readonly clock: Clock,
   ) {}
 
@@ -86,7 +86,7 @@ export class TestLink {
   openSocket(url: string): Socket {
     this.socketsOpened += 1;
     if (this.sockets === 'refused') throw new Error('No route to the server');
-    const socket = new WebSocket(this.serverUrl().replace('http', 'ws') + new URL(url).pathname);
+    const socket = new WebSocket(this.serverUrl.replace('http', 'ws') + new URL(url).pathname);
     this.openSockets.add(socket);
     socket.on('close', () => this.openSockets.delete(socket));
     return {
@@ -103,7 +103,7 @@ export class TestLink {
   }
 
   private reachServer(path: string, init: RequestInit): Promise<Response> {
-    const exchange = this.forward(this.serverUrl() + path, { ...init, signal: null })
+    const exchange = this.forward(this.serverUrl + path, { ...init, signal: null })
       .then(async (response) => new Response((await response.text()) || null, response))
       .finally(() => this.inFlight.delete(exchange));
     this.inFlight.add(exchange);

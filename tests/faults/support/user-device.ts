@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
+import { routeUrl, type WireInput } from '@relief/client/api/route-url';
 import { Client } from '@relief/client/client';
 import { LiveMap } from '@relief/client/map/live-map';
 import { ManualClock } from '@relief/client/testing/manual-clock';
 import { createTestDevice } from '@relief/client/testing/test-device';
 import type { UserType } from '@relief/domain/accounts/roles';
-import { signInRoute, signUpRoute } from '@relief/domain/accounts/routes';
+import { signInRoute, signOutRoute, signUpRoute } from '@relief/domain/accounts/routes';
 import type { Route } from '@relief/domain/route';
+import type { TestServer } from '@relief/server/testing/test-server';
 
 import { TestLink } from './link';
 
@@ -19,11 +21,6 @@ export const MAP_VIEW = { box: [-96, 29, -95, 30.5], zoom: 9, filter: {} } as co
 
 export function requestBody(description = 'Drinking water for four people') {
   return { category: 'water', urgency: 'high', headcount: 4, description, ...HOUSTON } as const;
-}
-
-export interface Backend {
-  url(): string;
-  now(): number;
 }
 
 /** One person's device: the real client on storage that outlives it, behind its own link. */
@@ -38,15 +35,15 @@ export class UserDevice {
   name = '';
 
   constructor(
-    private readonly backend: Backend,
+    private readonly server: Pick<TestServer, 'url' | 'now'>,
     random = Math.random,
   ) {
-    this.clock = new ManualClock(() => backend.now());
-    this.link = new TestLink(() => backend.url(), this.networkClock);
+    this.clock = new ManualClock(() => server.now());
+    this.link = new TestLink(server.url, this.networkClock);
     this.device = createTestDevice(this.link, { clock: this.clock, random });
   }
 
-  /** Opens the app, or another tab of it. Once stopped, it can no longer write to storage. */
+  /** Opens the app, or another tab of it. Once killed, it never hears another reply. */
   async openTab(): Promise<Client & { kill(): void }> {
     let isAlive = true;
     const untilKilled = <Value>(value: Value) =>
@@ -88,6 +85,20 @@ export class UserDevice {
   get token(): string | undefined {
     const { state } = this.client.session;
     return state.status === 'signed_in' ? state.token : undefined;
+  }
+
+  /** Asks the server as this user, past the link and its faults. */
+  async read(route: Route, input: WireInput = {}) {
+    const headers = this.token ? { authorization: `Bearer ${this.token}` } : {};
+    const response = await fetch(this.server.url + routeUrl(route, input), { headers });
+    if (!response.ok) throw new Error(`${route.path}: ${await response.text()}`);
+    return response.json();
+  }
+
+  /** Ends the token on the server, without the device knowing. */
+  async expireToken(): Promise<void> {
+    const headers = { authorization: `Bearer ${this.token}` };
+    await fetch(this.server.url + signOutRoute.path, { method: signOutRoute.method, headers });
   }
 
   openMap(view = MAP_VIEW): LiveMap {

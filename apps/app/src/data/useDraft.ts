@@ -46,9 +46,13 @@ export function useDraft<Draft>(name: string) {
       save(draft: Draft): void {
         if (!isSharedDevice(client)) void store(JSON.stringify(draft));
       },
-      clear: () => void store(undefined),
+      clear(): void {
+        void store(undefined);
+        // The form may have been started before signing in.
+        if (accountId) stores.drafts.remove(`viewer ${name}`).catch(() => undefined);
+      },
     };
-  }, [client, accountId, key]);
+  }, [client, accountId, key, name]);
 
   const isLoaded = loaded?.key === key;
   return { isLoaded, draft: isLoaded ? loaded.draft : undefined, ...actions };

@@ -1,4 +1,4 @@
-import type { Kind, QueueInput } from '@relief/client/outbox/kinds';
+import { isPostKind, type Kind, type QueueInput } from '@relief/client/outbox/kinds';
 import type { Queued } from '@relief/client/outbox/outbox';
 import { useCallback, useRef } from 'react';
 
@@ -16,7 +16,8 @@ export function useQueue() {
 
   return useCallback(
     async <K extends Kind>(kind: K, input: QueueInput<K>): Promise<Result<Queued>> => {
-      const slot = `${kind} ${JSON.stringify('params' in input ? input.params : null)}`;
+      // A post can be reworded under its id. A step with other values is another step.
+      const slot = kind + JSON.stringify(isPostKind(kind) ? { ...input, body: null } : input);
       const id = input.body.id ?? unsettledIds.current.get(slot) ?? newId();
       unsettledIds.current.delete(slot);
       const result = await toResult(outbox.queue(kind, input, id), t);
