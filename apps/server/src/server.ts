@@ -1,4 +1,3 @@
-import { Refusal } from '@relief/domain/errors';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { createAuthenticator } from './auth/tokens';
@@ -13,6 +12,8 @@ import { Router } from './http/router';
 import { Feed } from './live/feed';
 import { MapIndex } from './live/map-index/map-index';
 import { startLive } from './live/start-live';
+import { httpOptions } from './operations/http-options';
+import { prepareApp } from './operations/prepare-app';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { startTimers, type Timers } from './timers';
@@ -26,12 +27,8 @@ export interface Server {
 
 /** Builds the server without listening. `app.close()` stops all of it. */
 export async function buildServer(settings: Settings, clock: Clock = Date.now): Promise<Server> {
+  const app = Fastify({ ...httpOptions(settings), frameworkErrors: replyWithError });
   const database = await openFeatureDatabase(settings, clock);
-  const app = Fastify({
-    logger: { level: settings.logLevel },
-    disableRequestLogging: true,
-    frameworkErrors: replyWithError,
-  });
   // Hooks run in reverse order at closing, so the database outlives everything that uses it.
   app.addHook('onClose', () => database.close());
 
@@ -50,14 +47,12 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
   acceptEmptyJsonBodies(app);
   acceptFileBodies(app);
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler((request, reply) =>
-    replyWithError(new Refusal('not_found'), request, reply),
-  );
   // Devices correct their clocks by this header.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('date', new Date(clock()).toUTCString());
     done();
   });
+  await prepareApp(app, settings, database);
 
   const router = new Router(app, authenticate);
   for (const feature of FEATURES) feature.routes?.(router, services);

@@ -1,8 +1,9 @@
+import { describeFailure } from './describe-failure';
 import { createProgram } from './program';
 
 try {
   await createProgram().parseAsync();
 } catch (error) {
-  console.error(`reliefmap: ${error instanceof Error ? error.message : String(error)}`);
-  process.exitCode = 1;
+  // A server that failed halfway through starting may have left timers running.
+  process.stderr.write(`reliefmap: ${describeFailure(error)}\n`, () => process.exit(1));
 }

@@ -1,13 +1,18 @@
 import { Option, type Command } from 'commander';
+import * as z from 'zod';
 
 import type { Database } from '../db/database';
 import { openFeatureDatabase } from '../features';
 import { settingsSchema, type Settings } from '../settings';
 
+function variableOf(flag: string): string {
+  return `RELIEF_${flag.toUpperCase().replaceAll('-', '_')}`;
+}
+
 /** A flag that can also be given as a variable: `--database-url` as `RELIEF_DATABASE_URL`. */
 export function option(flags: string, description: string): Option {
   const created = new Option(flags, description);
-  return created.env(`RELIEF_${created.name().toUpperCase().replaceAll('-', '_')}`);
+  return created.env(variableOf(created.name()));
 }
 
 /** Adds a subcommand with the flags that all of them take. */
@@ -19,16 +24,24 @@ export function addCommand(parent: Command, usage: string, description: string):
     .addOption(option('--database-url <url>', 'use PostgreSQL in place of SQLite'));
 }
 
-export function readSettings(options: unknown): Settings {
-  const result = settingsSchema.safeParse(options);
+export function readSettings(options: object): Settings {
+  // An empty variable, as an unfilled template leaves, is one that was not set.
+  const given = Object.entries(options).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const flag = String(issue?.path[0]).replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-  throw new Error(`--${flag}: ${issue?.message}`);
+  throw new Error(`--${flag} (${variableOf(flag)}): ${issue?.message}`);
+}
+
+/** For a flag that takes no value. Commander alone would read a variable set to "no" as yes. */
+export function isSwitchedOn(command: Command, flag: string): boolean {
+  if (command.getOptionValueSource(flag) !== 'env') return command.getOptionValue(flag) === true;
+  return z.stringbool().catch(false).parse(process.env[variableOf(flag)]);
 }
 
 export async function withDatabase<Result>(
-  options: unknown,
+  options: object,
   work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const database = await openFeatureDatabase(readSettings(options));

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { addAdminCommands } from './admin';
+import { addBackupCommands } from './backup';
 import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
 
@@ -10,6 +11,7 @@ export function createProgram(): Command {
   );
   addServeCommand(program);
   addAdminCommands(program);
+  addBackupCommands(program);
   const imports = program.command('import').description('load files');
   addImportTilesCommand(imports);
   return program;

@@ -1,30 +1,73 @@
-import type { Command } from 'commander';
+import type { AddressInfo } from 'node:net';
 
+import type { Command } from 'commander';
+import type { FastifyInstance } from 'fastify';
+
+import { errorCodeOf } from '../db/engine';
 import { createSetupCode } from '../features/admin/index';
+import { findAddresses } from '../operations/addresses';
+import { stopOnSignals } from '../operations/shutdown';
+import { welcomeText } from '../operations/welcome';
 import { buildServer, type Server } from '../server';
 import type { Settings } from '../settings';
 import { addCommand, option, readSettings } from './options';
 
+const SERVER_OPTIONS = {
+  '--port <port>': 'port to listen on (default: 8080)',
+  '--host <host>': 'address to listen on; 0.0.0.0 lets other devices in (default: 127.0.0.1)',
+  '--public-url <url>': 'the address that people use, for the printed links and QR code',
+  '--tls-cert <file>': 'serve HTTPS with this PEM certificate chain',
+  '--tls-key <file>': 'the private key of the certificate',
+  '--trust-proxy <addresses>':
+    'believe X-Forwarded-* from these addresses or ranges, or "loopback"',
+  '--rate-limits <on|off>': 'off lifts rate and socket limits, for benchmarks',
+  '--overload-ms <ms>': 'shed map reads while calls wait this long; 0 never sheds (default: 200)',
+  '--metrics-token <token>': 'serve /metrics to callers with this bearer token',
+  '--log-level <level>': 'silent, error, warn, info (default) or debug',
+  '--web-folder <dir>': 'serve another build of the web app',
+  '--posthog-key <key>': 'send screen views and counts to PostHog',
+  '--posthog-host <url>': 'address of PostHog',
+};
+
 export function addServerOptions(command: Command): Command {
-  return command
-    .addOption(option('--port <port>', 'port to listen on (default: 8080)'))
-    .addOption(option('--host <host>', 'address to listen on (default: 127.0.0.1)'))
-    .addOption(option('--rate-limits <on|off>', 'off lifts rate and socket limits, for benchmarks'))
-    .addOption(option('--log-level <level>', 'silent, error, warn, info (default) or debug'))
-    .addOption(option('--posthog-key <key>', 'send screen views and counts to PostHog'))
-    .addOption(option('--posthog-host <url>', 'address of PostHog'));
+  for (const [flags, text] of Object.entries(SERVER_OPTIONS))
+    command.addOption(option(flags, text));
+  return command;
 }
 
-/** Listens until SIGTERM or SIGINT. Returns the address. */
-export async function listen({ app }: Server, { host, port }: Settings): Promise<string> {
+function explainListenFailure(cause: unknown, { host, port }: Settings): Error {
+  const explanations: Record<string, string> = {
+    EADDRINUSE: `port ${port} is already in use; choose another with --port`,
+    EACCES: `this user may not open port ${port}; choose one above 1023 with --port`,
+  };
+  const explanation = explanations[errorCodeOf(cause)];
+  return explanation ? new Error(explanation) : new Error(`--host: cannot use ${host}`, { cause });
+}
+
+/** Fastify would log a line for each address, in the midst of the welcome text. */
+async function listenQuietly(app: FastifyInstance, { host, port, logLevel }: Settings) {
+  app.log.level = 'silent';
+  await app.listen({ host, port }).finally(() => (app.log.level = logLevel));
+}
+
+/** Listens until SIGTERM or SIGINT, prints how to reach the server, and returns its address. */
+export async function listen({ app }: Server, settings: Settings): Promise<string> {
   try {
-    const address = await app.listen({ host, port });
-    for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void app.close());
-    return address;
+    await app.ready();
+    await listenQuietly(app, settings).catch((cause) => {
+      throw explainListenFailure(cause, settings);
+    });
   } catch (error) {
     await app.close();
     throw error;
   }
+  stopOnSignals(app);
+
+  const protocol = settings.tlsCert ? 'https' : 'http';
+  const addresses = findAddresses(protocol, app.server.address() as AddressInfo);
+  if (settings.publicUrl) addresses.shared = [settings.publicUrl];
+  console.log(welcomeText(addresses, process.stdout.isTTY));
+  return settings.publicUrl ?? addresses.own;
 }
 
 export function addServeCommand(program: Command): void {
@@ -34,8 +77,6 @@ export function addServeCommand(program: Command): void {
     const server = await buildServer(settings);
     const setupCode = await server.services.database.write(createSetupCode);
     const address = await listen(server, settings);
-    const lines = [`Relief Map is running at ${address}`];
-    if (setupCode) lines.push(`Become its first administrator: ${address}/setup#${setupCode}`);
-    console.log(lines.join('\n'));
+    if (setupCode) console.log(`\nBecome its first administrator: ${address}/setup#${setupCode}`);
   });
 }

@@ -1,5 +1,7 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+
+import { sql } from 'kysely';
 
 import type { Clock } from '../clock';
 import { ChangeLog } from './change-log';
@@ -21,10 +23,44 @@ export interface Storage {
   databaseUrl?: string;
 }
 
-export function openEngine({ data, databaseUrl }: Storage): Engine {
-  if (databaseUrl) return openPostgres(databaseUrl);
-  mkdirSync(data, { recursive: true, mode: 0o700 });
-  return openSqlite(join(data, 'reliefmap.sqlite'));
+export function sqliteFile(data: string): string {
+  return join(data, 'reliefmap.sqlite');
+}
+
+/** For messages, so without the user and password of a URL. */
+export function describeStorage({ data, databaseUrl }: Storage): string {
+  if (!databaseUrl) return `the folder ${resolve(data)}`;
+  return `the database at ${databaseUrl.replace(/^.*@|^.*?:\/\//, '').replace(/\?.*/, '')}`;
+}
+
+async function openEngine(
+  storage: Storage,
+  prepare: (engine: Engine) => Promise<unknown>,
+): Promise<Engine> {
+  const { data, databaseUrl } = storage;
+  let engine: Engine | undefined;
+  try {
+    if (!databaseUrl) mkdirSync(data, { recursive: true, mode: 0o700 });
+    engine = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(data));
+    await prepare(engine);
+    return engine;
+  } catch (cause) {
+    await engine?.close();
+    throw new Error(`cannot use ${describeStorage(storage)}`, { cause });
+  }
+}
+
+/** Opens the database as it is, without migrating it, for as long as `work` takes. */
+export async function withEngine<Result>(
+  storage: Storage,
+  work: (engine: Engine) => Promise<Result>,
+): Promise<Result> {
+  const engine = await openEngine(storage, ({ read }) => sql`select 1`.execute(read));
+  try {
+    return await work(engine);
+  } finally {
+    await engine.close();
+  }
 }
 
 export async function openDatabase(
@@ -32,14 +68,7 @@ export async function openDatabase(
   clock: Clock,
   listeners: Listeners,
 ): Promise<Database> {
-  const engine = openEngine(storage);
-  try {
-    await migrate(engine);
-  } catch (error) {
-    await engine.close();
-    throw error;
-  }
-
+  const engine = await openEngine(storage, migrate);
   return {
     kind: engine.kind,
     read: engine.read,

@@ -3,6 +3,9 @@ import pg from 'pg';
 
 import { errorCodeOf, type Engine, type Queries } from './engine';
 
+/** How PostgreSQL lists our connections. */
+export const APPLICATION_NAME = 'reliefmap';
+
 const ATTEMPTS = 5;
 
 /**
@@ -15,7 +18,13 @@ function connect(url: string): Queries {
   const types = new pg.TypeOverrides();
   // Times and counts are 64-bit, and far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: APPLICATION_NAME,
+    keepAlive: true,
+    types,
+    connectionTimeoutMillis: 10_000,
+  });
   // A lost connection also fails the query that uses it; unheard, the event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -1,10 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 
+import { WEB_APP_ROUTE } from './web-app';
+
 /**
  * There is no `upgrade-insecure-requests`: a shelter laptop serves plain HTTP. Styles may be
  * inline because react-native-web writes its style sheet at run time; scripts may not.
  */
-function contentPolicy(outsideOrigins: string[]): string {
+function contentPolicy(outsideUrls: string[]): string {
+  const outsideOrigins = new Set(outsideUrls.map((url) => new URL(url).origin));
   return Object.entries({
     'default-src': ["'none'"],
     'script-src': ["'self'"],
@@ -28,18 +31,29 @@ const HTTPS_HEADERS = {
   'cross-origin-opener-policy': 'same-origin',
 };
 
-/** `outsideUrls` are the services that the operator has told the web app to use. */
-export function addSecurityHeaders(app: FastifyInstance, outsideUrls: string[]): void {
-  const headers = {
-    'content-security-policy': contentPolicy(outsideUrls.map((url) => new URL(url).origin)),
-    'permissions-policy': 'geolocation=(self), camera=(), microphone=()',
-    'referrer-policy': 'same-origin',
-    'x-content-type-options': 'nosniff',
-    'x-frame-options': 'DENY',
-  };
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(headers);
+const HEADERS = {
+  'permissions-policy': 'geolocation=(self), camera=(), microphone=()',
+  'referrer-policy': 'same-origin',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
+
+/** Kept for long by browsers. The map's worker would go on obeying a policy that came with it. */
+const LASTING_FILES = /^\/(assets|basemap)\//;
+
+/** The web app may call this server, `serviceUrls`, and the map style that is chosen just now. */
+export function addSecurityHeaders(
+  app: FastifyInstance,
+  serviceUrls: string[],
+  readMapStyleUrl: () => Promise<string | null>,
+): void {
+  const usualPolicy = contentPolicy(serviceUrls);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(HEADERS);
     if (request.protocol === 'https') reply.headers(HTTPS_HEADERS);
-    done();
+    if (LASTING_FILES.test(request.url)) return;
+    const styleUrl = request.routeOptions.url === WEB_APP_ROUTE && (await readMapStyleUrl());
+    const policy = styleUrl ? contentPolicy([...serviceUrls, styleUrl]) : usualPolicy;
+    reply.header('content-security-policy', policy);
   });
 }

@@ -23,6 +23,7 @@ export async function startTestServer(overrides: SettingsInput = {}) {
     port: 0,
     logLevel: 'error',
     rateLimits: 'off',
+    overloadMs: 0,
     ...overrides,
   });
   let offset = 0;

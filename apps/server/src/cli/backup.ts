@@ -1,0 +1,38 @@
+import type { Command } from 'commander';
+
+import { backUp } from '../backup/back-up';
+import { checkBackup, restore } from '../backup/restore';
+import { describeStorage } from '../db/database';
+import { addCommand, isSwitchedOn, option, readSettings } from './options';
+
+export function addBackupCommands(program: Command): void {
+  addCommand(
+    program,
+    'backup <file>',
+    'copy the database to one file, also while it is in use',
+  ).action(async (file: string, options) => {
+    const rowCount = await backUp(readSettings(options), file);
+    console.log(`Saved ${rowCount} rows to ${file}. It holds personal data: keep it private.`);
+  });
+
+  addCommand(program, 'restore <file>', 'load a backup into SQLite or PostgreSQL')
+    .addOption(option('--overwrite', 'replace the data that is there'))
+    .addOption(option('--check', 'only check that the file is whole'))
+    .action(async (file: string, options, command: Command) => {
+      if (isSwitchedOn(command, 'check')) {
+        const { rowCount, createdAt } = await checkBackup(file);
+        console.log(`${file} is whole: ${rowCount} rows as of ${createdAt}.`);
+        return;
+      }
+      const settings = readSettings(options);
+      const overwrite = isSwitchedOn(command, 'overwrite');
+      const { rowCount, createdAt } = await restore(settings, file, { overwrite });
+      console.log(
+        `Restored ${rowCount} rows as of ${createdAt} into ${describeStorage(settings)}.`,
+      );
+      console.log(
+        'Accounts deleted since the backup have come back, as have old passwords and sign-ins. ' +
+          'Delete or suspend those accounts again.',
+      );
+    });
+}

@@ -1,0 +1,8 @@
+/** One line: what could not be done, then each cause in turn. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  // Node reports a host whose addresses all refused it as a list, with no message of its own.
+  if (error instanceof AggregateError) return describeFailure(error.errors[0]);
+  const message = error.message.replace(/\s*\n\s*/g, ' ');
+  return error.cause ? `${message}: ${describeFailure(error.cause)}` : message;
+}

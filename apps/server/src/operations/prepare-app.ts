@@ -1,0 +1,42 @@
+import { resolve } from 'node:path';
+
+import fastifyCompress from '@fastify/compress';
+import { OPEN_FREE_MAP_STYLE } from '@relief/domain/tiles/routes';
+import type { FastifyInstance } from 'fastify';
+
+import type { Database } from '../db/database';
+import { readStyleUrl } from '../features/tiles/index';
+import { packagePath } from '../package-path';
+import type { Settings } from '../settings';
+import { addCacheHeaders } from './cache-headers';
+import { shedLoad } from './load-shedding';
+import { logCalls } from './logging';
+import { Pressure } from './pressure';
+import { addRateLimits } from './rate-limits';
+import { addSecurityHeaders } from './security-headers';
+import { serveWebApp } from './web-app';
+
+/** Everything that surrounds the routes. It must come before they are added. */
+export async function prepareApp(
+  app: FastifyInstance,
+  settings: Settings,
+  database: Database,
+): Promise<void> {
+  const pressure = new Pressure(settings.overloadMs);
+  if (settings.overloadMs > 0) app.addHook('onClose', pressure.watch());
+
+  logCalls(app);
+  const services = [OPEN_FREE_MAP_STYLE, ...(settings.posthogKey ? [settings.posthogHost] : [])];
+  // The page must load while the database is away, since it keeps posts until it is back.
+  addSecurityHeaders(app, services, () => readStyleUrl(database.read).catch(() => null));
+  shedLoad(app, pressure);
+  if (settings.rateLimits === 'on') await addRateLimits(app);
+  addCacheHeaders(app);
+  if (settings.metricsToken) {
+    const { serveMetrics } = await import('./metrics');
+    serveMetrics(app, settings.metricsToken, pressure);
+  }
+  // The web app is compressed when it is built, so it comes before the plugin.
+  await serveWebApp(app, resolve(settings.webFolder ?? packagePath('dist/web')));
+  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+}
