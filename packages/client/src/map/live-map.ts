@@ -16,6 +16,8 @@ import { SavedMaps } from './saved-maps';
 /** Counts are loaded again no sooner than this, nor than four times what the last load took. */
 const RECOUNT_PAUSE = 2 * SECOND;
 const SAVE_INTERVAL = 10 * SECOND;
+/** Markers that are filtered out or removed are remembered until the next load. */
+const MOST_REMEMBERED = 5000;
 
 export interface LiveMapState {
   markers: Marker[];
@@ -136,7 +138,8 @@ export class LiveMap {
     // A change does not say which cluster held the marker, so counts have to come from the server.
     if (this.store.getState().clusters.length > 0) return this.recount();
     this.publish({});
-    if (this.markers.size > 2 * CAPS.mapItems) this.recount();
+    const isCrowded = this.store.getState().markers.length > CAPS.mapItems;
+    if (isCrowded || this.markers.size > MOST_REMEMBERED) this.recount();
   }
 
   /** Leaves the feed until the next load, since a wide view can change faster than a phone reads. */
