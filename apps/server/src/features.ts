@@ -8,7 +8,10 @@ import { audit } from './features/audit/index';
 import { config } from './features/config/index';
 import { disasters } from './features/disasters/index';
 import { feedback } from './features/feedback/index';
+import { geocoding } from './features/geocoding/index';
+import { imports } from './features/imports/index';
 import { inbox } from './features/inbox/index';
+import { intake } from './features/intake/index';
 import { map } from './features/map/index';
 import { nearby } from './features/nearby/index';
 import { places } from './features/places/index';
@@ -35,6 +38,9 @@ export const FEATURES: readonly Feature[] = [
   assignments,
   threads,
   tiles,
+  geocoding,
+  intake,
+  imports,
   inbox,
 ];
 

@@ -4,6 +4,7 @@ import { createAuthenticator } from './auth/tokens';
 import type { Clock } from './clock';
 import { readMeta } from './db/meta';
 import { FEATURES, openFeatureDatabase } from './features';
+import { createGeocoder } from './features/geocoding/index';
 import { replyWithError } from './http/error-replies';
 import { acceptFileBodies } from './http/file-bodies';
 import { acceptEmptyJsonBodies } from './http/json-bodies';
@@ -38,6 +39,7 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
     clock,
     log: app.log,
     database,
+    geocoder: createGeocoder(database.read),
     authenticate,
     feed: new Feed(database),
     mapIndex: new MapIndex(clock),

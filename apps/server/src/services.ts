@@ -4,6 +4,7 @@ import type { Authenticate } from './auth/tokens';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { MarkerSource } from './db/marker-scan';
+import type { Geocoder } from './features/geocoding/index';
 import type { Feed } from './live/feed';
 import type { MapIndex } from './live/map-index/map-index';
 import type { Settings } from './settings';
@@ -14,6 +15,7 @@ export interface Services {
   clock: Clock;
   log: FastifyBaseLogger;
   database: Database;
+  geocoder: Geocoder;
   authenticate: Authenticate;
   feed: Feed;
   mapIndex: MapIndex;

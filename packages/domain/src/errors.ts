@@ -23,6 +23,7 @@ export const ERROR_STATUS = {
   link_used: 403,
   wrong_recovery_code: 403,
   not_found: 404,
+  upload_gone: 404,
   name_taken: 409,
   id_taken: 409,
   reset: 409,

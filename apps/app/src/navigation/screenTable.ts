@@ -1,10 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Inbox from 'lucide-react-native/icons/inbox';
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Menu from 'lucide-react-native/icons/menu';
 import Route from 'lucide-react-native/icons/route';
 
@@ -36,6 +38,12 @@ export const screenTable: ScreenTable = {
     access: 'signed_in',
     link: { icon: FileText, label: 'nav.myPosts', side: true },
     preload: true,
+  },
+  NeedsLocation: {
+    path: 'needs-location',
+    load: () => import('../features/intake/NeedsLocationScreen'),
+    access: ['coordinator'],
+    link: { icon: MapPinned, label: 'intake.title', side: true },
   },
   Events: {
     path: 'events',
@@ -96,6 +104,12 @@ export const screenTable: ScreenTable = {
     path: 'events/new',
     load: () => import('../features/disasters/NewDisasterScreen'),
     access: ['coordinator', 'admin'],
+  },
+  Import: {
+    path: 'import',
+    load: () => import('../features/imports/ImportScreen'),
+    access: ['coordinator', 'admin'],
+    link: { icon: FileSpreadsheet, label: 'imports.title' },
   },
   StreetMap: {
     path: 'street-map',

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { addAdminCommands } from './admin';
 import { addBackupCommands } from './backup';
+import { addTableImportCommands } from './import-tables';
 import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
 
@@ -13,6 +14,7 @@ export function createProgram(): Command {
   addAdminCommands(program);
   addBackupCommands(program);
   const imports = program.command('import').description('load files');
+  addTableImportCommands(imports);
   addImportTilesCommand(imports);
   return program;
 }

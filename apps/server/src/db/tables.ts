@@ -4,7 +4,9 @@ import type { AuditRow, FeedbackRow } from './rows/admin';
 import type { AssignmentRow } from './rows/assignments';
 import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
 import type { DisasterRow } from './rows/disasters';
+import type { HouseRow, StreetRow, StreetSpellingRow } from './rows/geocoding';
 import type { NotificationRow } from './rows/inbox';
+import type { IntakeEntryRow } from './rows/intake';
 import type { PlaceRow } from './rows/places';
 import type {
   ClaimRow,
@@ -38,6 +40,10 @@ export interface Tables {
   offers: OfferRow;
   assignments: AssignmentRow;
   notifications: NotificationRow;
+  streets: StreetRow;
+  street_spellings: StreetSpellingRow;
+  houses: HouseRow;
+  intake_entries: IntakeEntryRow;
   audit_log: AuditRow;
   feedback: FeedbackRow;
 }

@@ -18,6 +18,7 @@ export const AUDIT_ACTIONS = [
   'settings_changed',
   'event_created',
   'event_closed',
+  'intake_dismissed',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

@@ -21,7 +21,7 @@ export const IMPORT_FIELDS = {
     ...LOCATION_FIELDS,
     'id',
   ],
-  places: ['name', 'kind', ...LOCATION_FIELDS],
+  places: ['name', 'kind', ...LOCATION_FIELDS, 'status', 'capacity', 'pets', 'stepFree'],
   addresses: ['number', 'street', 'town', 'region', 'postcode', 'lat', 'lng'],
 } as const satisfies Record<ImportKind, readonly string[]>;
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
@@ -44,7 +44,7 @@ export const IMPORT_LIMITS = {
   rowsAboveHeader: 30,
   /** An .xlsx file, unpacked. Its distinct texts are the one part that is held in memory. */
   sheetBytes: 2000 * MEGABYTE,
-  sharedTextBytes: 64 * MEGABYTE,
+  sharedTextBytes: 32 * MEGABYTE,
   sheets: 50,
   /** An upload's report keeps this many bad rows and counts the rest. The command prints all. */
   listedProblems: 1000,

@@ -4,7 +4,9 @@ import { createAdmin } from './admin';
 import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
+import { createAddresses } from './geocoding';
 import { createInbox } from './inbox';
+import { createIntake } from './intake';
 import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
@@ -24,4 +26,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   assignments: createAssignments,
   inbox: createInbox,
   admin: createAdmin,
+  geocoding: createAddresses,
+  intake: createIntake,
 };

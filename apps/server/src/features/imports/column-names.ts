@@ -14,6 +14,10 @@ export const COLUMN_NAMES: Record<ImportField, string> = {
   postcode: 'postcode postalcode zip zipcode addrpostcode postal plz codigopostal codepostal',
   name: 'name sheltername placename facilityname sitename storename callername caller fullname contactname shelter nombre nom',
   kind: 'kind placekind placetype type',
+  status: 'shelterstatus shelterstatuscode status',
+  capacity: 'capacity evacuationcapacity maxcapacity beds capacidad',
+  pets: 'pets petfriendly petsallowed',
+  stepFree: 'stepfree wheelchairaccessible wheelchair accessible',
   reported:
     'reported reportedat writtenat datereported datetime timestamp received receivedat createdat created createddate calldate date fecha datum',
   time: 'time timereported calltime hora heure uhrzeit',

@@ -13,6 +13,7 @@ export const imports = {
     'No column was recognised as {{field}}. Choose one of the columns for it: {{headers}}.',
   'error.column_unknown': 'The file has no column "{{header}}". It has: {{headers}}.',
   'error.option_unknown': '"{{value}}" is not known. Use one such as: {{choices}}.',
+  'error.upload_gone': 'The server no longer has this file. Choose it again.',
   'error.too_many_uploads': 'Other imports are under way. Try again when one has finished.',
 
   'imports.problem.wholeNumber': '"{{value}}" is not a whole number.',
@@ -47,6 +48,10 @@ export const imports = {
   'imports.field.phone': 'Phone',
   'imports.field.id': 'Row id',
   'imports.field.kind': 'Kind of place',
+  'imports.field.status': 'Open or closed',
+  'imports.field.capacity': 'Capacity',
+  'imports.field.pets': 'Takes pets',
+  'imports.field.stepFree': 'Step-free',
   'imports.field.lat': 'Latitude',
   'imports.field.lng': 'Longitude',
   'imports.field.address': 'Address',

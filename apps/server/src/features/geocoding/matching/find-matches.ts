@@ -38,6 +38,10 @@ function isRepeat(match: RankedMatch, earlier: RankedMatch): boolean {
   return match.precision === earlier.precision && km <= SAME_SPOT_KM && match.cost > earlier.cost;
 }
 
+export function namesLocality(text: string): boolean {
+  return findLocalities(readQuery(text), []).length > 0;
+}
+
 /** Everything that fits the text, best first. Among equals, the nearest to a point of `focus`. */
 export async function findMatches(
   books: readonly AddressBook[],

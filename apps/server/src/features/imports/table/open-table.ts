@@ -43,7 +43,9 @@ async function* filledRows(source: RowSource, after: number): AsyncGenerator<Tab
 /** Names that are recognised count most. Failing those, a header is a wide row of words. */
 function headerScore(cells: string[], isKnown: IsKnown): number {
   const words = cells.filter((cell) => /^\P{N}/u.test(cell) && /\p{L}/u.test(cell));
-  return words.length + 2 * new Set(cells.filter(isKnown)).size;
+  // One alone proves nothing: a cell of data may well say "x" or "Shelter".
+  const { size } = new Set(cells.filter(isKnown));
+  return words.length + (size > 1 ? 2 * size : 0);
 }
 
 /** The likeliest header among the first rows of every sheet, or under every separator. */

@@ -1,0 +1,55 @@
+import { Refusal } from '@relief/domain/errors';
+import type { Placement } from '@relief/domain/intake/routes';
+import { TEXT_LENGTHS } from '@relief/domain/limits';
+
+import { lockActor, type Actor } from '../../auth/actor';
+import type { IntakeEntryRow } from '../../db/rows/intake';
+import type { RequestRow } from '../../db/rows/requests';
+import type { Transaction } from '../../db/transaction';
+import { recordAudit } from '../audit/index';
+import { createRequest } from '../requests/index';
+import { asRequest } from './as-request';
+import { closeEntries, presentEntry } from './entries';
+
+async function lockEntry(tx: Transaction, actor: Actor, id: string): Promise<IntakeEntryRow> {
+  await lockActor(tx, actor);
+  const query = tx.db.selectFrom('intake_entries').selectAll().where('id', '=', id);
+  const row = await tx.lock(query).executeTakeFirst();
+  if (!row) throw new Refusal('not_found');
+  return row;
+}
+
+/** The request takes the entry's id, so that a repeat by the same coordinator changes nothing. */
+export async function placeEntry(
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  placement: Placement,
+): Promise<RequestRow> {
+  const row = await lockEntry(tx, actor, id);
+  if (row.state !== 'waiting') {
+    const own = tx.db.selectFrom('requests').selectAll().where('user_id', '=', actor.id);
+    return own.where('id', '=', id).executeTakeFirstOrThrow(() => new Refusal('already_handled'));
+  }
+  const entry = presentEntry(row);
+  const said = Array.from(entry.texts.map(({ body }) => body).join('\n'));
+  const text = placement.privateDetails ?? said.slice(0, TEXT_LENGTHS.privateDetails).join('');
+  const call = {
+    ...entry,
+    ...placement,
+    address: placement.address ?? entry.address,
+    text: text || null,
+  };
+  const input = { ...asRequest(call, placement), needs: placement.needs };
+  const { record } = await createRequest(tx, { author: actor, input });
+  await closeEntries(tx, [id], 'placed');
+  return record;
+}
+
+export async function dismissEntry(tx: Transaction, actor: Actor, id: string): Promise<void> {
+  const { state } = await lockEntry(tx, actor, id);
+  if (state === 'placed') throw new Refusal('already_handled');
+  if (state === 'dismissed') return;
+  await closeEntries(tx, [id], 'dismissed');
+  await recordAudit(tx, actor, 'intake_dismissed');
+}
