@@ -191,6 +191,14 @@ describe("the device's clock", () => {
     expect(Math.abs(ana.client.serverClock.now() - scene.server.now())).toBeLessThan(MINUTE);
   });
 
+  it('gives a viewer the right time from the map alone', async () => {
+    const viewer = await scene.device();
+    viewer.clock.error = DAY;
+    viewer.openMap();
+    await viewer.settle();
+    expect(Math.abs(viewer.client.serverClock.now() - scene.server.now())).toBeLessThan(MINUTE);
+  });
+
   it('keeps the later status current when the clock is set back between two', async () => {
     const ana = await scene.device('citizen');
     await postStatus(ana, 'safe');

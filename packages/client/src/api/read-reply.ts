@@ -46,9 +46,9 @@ function readRetryAfter(headers: Headers): number | undefined {
   return wait > 0 ? wait : undefined;
 }
 
-/** The server's time, unless the reply may have come from a cache. */
+/** The server's time, unless the reply may have lain in a cache for more than a second. */
 export function readServerTime(headers: Headers): number | undefined {
-  const mayBeStored =
-    headers.has('age') || /max-?age=[1-9]/.test(headers.get('cache-control') ?? '');
-  return mayBeStored ? undefined : Date.parse(headers.get('date') ?? '') || undefined;
+  const lifetime = /max-?age=(\d+)/.exec(headers.get('cache-control') ?? '')?.[1];
+  if (Number(lifetime) > 1 || Number(headers.get('age')) > 1) return undefined;
+  return Date.parse(headers.get('date') ?? '') || undefined;
 }
