@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { addAdminCommands } from './admin';
 import { addBackupCommands } from './backup';
+import { addDemoCommand } from './demo';
 import { addTableImportCommands } from './import-tables';
 import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
@@ -11,6 +12,7 @@ export function createProgram(): Command {
     'A live, open map of statuses, help requests and responders in a disaster',
   );
   addServeCommand(program);
+  addDemoCommand(program);
   addAdminCommands(program);
   addBackupCommands(program);
   const imports = program.command('import').description('load files');

@@ -1,0 +1,10 @@
+import type { PermissionRows } from '../row';
+import { accountRows } from './accounts';
+import { mapRows } from './map';
+import { requestRows } from './requests';
+
+export const PERMISSION_ROWS: PermissionRows = {
+  ...accountRows,
+  ...mapRows,
+  ...requestRows,
+};
