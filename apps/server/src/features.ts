@@ -6,8 +6,11 @@ import { admin } from './features/admin/index';
 import { assignments } from './features/assignments/index';
 import { audit } from './features/audit/index';
 import { config } from './features/config/index';
+import { dashboard } from './features/dashboard/index';
 import { disasters } from './features/disasters/index';
+import { duplicates } from './features/duplicates/index';
 import { feedback } from './features/feedback/index';
+import { followUps } from './features/follow-ups/index';
 import { geocoding } from './features/geocoding/index';
 import { imports } from './features/imports/index';
 import { inbox } from './features/inbox/index';
@@ -37,6 +40,9 @@ export const FEATURES: readonly Feature[] = [
   nearby,
   assignments,
   threads,
+  dashboard,
+  duplicates,
+  followUps,
   tiles,
   geocoding,
   intake,

@@ -28,6 +28,8 @@ export const CAPS = {
   unverifiedClaimsPerHour: 10,
   unverifiedReleasesPerDay: 3,
   headcount: 500,
+  requestsAtOnce: 25,
+  similarRequests: 3,
   mapItems: 500,
   placesPerPage: 1000,
 } as const;
@@ -35,6 +37,10 @@ export const CAPS = {
 export const DISTANCES_KM = {
   assignment: 50,
   newRequestNotice: 10,
+  /** Between public points, for what a form suggests. */
+  similarRequest: 0.3,
+  /** Between exact points, for the coordinators' queue of duplicates. */
+  duplicate: 0.05,
 } as const;
 
 /** In code points, after trimming. */
@@ -50,6 +56,7 @@ export const TEXT_LENGTHS = {
   placeName: 200,
   placeSupplies: 500,
   reason: 280,
+  search: 100,
   feedback: 2000,
   passwordMinimum: 8,
   password: 200,

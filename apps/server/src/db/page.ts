@@ -13,3 +13,9 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
     .execute();
   return { rows: rows.slice(0, size), more: rows.length > size };
 }
+
+/** The same for a list that is already in memory. */
+export function slicePage<Item>(items: readonly Item[], page: number, size = PAGE_SIZE) {
+  const end = (page + 1) * size;
+  return { rows: items.slice(end - size, end), more: items.length > end };
+}

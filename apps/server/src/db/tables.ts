@@ -4,6 +4,7 @@ import type { AuditRow, FeedbackRow } from './rows/admin';
 import type { AssignmentRow } from './rows/assignments';
 import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
 import type { DisasterRow } from './rows/disasters';
+import type { FollowUpRow } from './rows/follow-ups';
 import type { HouseRow, StreetRow, StreetSpellingRow } from './rows/geocoding';
 import type { NotificationRow } from './rows/inbox';
 import type { IntakeEntryRow } from './rows/intake';
@@ -39,6 +40,9 @@ export interface Tables {
   thread_members: ThreadMemberRow;
   offers: OfferRow;
   assignments: AssignmentRow;
+  follow_ups: FollowUpRow;
+  /** Those that a coordinator found to be no duplicates. */
+  kept_requests: { request_id: string };
   notifications: NotificationRow;
   streets: StreetRow;
   street_spellings: StreetSpellingRow;

@@ -18,6 +18,8 @@ export const AUDIT_ACTIONS = [
   'settings_changed',
   'event_created',
   'event_closed',
+  'follow_up_cleared',
+  'request_opened_for',
   'intake_dismissed',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

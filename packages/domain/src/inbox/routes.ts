@@ -18,6 +18,7 @@ export const NOTIFICATION_KINDS = [
   'request_expiring',
   'request_expired',
   'request_sent_to_you',
+  'request_opened_for_you',
   'claim_ended',
   'message',
   'offer_received',

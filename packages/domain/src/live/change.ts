@@ -46,6 +46,8 @@ export const signalSchema = z.object({
     'notification',
     'account',
     'intake',
+    'follow_up',
+    'duplicate',
   ]),
   id: z.string(),
   /** An assignment's or offer's state, or a notification's kind. */

@@ -14,3 +14,6 @@ export function requestChannel(requestId: string): string {
 export function userChannel(userId: string): string {
   return `user:${userId}`;
 }
+
+/** What all coordinators share: assignments, follow-ups and dismissed duplicates. */
+export const COORDINATORS_CHANNEL = 'coordinators:00000000-0000-0000-0000-000000000000';

@@ -4,6 +4,8 @@ import { createAdmin } from './admin';
 import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
+import { createDuplicates } from './duplicates';
+import { createFollowUps } from './follow-ups';
 import { createAddresses } from './geocoding';
 import { createInbox } from './inbox';
 import { createIntake } from './intake';
@@ -26,6 +28,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   assignments: createAssignments,
   inbox: createInbox,
   admin: createAdmin,
+  'follow-ups': createFollowUps,
+  duplicates: createDuplicates,
   geocoding: createAddresses,
   intake: createIntake,
 };

@@ -2,7 +2,7 @@ import type { AssignmentState } from '@relief/domain/assignments/routes';
 import { Refusal } from '@relief/domain/errors';
 import { distanceKm } from '@relief/domain/geo/point';
 import { DISTANCES_KM, PERIODS } from '@relief/domain/limits';
-import { userChannel } from '@relief/domain/live/channels';
+import { COORDINATORS_CHANNEL, userChannel } from '@relief/domain/live/channels';
 
 import { lockActor, lockUser, type Actor } from '../../auth/actor';
 import type { Queries } from '../../db/engine';
@@ -25,9 +25,11 @@ export function expiryOf(assignment: AssignmentRow): number {
 async function tell(tx: Transaction, row: AssignmentRow, request: RequestRow, actor: Actor | null) {
   const { id, state } = row;
   const isNew = state === 'pending';
+  const signal = { type: 'assignment', id, state, requestId: request.id } as const;
+  const version = isNew ? 1 : 2;
+  tx.publish.signal(COORDINATORS_CHANNEL, signal, version);
   for (const userId of [row.responder_id, row.coordinator_id]) {
-    const signal = { type: 'assignment', id, state, requestId: request.id } as const;
-    tx.publish.signal(userChannel(userId), signal, isNew ? 1 : 2);
+    tx.publish.signal(userChannel(userId), signal, version);
     if (userId === actor?.id) continue;
     await notify(tx, userId, isNew ? 'assignment_new' : `assignment_${state}`, request);
   }

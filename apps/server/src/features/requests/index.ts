@@ -6,8 +6,19 @@ import { fireRequestTimers } from './timers';
 
 export { changeRequest, renewed } from './change';
 export { claimRequest } from './claim';
+export { readContact } from './contact';
+export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
+export { repost } from './repost';
 export { createRequest, createRequests, type Submission } from './create';
-export { lockRequest, readRequest, requestMarker, requireAction, standingOf } from './rows';
+export {
+  isTakenCall,
+  lockRequest,
+  readRequest,
+  readRequests,
+  requestMarker,
+  requireAction,
+  standingOf,
+} from './rows';
 export { cancelRequest, confirmRequest, fulfilRequest, markEnRoute, releaseRequest } from './steps';
 export { loadRequestViewer, needsOf, requireVisible, viewRequest, viewRequests } from './view';
 

@@ -12,17 +12,17 @@ import { lockRequest, readRequest, requireAction } from './rows';
 import { needsOf } from './view';
 
 /** A request is reposted once: asking again gives the same new request. */
-async function repost(
+export async function repost(
   tx: Transaction,
   actor: Actor,
   old: RequestRow,
-  { id, uncapped }: { id: string; uncapped: boolean },
+  { id, uncapped, author = actor }: { id: string; uncapped: boolean; author?: Actor },
 ): Promise<Created<RequestRow>> {
   if (old.reposted_as) return { record: await readRequest(tx.db, old.reposted_as), created: false };
   if (old.description === '') throw new Refusal('wrong_state');
 
   const result = await createRequest(tx, {
-    author: actor,
+    author,
     repostOf: old,
     uncapped,
     input: {

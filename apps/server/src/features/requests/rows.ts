@@ -21,6 +21,14 @@ export function readRequest(db: Queries, id: string): Promise<RequestRow> {
   return selectRequest(db, id).executeTakeFirstOrThrow(notFound);
 }
 
+/** Up to 500, in the order of the ids. An unknown id is left out. */
+export async function readRequests(db: Queries, ids: readonly string[]): Promise<RequestRow[]> {
+  if (ids.length === 0) return [];
+  const rows = await db.selectFrom('requests').selectAll().where('id', 'in', ids).execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
 export function lockRequest(tx: Transaction, id: string): Promise<RequestRow> {
   return tx.lock(selectRequest(tx.db, id)).executeTakeFirstOrThrow(notFound);
 }

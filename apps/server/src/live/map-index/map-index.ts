@@ -121,6 +121,10 @@ export class MapIndex {
     return this.withDistances(circle, take(this.byUrgencyAndDistance(circle, query), slice));
   }
 
+  countResponders(statuses: readonly string[], within?: Box): number {
+    return this.select({ type: ['responder'] }, statuses).total(regionOf(within), this.now()).count;
+  }
+
   /** Nearest first. A responder who has not been heard from for 24 h is left out. */
   nearbyResponders(circle: Circle, statuses: readonly string[], slice: Slice): NearMarker[] {
     const responders = this.select({ type: ['responder'] }, statuses);

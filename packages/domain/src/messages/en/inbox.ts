@@ -15,6 +15,8 @@ export const inbox = {
   'inbox.kind.assignment_declined': 'The responder declined your assignment',
   'inbox.kind.assignment_expired': 'An assignment was not answered in time',
   'inbox.kind.assignment_withdrawn': 'An assignment was withdrawn',
+  'inbox.kind.request_opened_for_you':
+    'A coordinator opened a request for you. Cancel it if you no longer need help.',
   'inbox.kind.request_claimed': 'A responder claimed your request',
   'inbox.kind.request_en_route': 'Your responder is on the way',
   'inbox.kind.request_fulfilled': 'Your request was marked fulfilled. Did help come?',
