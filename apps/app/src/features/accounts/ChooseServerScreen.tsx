@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { useOutbox } from '../../data/useOutbox';
 import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
@@ -11,7 +13,7 @@ import { useZodForm } from '../../ui/form/useZodForm';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { serverForm } from './serverAddress';
+import { serverForm, toServerOrigin } from './serverAddress';
 
 /** `url` comes from a `reliefmap://server?url=…` link. It fills the form, and never switches. */
 export default function ChooseServerScreen({ url }: { url?: string }) {
@@ -21,12 +23,18 @@ export default function ChooseServerScreen({ url }: { url?: string }) {
 function ServerForm({ offered }: { offered: string | undefined }) {
   const t = useT();
   const confirm = useConfirm();
-  const { back } = useNavigator();
-  const { server, changeServer } = useSession();
+  const { back, restart } = useNavigator();
+  const { user, server, changeServer } = useSession();
   const count = useOutbox().items.length;
   const { control, handleSubmit, setValue } = useZodForm(serverForm, {
     address: offered ?? server,
   });
+
+  // The link that launched the app is followed again when the app restarts on the new server.
+  const isDone = offered !== undefined && toServerOrigin(offered) === server;
+  useEffect(() => {
+    if (isDone) restart(user ? 'Map' : 'Welcome');
+  }, [isDone, user, restart]);
 
   const submit = handleSubmit(async ({ address }) => {
     if (address === server) return back();

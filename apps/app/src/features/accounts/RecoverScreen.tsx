@@ -33,13 +33,9 @@ export default function RecoverScreen() {
     await afterSignIn();
   });
 
-  const failure =
-    recover.failure?.code === 'wrong_credentials'
-      ? { ...recover.failure, message: t('recovery.wrongCode') }
-      : recover.failure;
   const footer = (
     <>
-      <SignInFailure failure={failure} />
+      <SignInFailure failure={recover.failure} />
       <Button label={t('recovery.submit')} busy={recover.isRunning} onPress={submit} />
     </>
   );

@@ -68,10 +68,9 @@ export const accounts = {
   'recovery.forgot': 'Forgot your password?',
   'recovery.title': 'Set a new password',
   'recovery.about':
-    'Enter the recovery code that you made in Profile. If you have none, an administrator of this server can reset your password.',
+    'Enter the recovery code that you made in Profile. If you have none, an administrator of this server can give you one.',
   'recovery.code': 'Recovery code',
   'recovery.submit': 'Set password and sign in',
-  'recovery.wrongCode': 'That name and recovery code do not match.',
   'recovery.done': 'Password changed. Make a new recovery code in Profile.',
   'recovery.hasOne': 'You have one',
   'recovery.hasNone': 'Make one, in case you forget your password',

@@ -1,0 +1,58 @@
+import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
+
+test('every screen has an address, and Back and Forward follow it', async ({ server, open }) => {
+  const page = await open('/', { as: await server.user('citizen') });
+  await expect(page).toHaveURL('/map');
+  await page.getByRole('tab', { name: 'List' }).click();
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await saveScreenshots(page, 'menu');
+  await page.getByRole('button', { name: /^Profile/ }).click();
+  await expect(page).toHaveURL('/profile');
+  await expect(page).toHaveTitle('Profile · Relief Map');
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Menu' })).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/list');
+  await page.goForward();
+  await expect(page.getByRole('tab', { name: 'Menu' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a link opens its screen, and the back arrow leads to the map', async ({ server, open }) => {
+  const request = await (await server.user('citizen')).askForHelp();
+  const page = await open(`/requests/${request.id}`);
+  await expect(page.getByRole('heading', { name: 'Water · 4 people' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/map');
+
+  await page.goto('/no-such-screen');
+  await expect(screenOf(page)).toContainText('There is nothing at this address');
+});
+
+test('the side bar replaces the tabs, and stays on stacked screens', async ({ server, open }) => {
+  const page = await open('/profile', { as: await server.user('responder'), size: 'desktop' });
+  await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+  await saveScreenshots(page, 'profile');
+  await page.getByRole('tab', { name: 'Respond' }).click();
+  await expect(page).toHaveURL('/respond');
+  await expect(page.getByRole('tab', { name: 'List' })).toBeHidden();
+
+  await page.setViewportSize({ width: 899, height: 760 });
+  await expect(page.getByRole('tab')).toHaveText(['Map', 'List', 'Respond', 'Inbox', 'Menu']);
+});
+
+test('a pending account is told so, and let in once approved', async ({ server, open }) => {
+  const coordinator = await server.user('coordinator', { approved: false });
+  const page = await open('/events/new', { as: coordinator });
+  await expect(screenOf(page)).toContainText('pending approval');
+  await saveScreenshots(page, 'pending');
+
+  await (await server.user('admin')).must('POST', `/api/admin/users/${coordinator.id}/approve`);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+});
+
+test('the first page links to the text-only version without any script', async ({ open }) => {
+  const page = await open('/', { javaScriptEnabled: false });
+  await expect(page.getByRole('link', { name: /text-only/ })).toHaveAttribute('href', '/lite');
+  await expect(screenOf(page)).toContainText('Not monitored by emergency services');
+});
