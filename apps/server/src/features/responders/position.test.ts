@@ -2,10 +2,10 @@ import { expect, it } from 'vitest';
 
 import { testServer } from '../../testing/use-test-server';
 
-const server = testServer();
 const ELSEWHERE = { lat: 39.912345, lng: -89.512345 };
 
 it('moves a responder who is on duty and leaves their status alone', async () => {
+  const server = await testServer();
   const responder = await server.user('responder');
   await responder.goOnDuty({ status: 'busy' });
 
@@ -16,6 +16,7 @@ it('moves a responder who is on duty and leaves their status alone', async () =>
 });
 
 it('ignores a position that arrives after the responder went off duty', async () => {
+  const server = await testServer();
   const responder = await server.user('responder');
   await responder.goOnDuty({ lat: 39.811, lng: -89.644 });
   await responder.must('PUT', '/api/me/responder', { status: 'offline' });
