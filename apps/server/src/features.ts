@@ -12,6 +12,7 @@ import { duplicates } from './features/duplicates/index';
 import { feedback } from './features/feedback/index';
 import { followUps } from './features/follow-ups/index';
 import { geocoding } from './features/geocoding/index';
+import { history } from './features/history/index';
 import { imports } from './features/imports/index';
 import { inbox } from './features/inbox/index';
 import { intake } from './features/intake/index';
@@ -40,6 +41,7 @@ export const FEATURES: readonly Feature[] = [
   nearby,
   assignments,
   threads,
+  history,
   dashboard,
   duplicates,
   followUps,

@@ -29,7 +29,7 @@ export type ScreenParams = {
   History: undefined;
   Events: undefined;
   NewEvent: undefined;
-  Admin: undefined;
+  Admin: { tab?: string } | undefined;
   StreetMap: undefined;
 
   Inbox: undefined;

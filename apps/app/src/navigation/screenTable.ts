@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,6 +10,7 @@ import Map from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Menu from 'lucide-react-native/icons/menu';
 import Route from 'lucide-react-native/icons/route';
+import Shield from 'lucide-react-native/icons/shield';
 
 import type { ScreenTable } from './screenEntry';
 
@@ -31,6 +33,18 @@ export const screenTable: ScreenTable = {
     access: ['responder'],
     link: { icon: HandHelping, label: 'nav.respond', tab: ['responder'], side: true },
     preload: true,
+  },
+  History: {
+    path: 'history',
+    load: () => import('../features/history/HistoryScreen'),
+    access: ['researcher'],
+    link: { icon: ChartColumn, label: 'nav.history', tab: ['researcher'], side: true },
+  },
+  Admin: {
+    path: 'admin',
+    load: () => import('../features/admin/AdminScreen'),
+    access: ['admin'],
+    link: { icon: Shield, label: 'nav.admin', side: true },
   },
   MyPosts: {
     path: 'my-posts',

@@ -54,3 +54,11 @@ export const resetPasswordRoute = {
   params: idParams,
   reply: z.object({ recoveryCode: z.string() }),
 } as const satisfies Route;
+
+export const getSetupRoute = {
+  method: 'GET',
+  path: '/api/admin/setup',
+  summary: 'Which of the first steps on a new server are done',
+  access: ['admin'],
+  reply: z.object({ event: z.boolean(), addresses: z.boolean() }),
+} as const satisfies Route;

@@ -7,6 +7,7 @@ import { useNow } from '../../data/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { EmptyState } from '../../ui/EmptyState';
+import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -14,7 +15,6 @@ import { useDevicePosition } from '../location';
 import { isFiltered } from './filterChoices';
 import { useMapState } from './MapProvider';
 import { MarkerRow } from './MarkerRow';
-import { Pager } from './Pager';
 import type { MarkerListData } from './useMarkerList';
 
 interface MarkerListProps {

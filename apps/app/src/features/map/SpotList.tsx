@@ -4,10 +4,10 @@ import type { MapFilter } from '@relief/domain/map/filter';
 import { useT } from '../../i18n/useT';
 import { Dialog } from '../../ui/Dialog';
 import type { Group } from '../../ui/map/clustering';
+import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { useDevicePosition } from '../location';
 import { MarkerRow } from './MarkerRow';
-import { Pager } from './Pager';
 import { useMarkerList, type LiveMapData } from './useMarkerList';
 
 interface SpotListProps {

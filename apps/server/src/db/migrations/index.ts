@@ -7,6 +7,7 @@ import { createDisasters } from './disasters';
 import { createDuplicates } from './duplicates';
 import { createFollowUps } from './follow-ups';
 import { createAddresses } from './geocoding';
+import { indexHistory } from './history';
 import { createInbox } from './inbox';
 import { createIntake } from './intake';
 import { createPlaces } from './places';
@@ -27,6 +28,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   threads: createThreads,
   assignments: createAssignments,
   inbox: createInbox,
+  history: indexHistory,
   admin: createAdmin,
   'follow-ups': createFollowUps,
   duplicates: createDuplicates,

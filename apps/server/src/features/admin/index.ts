@@ -1,5 +1,6 @@
 import { becomeFirstAdministratorRoute } from '@relief/domain/accounts/routes';
 import {
+  getSetupRoute,
   listUsersRoute,
   resetPasswordRoute,
   USER_ACTIONS,
@@ -29,6 +30,12 @@ export const admin: Feature = {
     router.handle(becomeFirstAdministratorRoute, async ({ user, body }) =>
       presentUser(await database.write((tx) => useSetupCode(tx, user, body.code))),
     );
+
+    router.handle(getSetupRoute, async () => {
+      const hasRows = async (table: 'disasters' | 'streets') =>
+        (await database.read.selectFrom(table).selectAll().limit(1).execute()).length > 0;
+      return { event: await hasRows('disasters'), addresses: await hasRows('streets') };
+    });
 
     router.handle(listUsersRoute, async ({ query: { show, search, page } }) => {
       let users = database.read.selectFrom('users').selectAll().where('deleted', '=', 0);

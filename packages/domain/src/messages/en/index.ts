@@ -1,7 +1,9 @@
 import { accounts } from './accounts';
+import { admin } from './admin';
 import { disasters } from './disasters';
 import { errors } from './errors';
 import { format } from './format';
+import { history } from './history';
 import { imports } from './imports';
 import { inbox } from './inbox';
 import { intake } from './intake';
@@ -20,7 +22,9 @@ import { ui } from './ui';
 
 /** The source catalogue. Every other language has the same keys. */
 export const english = {
+  ...admin,
   ...errors,
+  ...history,
   ...menu,
   ...inbox,
   ...accounts,

@@ -76,7 +76,4 @@ export const map = {
   'map.list.emptyMessage': 'Requests, statuses and responders appear here as they are posted.',
   'map.list.emptyInView': 'Zoom out or move the map to see more.',
   'map.list.emptyFiltered': 'Nothing matches these filters.',
-  'map.list.previous': 'Previous',
-  'map.list.next': 'Next',
-  'map.list.page': 'Page {{number}}',
 } as const;

@@ -30,6 +30,7 @@ export const accountRows: PermissionRows = {
   'POST /api/setup': { allowed: [], body: () => ({ code: 'a guess' }) },
   'POST /api/feedback': anyone({ body: () => ({ id: randomUUID(), kind: 'idea', body: 'Boats' }) }),
 
+  'GET /api/admin/setup': admin(),
   'GET /api/admin/users': admin(),
   'GET /api/admin/audit': admin(),
   'GET /api/admin/feedback': admin(),

@@ -1,10 +1,12 @@
 import type { PermissionRows } from '../row';
 import { accountRows } from './accounts';
+import { historyRows } from './history';
 import { mapRows } from './map';
 import { requestRows } from './requests';
 
 export const PERMISSION_ROWS: PermissionRows = {
   ...accountRows,
+  ...historyRows,
   ...mapRows,
   ...requestRows,
 };

@@ -1,10 +1,15 @@
-import { useT } from '../../i18n/useT';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import type { MarkerListData } from './useMarkerList';
+import { useT } from '../i18n/useT';
+import { Button } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
 
-export function Pager({ paging }: { paging: MarkerListData['paging'] }) {
+export interface Paging {
+  page: number;
+  more: boolean;
+  turnTo: (page: number) => void;
+}
+
+export function Pager({ paging }: { paging: Paging | null | undefined }) {
   const t = useT();
   if (!paging || (paging.page === 0 && !paging.more)) return null;
   const { page, more, turnTo } = paging;
@@ -12,16 +17,16 @@ export function Pager({ paging }: { paging: MarkerListData['paging'] }) {
     <Row padded wrap spread>
       <Button
         variant="secondary"
-        label={t('map.list.previous')}
+        label={t('ui.previous')}
         disabled={page === 0}
         onPress={() => turnTo(page - 1)}
       />
       <Text variant="small" muted>
-        {t('map.list.page', { number: page + 1 })}
+        {t('ui.page', { number: page + 1 })}
       </Text>
       <Button
         variant="secondary"
-        label={t('map.list.next')}
+        label={t('ui.next')}
         disabled={!more}
         onPress={() => turnTo(page + 1)}
       />

@@ -1,0 +1,34 @@
+import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { AuditLog } from './AuditLog';
+import { FeedbackInbox } from './FeedbackInbox';
+import { SetupList } from './SetupList';
+import { UserList } from './UserList';
+
+const TABS = ['setup', 'pending', 'all', 'feedback', 'audit'] as const;
+
+export default function AdminScreen({ tab }: { tab?: string }) {
+  const t = useT();
+  const { setParams } = useNavigator();
+  const shown = TABS.find((name) => name === tab) ?? 'setup';
+  return (
+    <Screen title={t('nav.admin')} padded={false}>
+      <Stack padded>
+        <ChoiceChips
+          label={t('admin.show')}
+          hideLabel
+          value={shown}
+          onChange={(name) => setParams({ tab: name })}
+          options={TABS.map((value) => ({ value, label: t(`admin.tab.${value}`) }))}
+        />
+      </Stack>
+      {shown === 'setup' && <SetupList />}
+      {(shown === 'pending' || shown === 'all') && <UserList key={shown} show={shown} />}
+      {shown === 'feedback' && <FeedbackInbox />}
+      {shown === 'audit' && <AuditLog />}
+    </Screen>
+  );
+}
