@@ -47,6 +47,9 @@ export async function startTestServer(overrides: SettingsInput = {}) {
     settings,
     now: clock,
     viewer: new TestCaller(url),
+    get app() {
+      return server.app;
+    },
     get services() {
       return server.services;
     },

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Role } from '@relief/domain/accounts/roles';
 import type { User } from '@relief/domain/accounts/user';
 
@@ -47,4 +49,12 @@ export async function createTestUser(
     return startSession(tx, await changeAccount(tx, null, id, flags));
   });
   return Object.assign(new TestCaller(url, token), { id: user.id, name: user.name, token, user });
+}
+
+/** Over HTTP, for a server in another process. */
+export async function signUp(url: string, userType = 'citizen'): Promise<TestUser> {
+  const name = `${userType} ${randomUUID()}`;
+  const account = { name, password: TEST_PASSWORD, userType };
+  const { token, user } = await new TestCaller(url).must('POST', '/api/accounts', account);
+  return Object.assign(new TestCaller(url, token), { id: user.id, name, token, user });
 }
