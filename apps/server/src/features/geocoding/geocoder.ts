@@ -10,8 +10,11 @@ import { townNearest } from './gazetteer/gazetteer';
 import { shortLabel } from './gazetteer/town';
 import { findMatches, namesLocality } from './matching/find-matches';
 import { COSTS, type RankedMatch } from './matching/fit';
+import type { Focus } from './matching/focus';
 
 const MOST_EVENTS = 20;
+/** What the user is looking at counts for more than an event. */
+const EVENT_HANDICAP_KM = 200;
 /** Two doors of one building are no reason to doubt an address. */
 const SAME_ADDRESS_KM = 0.1;
 
@@ -31,7 +34,7 @@ export interface Geocoder {
   nearestTown(point: Point): NearestTown | null;
 }
 
-async function activeEventCentres(db: Queries): Promise<Point[]> {
+async function activeEventCentres(db: Queries): Promise<Focus[]> {
   const events = await db
     .selectFrom('disasters')
     .select(['west', 'south', 'east', 'north'])
@@ -39,7 +42,10 @@ async function activeEventCentres(db: Queries): Promise<Point[]> {
     .orderBy('started_at', 'desc')
     .limit(MOST_EVENTS)
     .execute();
-  return events.map(({ west, south, east, north }) => boxCenter([west, south, east, north]));
+  return events.map(({ west, south, east, north }) => ({
+    ...boxCenter([west, south, east, north]),
+    handicapKm: EVENT_HANDICAP_KM,
+  }));
 }
 
 function withoutCost({ matchedAddress, lat, lng, precision }: RankedMatch): GeocodeMatch {

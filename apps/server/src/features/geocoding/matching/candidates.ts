@@ -1,8 +1,8 @@
 import { boxAround } from '@relief/domain/geo/box';
-import type { Point } from '@relief/domain/geo/point';
 
 import type { AddressBook, Scope, Street } from '../addresses/address-book';
 import { spellingsOf } from '../addresses/entries';
+import type { Focus } from './focus';
 import { SAME_PLACE_KM, type Locality } from './localities';
 import { SHORTEST_UNFINISHED_NAME } from './name-fit';
 import type { Query } from './query';
@@ -16,7 +16,7 @@ export interface Search {
   query: Query;
   readings: Reading[];
   localities: Locality[];
-  focus: readonly Point[];
+  focus: readonly Focus[];
 }
 
 export function typedCores({ readings }: Search): string[] {

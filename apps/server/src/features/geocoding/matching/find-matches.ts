@@ -1,8 +1,8 @@
-import { distanceKm, type Point } from '@relief/domain/geo/point';
+import { distanceKm } from '@relief/domain/geo/point';
 
 import type { AddressBook } from '../addresses/address-book';
 import { by, COSTS, type RankedMatch } from './fit';
-import { distanceToFocus } from './focus';
+import { distanceToFocus, type Focus } from './focus';
 import { matchImportedLocality } from './imported-locality';
 import { findLocalities, SAME_PLACE_KM, type Locality } from './localities';
 import { readQuery, type Query } from './query';
@@ -46,7 +46,7 @@ export function namesLocality(text: string): boolean {
 export async function findMatches(
   books: readonly AddressBook[],
   text: string,
-  focus: readonly Point[],
+  focus: readonly Focus[],
 ): Promise<RankedMatch[]> {
   const query = readQuery(text);
   const localities = findLocalities(query, focus);

@@ -2,13 +2,14 @@ import { distanceKm, type Point } from '@relief/domain/geo/point';
 
 /** Beyond this, nearness says nothing about which place is meant, and size decides. */
 const INFLUENCE_KM = 1500;
-/** The user's own view counts for more than an event: later points seem this much farther. */
-const LATER_POINT_FACTOR = 2;
 
-/** How far a place is from what the user is looking at, or else from an active event. */
-export function distanceToFocus(place: Point, focus: readonly Point[]): number {
-  const distances = focus.map(
-    (point, at) => distanceKm(point, place) * (at === 0 ? 1 : LATER_POINT_FACTOR),
-  );
+/** Where the user is looking, or where an event is. */
+export interface Focus extends Point {
+  /** Added to every distance from it, for a point that counts for less. */
+  handicapKm?: number;
+}
+
+export function distanceToFocus(place: Point, focus: readonly Focus[]): number {
+  const distances = focus.map((point) => distanceKm(point, place) + (point.handicapKm ?? 0));
   return Math.min(INFLUENCE_KM, ...distances);
 }

@@ -5,7 +5,7 @@ import { fullLabel, qualifiersOf, type Town } from '../gazetteer/town';
 import { TRAILING_TYPES } from '../language/abbreviations';
 import { correctionsOf } from '../language/typos';
 import { by, COSTS } from './fit';
-import { distanceToFocus } from './focus';
+import { distanceToFocus, type Focus } from './focus';
 import { explain, positionsOf, type Query, type Span } from './query';
 
 /** A postcode belongs to a town, and a street to either, within this distance. */
@@ -106,7 +106,7 @@ function zipsNamed(query: Query, towns: Locality[]): Locality[] {
 }
 
 /** The ZIP codes and towns that the text names, best first. */
-export function findLocalities(query: Query, focus: readonly Point[]): Locality[] {
+export function findLocalities(query: Query, focus: readonly Focus[]): Locality[] {
   const named = townsNamed(query);
   // "Paradise, CA" means the town that accounts for both words, and no other Paradise.
   const misfit = (town: Locality) =>

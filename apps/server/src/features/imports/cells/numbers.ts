@@ -70,3 +70,14 @@ export function readWholeNumber(field: ImportField, cell: string): number | unde
   if (Number.isSafeInteger(number) && /^[+-]?\d[^xob]*$/i.test(text)) return number;
   throw new CellProblem(field, 'imports.problem.wholeNumber', { value: quoted(cell) });
 }
+
+/** Which half to name when a row has no position. */
+export function missingAxis(latCell: string): 'lat' | 'lng' {
+  return readDegrees('lat', latCell) ? 'lng' : 'lat';
+}
+
+/** A house number or postcode that a spreadsheet took for an amount: "12.0" or "10,785". */
+export function readCode(cell: string): string {
+  const whole = cell.replace(/^([\d,.]*\d)[.,]00?$/, '$1');
+  return /^\d{1,3}[,.]\d{3}$/.test(whole) ? whole.replace(/[,.]/, '') : whole;
+}

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { addressPreparer, saveAddresses, type AddressEntry } from '../../geocoding/index';
 import { CellProblem } from '../cells/cell-problem';
-import { readPoint } from '../cells/numbers';
+import { missingAxis, readCode, readPoint } from '../cells/numbers';
 import type { RowLoader } from './row-loader';
 
 const addressSchema = z.object({
@@ -14,25 +14,20 @@ const addressSchema = z.object({
   postcode: textField(30, 0),
 });
 
-/** Programs that take a column for numbers write house 12 as "12.0". */
-function withoutZeroFraction(text: string): string {
-  return text.replace(/^(\d+)[.,]0+$/, '$1');
-}
-
 export function addressLoader(): RowLoader<AddressEntry> {
   const prepare = addressPreparer();
   return {
     batchSize: 256,
     read(cell) {
       const address = addressSchema.parse({
-        number: withoutZeroFraction(cell('number')),
+        number: readCode(cell('number')),
         street: cell('street'),
         town: cell('town'),
         region: cell('region'),
-        postcode: withoutZeroFraction(cell('postcode')),
+        postcode: readCode(cell('postcode')),
       });
       const point = readPoint(cell('lat'), cell('lng'));
-      if (!point) throw new CellProblem('lat', 'imports.problem.noPosition');
+      if (!point) throw new CellProblem(missingAxis(cell('lat')), 'imports.problem.noPosition');
       return prepare({ ...address, ...point });
     },
     save: async (tx, entries) => ({ added: await saveAddresses(tx, entries), queued: 0 }),

@@ -1,5 +1,6 @@
 import { Refusal } from '@relief/domain/errors';
 import { optionalTextField, phoneField } from '@relief/domain/fields';
+import type { Point } from '@relief/domain/geo/point';
 import type { ImportField } from '@relief/domain/imports/vocabulary';
 import { TEXT_LENGTHS } from '@relief/domain/limits';
 import { phoneDigits } from '@relief/domain/phone';
@@ -67,6 +68,22 @@ function readContent(cell: Cells, address: string, { note, t }: LoaderContext) {
   });
 }
 
+/** Notes are left out, since people add them to a log that was imported before. */
+function identify(
+  cell: Cells,
+  call: Omit<ReturnType<typeof readContent>, 'description'> & { time: string | undefined },
+  point: Point | undefined,
+) {
+  const caller = [cell('id'), keywordOf(call.name ?? ''), phoneDigits(call.phone ?? '')];
+  const words = [cell('description') || cell('notes'), call.address ?? ''].map(keywordOf);
+  const said = [call.time, call.category, call.urgency, call.headcount, words];
+  return {
+    id: idOfContent(caller, said, pointKey(point)),
+    // Without a caller, a row that differs only in its position may be someone else's.
+    queuedId: caller.some(Boolean) ? idOfContent(caller, said, pointKey(undefined)) : undefined,
+  };
+}
+
 export function callLoader(context: LoaderContext): RowLoader<LoggedCall> {
   const { actor, geocoder, times, note, t } = context;
   if (!actor) throw new Refusal('forbidden');
@@ -79,21 +96,9 @@ export function callLoader(context: LoaderContext): RowLoader<LoggedCall> {
       const { description: text, ...content } = readContent(cell, address, context);
       const located = !point && address ? await geocoder.locate(address) : undefined;
 
-      const caller = [cell('id'), keywordOf(content.name ?? ''), phoneDigits(content.phone ?? '')];
-      const { category, urgency, headcount } = content;
-      const said = [
-        time?.key,
-        category,
-        urgency,
-        headcount,
-        keywordOf(text ?? ''),
-        keywordOf(address),
-      ];
       return {
         ...content,
-        id: idOfContent(caller, said, pointKey(point)),
-        // Without a caller, a row that differs only in its position may be someone else's.
-        queuedId: caller.some(Boolean) ? idOfContent(caller, said, pointKey(undefined)) : undefined,
+        ...identify(cell, { ...content, time: time?.key }, point),
         source: 'call_log',
         text,
         writtenAt: time && toIso(time.milliseconds),

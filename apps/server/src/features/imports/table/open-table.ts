@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { stripVTControlCharacters } from 'node:util';
 
 import { Refusal } from '@relief/domain/errors';
 import type { ImportOptions } from '@relief/domain/imports/routes';
@@ -27,8 +28,10 @@ type IsKnown = (header: string) => boolean;
 
 /** Without the NULs and other control characters that exports leave, which no database stores. */
 function clean(cell: string): string {
-  return cell
+  if (/^[ -~]*$/.test(cell)) return cell.trim();
+  return stripVTControlCharacters(cell)
     .replace(/(?![\t\n])\p{Cc}/gu, '')
+    .replaceAll('\u00a0', ' ')
     .normalize('NFC')
     .trim();
 }
