@@ -1,0 +1,202 @@
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { DAY } from '@relief/domain/limits';
+import { describe, expect, test } from 'vitest';
+
+import { withEngine } from '../db/database';
+import { migrate } from '../db/migrate';
+import { MIGRATIONS } from '../db/migrations/index';
+import { playScene, type Scene } from '../testing/scene';
+import { temporaryFolder } from '../testing/temporary-folder';
+import { TestCaller } from '../testing/test-caller';
+import type { TestServer } from '../testing/test-server';
+import { TestSocket } from '../testing/test-socket';
+import { emptyStorage } from '../testing/test-storage';
+import { testServer } from '../testing/use-test-server';
+import { backUp } from './back-up';
+import { readEntries, toLine } from './format';
+import { checkBackup, restore } from './restore';
+
+const newFile = () => join(temporaryFolder(), 'relief.backup');
+
+async function backupOf(server: TestServer): Promise<string> {
+  const file = newFile();
+  await backUp(server.settings, file);
+  return file;
+}
+
+async function restoredServer(file: string): Promise<TestServer> {
+  const storage = await emptyStorage();
+  await restore(storage, file);
+  return testServer(storage);
+}
+
+/** What each role gets from each read that needs no more than an id of the scene. */
+async function everyReply(server: TestServer, { users, ids }: Scene) {
+  const replies: Record<string, unknown> = {};
+  // Reading a phone number adds to the log of readings.
+  const reads = server.routes.filter(({ method, path }) => method === 'GET' && !path.endsWith('/contact'));
+  for (const { path } of reads) {
+    const address = path.replace(/(\w+)\/:id/, (_, kind) => `${kind}/${ids[kind]?.[0]}`);
+    for (const [role, { token }] of Object.entries({ ...users, viewer: server.viewer })) {
+      const { status, body } = await new TestCaller(server.url, token).get(address);
+      replies[`${role} ${address}`] = { status, body: withoutMoment(body) };
+    }
+  }
+  return replies;
+}
+
+/** A cursor is meant to differ, and a reply may say when it was made. */
+function withoutMoment(body: unknown) {
+  const varies = /^(cursor|now|asOf|generatedAt)$/;
+  return JSON.parse(JSON.stringify(body, (key, value) => (varies.test(key) ? undefined : value)));
+}
+
+describe('a restored backup', () => {
+  test('of SQLite gives the same replies to the same tokens, and so does the way back', async () => {
+    const source = await testServer({ data: temporaryFolder() });
+    const scene = await playScene(source);
+    await source.restart();
+    const expected = await everyReply(source, scene);
+    expect(expected['citizen /api/me']).toMatchObject({ status: 200 });
+
+    const grown = await restoredServer(await backupOf(source));
+    expect(await everyReply(grown, scene)).toEqual(expected);
+
+    const data = temporaryFolder();
+    await restore({ data }, await backupOf(grown));
+    expect(await everyReply(await testServer({ data }), scene)).toEqual(expected);
+  });
+
+  test('resets old cursors, and delivers new changes though the old feed had been pruned', async () => {
+    const source = await testServer();
+    const { users } = await playScene(source);
+    await source.advance(2 * DAY);
+    const { cursor } = await source.viewer.must('GET', '/api/map');
+
+    const server = await restoredServer(await backupOf(source));
+    const stale = await server.viewer.get(`/api/changes?channel=map:all&cursor=${cursor}`);
+    expect(stale.body.error.code).toBe('reset');
+    const socket = await TestSocket.open(server.viewer);
+    await socket.subscribe('map:all');
+    const { id } = await new TestCaller(server.url, users.citizen.token).askForHelp();
+    expect(await socket.change({ id })).toMatchObject({ state: 'open' });
+  });
+
+  test('made under load holds whole commands only', async () => {
+    const source = await testServer();
+    const coordinator = await source.user('coordinator');
+    const post = () => coordinator.askForHelp({ onBehalfOf: { name: 'A caller' } });
+    await Promise.all(Array.from({ length: 450 }, post));
+    let loaded = true;
+    const writers = Array.from({ length: 4 }, async () => {
+      // oxlint-disable-next-line no-unmodified-loop-condition
+      while (loaded) await post();
+    });
+    const file = await backupOf(source).finally(() => (loaded = false));
+    await Promise.all(writers);
+
+    const { read } = (await restoredServer(file)).services.database;
+    const requests = await read.selectFrom('requests').select('id').orderBy('id').execute();
+    const history = read.selectFrom('request_history').select('request_id as id').orderBy('id');
+    expect(requests.length).toBeGreaterThanOrEqual(450);
+    expect(await history.execute()).toEqual(requests);
+  });
+
+  test('from an older version is upgraded', async () => {
+    const old = await emptyStorage();
+    const firstTwo = Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 2));
+    await withEngine(old, (engine) => migrate(engine, firstTwo));
+    const file = newFile();
+    await backUp(old, file);
+
+    const storage = await emptyStorage();
+    await restore(storage, file);
+    const requests = withEngine(storage, ({ read }) => read.selectFrom('requests').select('id').execute());
+    expect(await requests).toEqual([]);
+  });
+});
+
+describe('restore', () => {
+  test('replaces data only when told to, and only once the server has stopped', async () => {
+    const server = await testServer();
+    const citizen = await server.user();
+    const earlier = await citizen.askForHelp();
+    const file = await backupOf(server);
+    const later = await citizen.askForHelp();
+
+    await expect(restore(server.settings, file, { overwrite: true })).rejects.toThrow('is in use');
+    await server.stop();
+    const refusal = () => restore(server.settings, file).catch((error) => error.message);
+    await expect.poll(refusal).toContain('add --overwrite');
+    await restore(server.settings, file, { overwrite: true });
+
+    await server.start();
+    expect((await citizen.get(`/api/requests/${earlier.id}`)).status).toBe(200);
+    expect((await citizen.get(`/api/requests/${later.id}`)).status).toBe(404);
+  });
+
+  const rewrite = (edit: (text: string) => string) => (bytes: Buffer) =>
+    gzipSync(edit(gunzipSync(bytes).toString()));
+
+  test.each([
+    ['cut short', (bytes: Buffer) => bytes.subarray(0, -40), /damaged/],
+    ['with a changed byte', (bytes: Buffer) => bytes.with(900, bytes[900] ^ 1), /damaged/],
+    ['with a row missing', rewrite((text) => text.replace(/^\[.*\n/m, '')), /damaged/],
+    ['from a newer version', rewrite((text) => text.replace('"accounts"', '"next"')), /newer/],
+    ['with a foreign table', rewrite((text) => text.replace(':"users"', ':"other"')), /a table/],
+    ['of something else', () => 'name,phone\n', /not a Relief Map backup/],
+  ])('refuses a file %s and touches nothing', async (_, spoil, message) => {
+    const source = await testServer();
+    await playScene(source);
+    const file = await backupOf(source);
+    writeFileSync(file, spoil(readFileSync(file)));
+
+    const data = temporaryFolder();
+    await expect(restore({ data }, file)).rejects.toThrow(message);
+    expect(readdirSync(data)).toEqual([]);
+  });
+
+  test('keeps the old data when a row is refused halfway', async () => {
+    const server = await testServer();
+    const { users } = await playScene(server);
+    const file = await backupOf(server);
+    writeFileSync(file, rewrite((text) => text.replace('"headcount"', '"heads"'))(readFileSync(file)));
+    await server.stop();
+
+    const failure = () => restore(server.settings, file, { overwrite: true }).catch(String);
+    await expect.poll(failure).toContain('heads');
+    await server.start();
+    expect((await users.citizen.get('/api/me/requests')).body.requests).toHaveLength(2);
+  });
+});
+
+describe('backup', () => {
+  test('writes a private file, and replaces an earlier backup but nothing else', async () => {
+    const server = await testServer();
+    const file = await backupOf(server);
+    await server.user();
+    const rowCount = await backUp(server.settings, file);
+    expect(await checkBackup(file)).toMatchObject({ rowCount });
+    expect(statSync(file).mode & 0o077).toBe(0);
+    expect(readdirSync(dirname(file))).toHaveLength(1);
+
+    writeFileSync(file, 'my notes');
+    await expect(backUp(server.settings, file)).rejects.toThrow('is not a backup');
+  });
+
+  test('of a mistyped place is refused, not saved empty', async () => {
+    await expect(backUp(await emptyStorage(), newFile())).rejects.toThrow(/no database|no Relief/);
+  });
+
+  test('keeps bytes and every digit', async () => {
+    const row = [Buffer.from([0, 255]), 0.1 + 0.2, 2 ** 53 - 1, '\r\u2029', null];
+    const file = newFile();
+    writeFileSync(file, gzipSync(`{}\n${toLine(row)}${toLine({ rowCount: 1 })}`));
+    const entries = [];
+    for await (const entry of readEntries(file)) entries.push(entry);
+    expect(entries[0]).toEqual(row);
+  });
+});
