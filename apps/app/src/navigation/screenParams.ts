@@ -1,3 +1,6 @@
+/** The id of one record, or of a request with its likely duplicate. */
+type DashboardSelection = Partial<Record<'request' | 'duplicate' | 'status' | 'responder', string>>;
+
 /** Every screen, with the props that it takes from its URL. All of them are strings. */
 export type ScreenParams = {
   Welcome: undefined;
@@ -20,7 +23,8 @@ export type ScreenParams = {
   Place: { id: string };
 
   Respond: { request?: string } | undefined;
-  Dashboard: { request?: string } | undefined;
+  Dashboard: DashboardSelection | undefined;
+  DashboardDetail: DashboardSelection;
   TakeCall: undefined;
   NeedsLocation: undefined;
   Import: { kind?: string } | undefined;

@@ -5,10 +5,12 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Inbox from 'lucide-react-native/icons/inbox';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Menu from 'lucide-react-native/icons/menu';
+import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
 
@@ -45,6 +47,24 @@ export const screenTable: ScreenTable = {
     load: () => import('../features/admin/AdminScreen'),
     access: ['admin'],
     link: { icon: Shield, label: 'nav.admin', side: true },
+  },
+  Dashboard: {
+    path: 'dashboard',
+    load: () => import('../features/dashboard/DashboardScreen'),
+    access: ['coordinator'],
+    link: { icon: LayoutDashboard, label: 'nav.dashboard', tab: ['coordinator'], side: true },
+  },
+  DashboardDetail: {
+    path: 'dashboard/detail',
+    load: () => import('../features/dashboard/DashboardDetailScreen'),
+    access: ['coordinator'],
+  },
+  TakeCall: {
+    path: 'take-a-call',
+    load: () => import('../features/calls/TakeCallScreen'),
+    access: ['coordinator'],
+    link: { icon: Phone, label: 'nav.takeCall', side: true },
+    preload: true,
   },
   MyPosts: {
     path: 'my-posts',

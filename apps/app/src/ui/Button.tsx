@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, type StyleProp, type View, type ViewStyle } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import type { ColorName } from './palette';
@@ -30,6 +30,7 @@ export interface ButtonProps {
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
+  ref?: Ref<View>;
 }
 
 export function Button(props: ButtonProps) {
@@ -39,6 +40,7 @@ export function Button(props: ButtonProps) {
   const color = TEXT_COLORS[variant];
   return (
     <Touchable
+      ref={props.ref}
       label={props.accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled}

@@ -1,4 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
@@ -22,6 +24,8 @@ export interface ListRowProps {
   onPress?: () => void;
   chevron?: boolean;
   selected?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   danger?: boolean;
   /** For a row inside something that already has a margin. */
   flush?: boolean;
@@ -30,7 +34,7 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, detail, flag, onPress, selected } = props;
+  const { title, subtitle, icon, detail, flag, onPress, selected, checked } = props;
   const styles = useStyles();
   const color = props.danger ? 'danger' : 'text';
   const mainStyle = [styles.main, !props.flush && styles.inset];
@@ -57,15 +61,18 @@ export function ListRow(props: ListRowProps) {
           {flag ? <Text variant="label">{flag}</Text> : null}
         </View>
       )}
+      {checked !== undefined && <Icon icon={checked ? SquareCheck : Square} size={24} />}
       {props.chevron && <Icon icon={ChevronRight} directional color="textMuted" />}
     </>
   );
   return (
-    <View style={[styles.row, selected && styles.selected]} testID={props.testID}>
+    <View style={[styles.row, (selected || checked) && styles.selected]} testID={props.testID}>
       {onPress ? (
         <Touchable
           ref={props.ref}
           label={[title, subtitle, detail, flag].filter(Boolean).join(', ')}
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
           aria-current={selected}
           onPress={onPress}
           style={mainStyle}

@@ -5,16 +5,14 @@ import { useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
-import { Button, ButtonRow } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { excerpt } from '../../ui/excerpt';
 import { joinFacts } from '../../ui/joinFacts';
 import { Notice } from '../../ui/Notice';
+import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { RequestRow } from '../../ui/RequestRow';
-import { Stack } from '../../ui/Stack';
 import { useIntakeQueue } from './useIntakeQueue';
-
-const EXCERPT_LENGTH = 60;
 
 interface IntakeListProps {
   selectedId?: string;
@@ -22,8 +20,7 @@ interface IntakeListProps {
 }
 
 function excerptOf({ name, address, texts }: IntakeEntry): string {
-  const letters = Array.from(joinFacts(name, address ?? texts.at(-1)?.body).replace(/\s+/g, ' '));
-  return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
+  return excerpt(joinFacts(name, address ?? texts.at(-1)?.body));
 }
 
 export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
@@ -61,26 +58,7 @@ export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
           onPress={() => onSelect(entry)}
         />
       ))}
-      {(page > 0 || more) && (
-        <Stack padded>
-          <ButtonRow>
-            <Button
-              grow
-              variant="secondary"
-              label={t('intake.earlier')}
-              disabled={page === 0}
-              onPress={() => setPage(page - 1)}
-            />
-            <Button
-              grow
-              variant="secondary"
-              label={t('intake.later')}
-              disabled={!more}
-              onPress={() => setPage(page + 1)}
-            />
-          </ButtonRow>
-        </Stack>
-      )}
+      <Pager paging={{ page, more, turnTo: setPage }} />
     </>
   );
 }

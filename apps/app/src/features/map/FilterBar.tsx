@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useT } from '../../i18n/useT';
-import { Chip } from '../../ui/Chip';
 import { joinFacts } from '../../ui/joinFacts';
 import { Row } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { useDisasters } from '../disasters';
+import { FilterChip } from './FilterChip';
 import { ageLabel, LIST_FILTERS, optionsOf } from './filterChoices';
 import { FilterDialog, type FilterName } from './FilterDialog';
 import { useMapState } from './MapProvider';
@@ -25,17 +25,7 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
 
   function chip(name: FilterName, chosen: string[]) {
     const title = t(`map.filter.${name}`);
-    const several = t('map.filter.several', { filter: title, number: chosen.length });
-    const spoken = t('map.filter.chosen', { filter: title, choice: chosen.join(', ') });
-    return (
-      <Chip
-        key={name}
-        label={chosen.length > 1 ? several : (chosen[0] ?? title)}
-        accessibilityLabel={chosen.length > 0 ? spoken : title}
-        selected={chosen.length > 0}
-        onPress={() => setOpen(name)}
-      />
-    );
+    return <FilterChip key={name} title={title} chosen={chosen} onPress={() => setOpen(name)} />;
   }
 
   const age = filter.age ? ageLabel(filter.age, t) : t('map.filter.defaultAge');

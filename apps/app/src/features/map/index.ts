@@ -1,3 +1,5 @@
 export { LiveMapPane, MapPreview } from './LiveMapPane';
 export { MapProvider } from './MapProvider';
 export { MarkerRow } from './MarkerRow';
+export { FilterChip } from './FilterChip';
+export { optionsOf } from './filterChoices';

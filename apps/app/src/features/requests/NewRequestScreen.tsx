@@ -28,6 +28,7 @@ import {
   restoreDraft,
   toRequestBody,
 } from './form/requestForm';
+import { SimilarToForm } from './form/SimilarToForm';
 import { SubmitProblem } from './form/SubmitProblem';
 import { useKeepDraft, useRequestDraft } from './form/useRequestDraft';
 import { useEmergencyNotice } from './useEmergencyNotice';
@@ -119,6 +120,7 @@ function NewRequestForm({ drafts, draft, onRestart }: NewRequestFormProps) {
       <NeedFields form={form} />
       <DescriptionField form={form} />
       <PlaceField form={form} />
+      <SimilarToForm form={form} />
       <PrivateFields form={form} />
       <Text variant="small" muted>
         {t('requests.publicSummary')}

@@ -19,3 +19,5 @@ export { SubmitProblem } from './form/SubmitProblem';
 export { useOpenPrefilledRequest } from './form/prefill';
 export { RequestPane } from './RequestScreen';
 export { useEmergencyCall, useEmergencyNotice } from './useEmergencyNotice';
+export { SimilarToForm } from './form/SimilarToForm';
+export { useKeepDraft, useRequestDraft } from './form/useRequestDraft';

@@ -5,6 +5,7 @@ import { getStatusRoute } from '@relief/domain/statuses/routes';
 import type { Status } from '@relief/domain/statuses/status';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
 
 import { useChanges } from '../../data/useChanges';
 import { useRouteQuery } from '../../data/useRouteQuery';
@@ -29,7 +30,13 @@ import { Text } from '../../ui/Text';
 
 const WATCHED_RADIUS_KM = 1;
 
-function StatusDetail({ id, ...frame }: Embedding & { id: string }) {
+interface StatusDetailProps extends Embedding {
+  id: string;
+  /** Further sections, under the status's own facts. */
+  children?: ReactNode;
+}
+
+function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
   const t = useT();
   const navigator = useNavigator();
   const query = useRouteQuery(getStatusRoute, { params: { id } }, { persist: true });
@@ -55,6 +62,7 @@ function StatusDetail({ id, ...frame }: Embedding & { id: string }) {
       ) : (
         <QueryState query={query} />
       )}
+      {children}
     </DetailFrame>
   );
 }
@@ -116,6 +124,6 @@ export default function StatusScreen({ id }: { id: string }) {
 }
 
 /** The same detail beside a map. */
-export function StatusPane(props: { id: string; onClose?: () => void }) {
+export function StatusPane(props: Omit<StatusDetailProps, 'embedded'>) {
   return <StatusDetail {...props} embedded />;
 }

@@ -1,1 +1,2 @@
 export { StatusPane } from './StatusScreen';
+export { requestFor } from './statusForm';

@@ -1,7 +1,11 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
+import { calls } from './calls';
+import { dashboard } from './dashboard';
 import { disasters } from './disasters';
+import { duplicates } from './duplicates';
 import { errors } from './errors';
+import { followUps } from './follow-ups';
 import { format } from './format';
 import { history } from './history';
 import { imports } from './imports';
@@ -30,6 +34,10 @@ export const english = {
   ...accounts,
   ...imports,
   ...intake,
+  ...dashboard,
+  ...duplicates,
+  ...followUps,
+  ...calls,
   ...navigation,
   ...format,
   ...map,

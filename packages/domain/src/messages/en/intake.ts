@@ -15,8 +15,6 @@ export const intake = {
   'intake.importCalls': 'Import a call log',
   'intake.choose': 'Choose an entry',
   'intake.chooseHint': 'Find out where the person is, then put their request on the map.',
-  'intake.earlier': 'Previous',
-  'intake.later': 'Next',
   'intake.source.call_log': 'Call log',
   'intake.source.text_message': 'Text message',
   'intake.caller': 'Who asked',

@@ -42,10 +42,14 @@ function explanation(request: HelpRequest, t: Translate, format: Format): string
 }
 
 /** Where a request stands on the server. It never says that anyone is coming before a claim. */
-export function ProgressCard({ request }: { request: HelpRequest }) {
+export function ProgressCard({ request, brief }: { request: HelpRequest; brief?: boolean }) {
   const t = useT();
   const format = useFormat();
   const reached = STEPS.findIndex((step) => step === request.state);
+  // A coordinator's screen needs the room for responders.
+  if (brief && request.state === 'open') {
+    return <Text variant="strong">{explanation(request, t, format)}</Text>;
+  }
   return (
     <Card>
       <Stack gap="none">

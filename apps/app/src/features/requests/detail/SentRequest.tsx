@@ -28,6 +28,8 @@ import { RequestNotices, StepNotices } from './RequestNotices';
 import { useRequestActions } from './useRequestActions';
 
 export interface DetailOptions extends Embedding {
+  /** What must be read first. */
+  lead?: ReactNode;
   /** Further sections, under the request's own facts. */
   children?: ReactNode;
   /** The sections given hold the means to assign, so no button needs to lead there. */
@@ -50,6 +52,7 @@ function timeToWarnOf({ state, standing, expiresAt }: HelpRequest, now: number) 
 export function SentRequest({
   received,
   steps,
+  lead,
   children,
   assignsHere,
   ...frame
@@ -86,7 +89,8 @@ export function SentRequest({
       actions={<UrgencyBadge urgency={request.urgency} />}
       footer={hasButtons && <ActionButtons request={request} plan={plan} actions={actions} />}
     >
-      <ProgressCard request={received} />
+      {lead}
+      <ProgressCard request={received} brief={assignsHere} />
       <StepNotices steps={steps} />
       <RequestNotices request={received} expiresIn={expiresIn} />
       {asksOutcome && <OutcomeCard requestId={id} />}

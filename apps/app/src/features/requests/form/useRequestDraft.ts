@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDraft } from '../../../data/useDraft';
 import type { RequestDraft, RequestForm, RequestFormValues } from './requestForm';
 
-/** A request begun from a status has a draft of its own, and so overwrites nothing. */
-export function useRequestDraft(origin?: 'status') {
+/** A request begun from a status or a call has a draft of its own, and so overwrites nothing. */
+export function useRequestDraft(origin?: 'status' | 'call') {
   return useDraft<RequestDraft>(origin ? `request-from-${origin}` : 'request');
 }
 

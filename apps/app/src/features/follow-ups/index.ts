@@ -1,0 +1,3 @@
+export { FollowUpCards } from './FollowUpCards';
+export { FollowUpList } from './FollowUpList';
+export { useFollowUps } from './useFollowUps';
