@@ -1,6 +1,6 @@
 import type { LiveMap } from '@relief/client/map/live-map';
 import { mapQuery } from '@relief/client/map/map-query';
-import { CAPS, MINUTE, PERIODS, SECOND } from '@relief/domain/limits';
+import { CAPS, DAY, MINUTE, PERIODS, SECOND } from '@relief/domain/limits';
 import { ALL_MAPS_CHANNEL, userChannel } from '@relief/domain/live/channels';
 import { getMapRoute } from '@relief/domain/map/routes';
 import { describe, expect, it } from 'vitest';
@@ -87,6 +87,14 @@ describe('the live map', () => {
     viewer.client.noteNetworkChange(true);
     await expect.poll(() => idsOn(reopened)).toContain(id);
     expect(reopened.store.getState()).toMatchObject({ isStale: false, error: undefined });
+  });
+
+  it("shows a new status after the device's clock is set a day ahead under it", async () => {
+    const { viewer, map } = await watchMap();
+    viewer.clock.error = DAY + MINUTE;
+    const { id } = await (await scene.server.user()).postStatus(HOUSTON);
+    await viewer.pass(30 * SECOND);
+    await expect.poll(() => idsOn(map)).toContain(id);
   });
 
   it('shares its channel with another listener, and neither misses a change', async () => {

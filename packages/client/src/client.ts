@@ -101,6 +101,9 @@ export class Client {
       this.serverClock.skew.subscribe((measured) => {
         stores.preferences.write(SKEW_KEY, String(measured)).catch(() => undefined);
       }),
+      this.serverClock.watch(() => {
+        if (this.link.state.isOnline && this.link.state.isVisible) this.probe();
+      }),
       stores.outbox.watch(() => void this.adoptOtherTabsItems()),
       this.session.store.subscribe((state, before) => this.followSession(state, before)),
       this.link.store.subscribe((state, before) => {

@@ -78,18 +78,22 @@ function useRequestCopies(requests: HelpRequest[] | undefined, savedAt: number |
   }, [client, requests, savedAt]);
 }
 
-/** When a claim ends, the device forgets what the claim revealed. */
+/** When a claim ends the device forgets what it revealed, and a number when it is withheld. */
 function useEndedClaims(held: HelpRequest[] | undefined) {
   const client = useClient();
   const queries = useQueryClient();
   const ending = useOutbox().items.filter(({ kind }) => kind === 'release' || kind === 'fulfil');
-  const endingIds = ending.map(({ requestId }) => requestId).join();
+  const withheld = held?.filter(({ phoneWithheld }) => phoneWithheld) ?? [];
+  const hiddenIds = [
+    ...ending.map(({ requestId }) => requestId),
+    ...withheld.map(({ id }) => id),
+  ].join();
 
   useEffect(() => {
-    for (const id of endingIds.split(',').filter(Boolean)) {
+    for (const id of hiddenIds.split(',').filter(Boolean)) {
       forget(client, queries, replyKey(client, getContactRoute, { params: { id } }));
     }
-  }, [client, queries, endingIds]);
+  }, [client, queries, hiddenIds]);
 
   useEffect(() => {
     if (held) void forgetEndedClaims(client, queries, held);

@@ -46,7 +46,7 @@ export class LiveMap {
   private readonly ended = new AbortController();
   private markers = new MarkerSet();
   private unsubscribe: Cancel | undefined;
-  private stopListening: Cancel | undefined;
+  private cleanUps: Cancel[] = [];
   private isLoading = false;
   private failures = 0;
   private loadTime = 0;
@@ -63,16 +63,20 @@ export class LiveMap {
   }
 
   start(): void {
-    this.stopListening = this.client.link.store.subscribe(({ isOnline, isVisible }) => {
-      if (isOnline && isVisible && !this.unsubscribe) void this.load();
-    });
+    const { link, serverClock } = this.client;
+    this.cleanUps = [
+      link.store.subscribe(({ isOnline, isVisible }) => {
+        if (isOnline && isVisible && !this.unsubscribe) void this.load();
+      }),
+      serverClock.skew.subscribe(() => this.filterAgain()),
+    ];
     void this.showSaved();
     void this.load();
   }
 
   stop(): void {
     this.ended.abort();
-    this.stopListening?.();
+    for (const cleanUp of this.cleanUps) cleanUp();
     this.leaveFeed();
     this.saving.cancel();
     this.reload.clear();
@@ -165,11 +169,16 @@ export class LiveMap {
   /** Posts pass the age filter's limit without any change arriving. */
   private age(): void {
     this.ageing.set(() => {
-      const markers = this.markers.inView(this.view, this.client.serverClock.now());
-      const hasShrunk = markers.length < this.store.getState().markers.length;
-      if (hasShrunk && this.client.link.state.isOnline) this.store.setState({ markers });
+      this.filterAgain();
       this.age();
     }, MINUTE);
+  }
+
+  /** Only while live: with no connection, the last known picture is better than an empty one. */
+  private filterAgain(): void {
+    if (!this.unsubscribe || !this.client.link.state.isOnline) return;
+    const markers = this.markers.inView(this.view, this.client.serverClock.now());
+    if (markers.length !== this.store.getState().markers.length) this.store.setState({ markers });
   }
 
   private save(): void {

@@ -1,10 +1,11 @@
-import { SECOND } from '@relief/domain/limits';
+import { MINUTE, SECOND } from '@relief/domain/limits';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from './clock';
+import { Timer, type Cancel, type Clock } from './clock';
 
 /** A Date header drops the fraction of its second. */
 const HEADER_RESOLUTION = SECOND;
+const WATCH_INTERVAL = 30 * SECOND;
 
 /** The device's time, corrected by the Date header of the server's replies. */
 export class ServerClock {
@@ -14,7 +15,7 @@ export class ServerClock {
 
   constructor(private readonly clock: Clock) {}
 
-  /** False until a reply has arrived in this run: the device's clock may have been set since. */
+  /** False until a reply has arrived since the app started, or since the device's clock jumped. */
   get isChecked(): boolean {
     return this.hasReading;
   }
@@ -30,6 +31,24 @@ export class ServerClock {
   /** Starts from the skew of an earlier run. */
   restore(skew: number): void {
     if (!this.hasReading) this.skew.setState(skew);
+  }
+
+  /**
+   * Notices when the device's clock is set, or the device has slept, and calls `check` until a
+   * reply has told the time again. An app that only listens to its socket would never find out.
+   */
+  watch(check: () => void): Cancel {
+    const timer = new Timer(this.clock);
+    const wait = () => {
+      const expected = this.clock.now() + WATCH_INTERVAL;
+      timer.set(() => {
+        if (Math.abs(this.clock.now() - expected) > MINUTE) this.hasReading = false;
+        if (!this.hasReading) check();
+        wait();
+      }, WATCH_INTERVAL);
+    };
+    wait();
+    return () => timer.clear();
   }
 
   /** The skew moves only when a reply rules it out, so that time does not jitter between posts. */
