@@ -1,3 +1,4 @@
+import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { FEATURES } from './features';
@@ -10,6 +11,7 @@ import { TestSocket } from './testing/test-socket';
 const CHANNELS = {
   map: { name: ({ event }) => `map:${event.id}`, allowed: EVERYONE },
   request: { name: ({ claimed }) => `request:${claimed.id}`, allowed: ['owner', 'active'] },
+  coordinators: { name: () => COORDINATORS_CHANNEL, allowed: ['coordinator'] },
   user: { name: ({ owner }) => `user:${owner.id}`, allowed: ['owner'] },
 };
 

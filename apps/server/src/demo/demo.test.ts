@@ -27,6 +27,8 @@ test('the demo is labelled, plays on, and has something for each role', async ()
   );
   expect((await as.citizen.must('GET', '/api/me/requests')).requests[0].state).toBe('en_route');
   expect((await as.responder.must('GET', '/api/me/assignments')).assignments).toHaveLength(1);
+  expect((await as.coordinator.must('GET', '/api/duplicates')).total).toBeGreaterThan(0);
+  expect((await as.coordinator.must('GET', '/api/follow-ups')).total).toBeGreaterThan(2);
   expect((await as.company.must('GET', '/api/places?mine=true')).places).not.toEqual([]);
   expect((await as.admin.must('GET', '/api/admin/users?show=pending')).users).toHaveLength(3);
 

@@ -9,6 +9,7 @@ import type { MirroredRequest } from '../requests/index';
 
 /** About 550 m north to south. */
 const CELL_DEGREES = 0.005;
+const COLUMNS = Math.round(360 / CELL_DEGREES);
 
 /** Bounds the work for each request where thousands share a cell or a number. */
 const MOST_COMPARED = 200;
@@ -35,7 +36,7 @@ export interface Pair {
 }
 
 const cellKey = (category: Category, { lat, lng }: Point) =>
-  `${category} ${Math.floor(lat / CELL_DEGREES)} ${Math.floor(lng / CELL_DEGREES)}`;
+  `${category} ${Math.floor(lat / CELL_DEGREES)} ${Math.floor((lng + 180) / CELL_DEGREES) % COLUMNS}`;
 
 function cellsAround(member: Member): Set<string> {
   const [west, south, east, north] = boxAround(member, DISTANCES_KM.duplicate);

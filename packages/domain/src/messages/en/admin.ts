@@ -71,6 +71,6 @@ export const admin = {
   'audit.event_created': 'Event started',
   'audit.event_closed': 'Event closed',
   'audit.follow_up_cleared': 'Follow-up cleared',
-  'audit.request_opened_for': 'Request opened from a status',
+  'audit.request_opened_for': 'Request opened for someone',
   'audit.intake_dismissed': 'Entry with no location dismissed',
 } as const;

@@ -1,11 +1,13 @@
 import type { PermissionRows } from '../row';
 import { accountRows } from './accounts';
+import { dashboardRows } from './dashboard';
 import { historyRows } from './history';
 import { mapRows } from './map';
 import { requestRows } from './requests';
 
 export const PERMISSION_ROWS: PermissionRows = {
   ...accountRows,
+  ...dashboardRows,
   ...historyRows,
   ...mapRows,
   ...requestRows,
