@@ -7,7 +7,7 @@ import { MARKER_SIZE } from '../../platform/map/MarkerArt';
 import { toPixel } from '../../platform/map/projection';
 import type { CanvasMarker, Size } from '../../platform/map/types';
 import { useTheme } from '../theme';
-import { groupMarkers } from './clustering';
+import { groupMarkers, isOneSpot } from './clustering';
 import { clusterFace, faceOf, hereFace, selectionRing } from './faces';
 import type { MapItem, MapViewport } from './mapItem';
 
@@ -36,7 +36,12 @@ export function useCanvasMarkers(content: Content, viewport: MapViewport, size: 
   );
 
   const selected = items.find(({ id }) => id === selectedId);
-  const shown = selected && !singles.includes(selected) ? [...singles, selected] : singles;
+  // Drawn on top of its own spot, it would keep the others there from being opened.
+  const selectedSpot = groups.find(
+    (group) => selected && group.items.includes(selected) && isOneSpot(group),
+  );
+  const hidden = selected && !selectedSpot && !singles.includes(selected);
+  const shown = hidden ? [...singles, selected] : singles;
   const markers: CanvasMarker[] = [
     ...shown.map((item) => ({
       ...item,
@@ -47,7 +52,10 @@ export function useCanvasMarkers(content: Content, viewport: MapViewport, size: 
       lat,
       lng,
       label: t(critical ? 'map.criticalGroup' : 'map.group', { count }),
-      face: clusterFace(count, critical, colors),
+      face: {
+        ...clusterFace(count, critical, colors),
+        halo: id === selectedSpot?.id ? colors.primary : undefined,
+      },
     })),
   ];
   if (here) markers.push({ ...here, id: 'here', label: t('map.here'), face: hereFace(colors) });

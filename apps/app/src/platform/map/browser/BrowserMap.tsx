@@ -6,7 +6,6 @@ import { GROUND_COLORS } from '../groundColors';
 import { MAX_ZOOM, MIN_ZOOM } from '../projection';
 import type { MapCanvasProps } from '../types';
 import { BrowserMarkers } from './BrowserMarkers';
-import { routeTileRequest } from './onlineStyle';
 import { useMapCamera } from './useMapCamera';
 import { useMapStyle } from './useMapStyle';
 
@@ -25,7 +24,6 @@ function createMap(container: HTMLElement, { camera, still, label }: MapCanvasPr
     dragRotate: false,
     touchPitch: false,
     boxZoom: false,
-    transformRequest: routeTileRequest,
     attributionControl: { compact: false },
     locale: { 'Map.Title': label },
   });

@@ -1,19 +1,4 @@
-import { addProtocol, type RequestParameters, type StyleSpecification } from 'maplibre-gl';
-
-const VIA_PAGE = 'page';
-
-addProtocol(VIA_PAGE, async ({ url }, { signal }) => {
-  const reply = await fetch(url.slice(`${VIA_PAGE}://`.length), { signal });
-  if (!reply.ok) throw new Error(`A street tile was answered with ${reply.status}`);
-  return { data: await reply.arrayBuffer() };
-});
-
-/** Outside tiles are fetched by the page: the worker keeps the security policy it was cached with. */
-export function routeTileRequest(url: string, kind?: string): RequestParameters {
-  const outside =
-    kind === 'Tile' && url.startsWith('http') && !url.startsWith(`${location.origin}/`);
-  return { url: outside ? `${VIA_PAGE}://${url}` : url };
-}
+import type { StyleSpecification } from 'maplibre-gl';
 
 /**
  * The offline copy of the page carries the security policy of the day it was saved, which cannot
