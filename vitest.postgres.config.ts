@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import { deadlines } from './vitest.config';
+import { deadlines } from './vitest.config.ts';
 
 /** The server's tests once more on PostgreSQL, and those that only make sense there. */
 export default defineConfig({

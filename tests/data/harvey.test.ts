@@ -17,7 +17,7 @@ const samples = process.env.RELIEF_SAMPLE_DATA;
 
 async function serve(folder: string) {
   const server = await startServerProcess(['serve', '--data', folder, '--rate-limits', 'off']);
-  onTestFinished(async () => void (await server.kill()));
+  onTestFinished(server.kill);
   return { server, viewer: new TestCaller(server.url) };
 }
 

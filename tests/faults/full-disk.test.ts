@@ -18,7 +18,7 @@ it.runIf(process.platform === 'linux')(
   'answers 503 and acknowledges nothing on a full disk, serves reads, and recovers by itself',
   async () => {
     const server = await startServerProcess(['serve', '--data', temporaryFolder()], NO_RATE_LIMITS);
-    onTestFinished(async () => void (await server.kill()));
+    onTestFinished(server.kill);
     const writer = await new Writer(() => server.url).signUp();
     const ana = new UserDevice({ url: server.url, now: Date.now });
     onTestFinished(() => ana.close());

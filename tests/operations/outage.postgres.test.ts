@@ -13,7 +13,7 @@ async function startNodes() {
   onTestFinished(() => cluster.destroy());
   const args = ['serve', '--database-url', cluster.url, '--data', temporaryFolder()];
   const nodes = await Promise.all([1, 2, 3].map(() => startServerProcess(args)));
-  onTestFinished(async () => void (await Promise.all(nodes.map((node) => node.kill()))));
+  for (const node of nodes) onTestFinished(node.kill);
   return { cluster, nodes };
 }
 
@@ -53,5 +53,7 @@ test('a PostgreSQL restart under load gives 503s, signs nobody out, and heals', 
   await cluster.start();
   await expect.poll(async () => (await citizen.post('/api/requests', body)).status).toBe(201);
   expect(await socket.change({ id: body.id })).toMatchObject({ state: 'open' });
-  await expect.poll(async () => (await new TestCaller(nodes[2].url).get('/health')).status).toBe(200);
+  await expect
+    .poll(async () => (await new TestCaller(nodes[2].url).get('/health')).status)
+    .toBe(200);
 });

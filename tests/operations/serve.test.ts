@@ -14,22 +14,33 @@ import { signUp } from './sign-up';
 
 async function serve(data: string, ...flags: string[]) {
   const server = await startServerProcess(['serve', '--data', data, ...flags]);
-  onTestFinished(async () => void (await server.kill()));
+  onTestFinished(server.kill);
   return server;
 }
 
 async function failureOf(args: string[], env = {}): Promise<string> {
   const { exitCode, stderr } = await runCommand(args, { cwd: temporaryFolder(), env });
-  const lines = stderr.trim().split('\n').filter((line) => !line.startsWith('{"level":"warn"'));
+  const lines = stderr
+    .trim()
+    .split('\n')
+    .filter((line) => !line.startsWith('{"level":"warn"'));
   expect({ exitCode, lines }).toEqual({ exitCode: 1, lines: [expect.any(String)] });
   return lines[0];
 }
 
 describe('one clear line', () => {
   test.each([
-    [['serve'], { RELIEF_PORT: 'eighty' }, '--port (RELIEF_PORT): must be a number from 0 to 65535'],
+    [
+      ['serve'],
+      { RELIEF_PORT: 'eighty' },
+      '--port (RELIEF_PORT): must be a number from 0 to 65535',
+    ],
     [['serve', '--trust-proxy', 'true'], {}, '--trust-proxy (RELIEF_TRUST_PROXY): must list'],
-    [['serve', '--tls-cert', 'a.pem', '--tls-key', 'b.pem'], {}, "no such file or directory, open 'a.pem'"],
+    [
+      ['serve', '--tls-cert', 'a.pem', '--tls-key', 'b.pem'],
+      {},
+      "no such file or directory, open 'a.pem'",
+    ],
     [['restore', 'missing.backup'], {}, "no such file or directory, open 'missing.backup'"],
   ])('for %j with %j', async (args, env, message) => {
     expect(await failureOf(args, env)).toContain(message);
@@ -75,7 +86,9 @@ test('SIGTERM lets a call in progress finish, closes sockets and leaves one file
 
   expect(reply.resume().statusCode).toBe(201);
   expect((await stopped).exitCode).toBe(0);
-  expect(readdirSync(data).filter((name) => name.startsWith('reliefmap'))).toEqual(['reliefmap.sqlite']);
+  expect(readdirSync(data).filter((name) => name.startsWith('reliefmap'))).toEqual([
+    'reliefmap.sqlite',
+  ]);
   const viewer = new TestCaller((await serve(data)).url);
   expect((await viewer.get(`/api/requests/${body.id}`)).status).toBe(200);
 });

@@ -12,7 +12,7 @@ async function startTwoNodes() {
   const start = async () => {
     const args = ['serve', '--database-url', database, '--rate-limits', 'off'];
     const node = await startServerProcess(args, { cwd: temporaryFolder() });
-    onTestFinished(async () => void (await node.kill()));
+    onTestFinished(node.kill);
     return node;
   };
   return Promise.all([start(), start()]);

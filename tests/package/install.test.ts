@@ -21,7 +21,9 @@ const folder = mkdtempSync(join(tmpdir(), 'relief-install-'));
 async function run(program: string, args: string[], cwd = folder): Promise<string> {
   // Under `npm run`, these would point the install back at the checkout.
   const env = Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !/^npm_(package|config_local)|^NODE_ENV$/.test(name)),
+    Object.entries(process.env).filter(
+      ([name]) => !/^npm_(package|config_local)|^NODE_ENV$/.test(name),
+    ),
   );
   return (await promisify(execFile)(program, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }
@@ -34,20 +36,25 @@ async function packTarball(): Promise<string> {
 async function serve(...flags: string[]) {
   const program = join(folder, 'node_modules/.bin/reliefmap');
   const server = await startServerProcess(['serve', ...flags], { program, cwd: temporaryFolder() });
-  onTestFinished(async () => void (await server.kill()));
+  onTestFinished(server.kill);
   return server;
 }
 
 beforeAll(async () => {
   writeFileSync(join(folder, 'package.json'), '{ "private": true }');
   const gitUrl = `git+${pathToFileURL(packagePath('.')).href}`;
-  await run('npm', ['install', '--prefer-offline', SOURCE === 'git' ? gitUrl : await packTarball()]);
+  await run('npm', [
+    'install',
+    '--prefer-offline',
+    SOURCE === 'git' ? gitUrl : await packTarball(),
+  ]);
 });
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
 test('brings in no React Native and no build tools', () => {
   const { packages } = JSON.parse(readFileSync(join(folder, 'package-lock.json'), 'utf8'));
-  const unwanted = /node_modules\/(react|expo|metro|vite|esbuild|typescript|tsx|jest|@babel|@relief)/;
+  const unwanted =
+    /node_modules\/(react|expo|metro|vite|esbuild|typescript|tsx|jest|@babel|@relief)/;
   expect(Object.keys(packages)).toContain('node_modules/fastify');
   expect(Object.keys(packages).filter((path) => unwanted.test(path))).toEqual([]);
 });
@@ -67,7 +74,18 @@ test('takes a request, finds a town and serves the web app', async () => {
 test('serves HTTPS from certificate files', async () => {
   const subject = ['-subj', '/CN=localhost', '-addext', 'subjectAltName=IP:127.0.0.1'];
   const [cert, key] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
-  await run('openssl', ['req', '-x509', '-newkey', 'rsa:2048', '-nodes', '-out', cert, '-keyout', key, ...subject]);
+  await run('openssl', [
+    'req',
+    '-x509',
+    '-newkey',
+    'rsa:2048',
+    '-nodes',
+    '-out',
+    cert,
+    '-keyout',
+    key,
+    ...subject,
+  ]);
 
   const { url } = await serve('--tls-cert', cert, '--tls-key', key);
   const reply = await new Promise((resolve, reject) => {

@@ -16,10 +16,19 @@ const ROUNDS = Number(process.env.RELIEF_FUZZ_ROUNDS ?? 3);
 const CALLS_PER_ROUND = 8;
 const timeout = ROUNDS * 60_000;
 
+const USES_UP_THE_SCENE = /\/(cancel|fulfil|accept|decline)$/;
+
 /** Creates first, so that there are records to read, and what ends accounts last. */
 function turnOf({ method, path }: Route): number {
   if (method === 'DELETE' || /password|\/admin\/users\/:/.test(path)) return 2;
   return method === 'POST' && !path.includes(':') ? 0 : 1;
+}
+
+function inTurn(routes: Route[], seed: number): Route[] {
+  const shuffled = fc.shuffledSubarray(routes, { minLength: routes.length });
+  return fc
+    .sample(shuffled, { seed, numRuns: 1 })[0]
+    .sort((one, other) => turnOf(one) - turnOf(other));
 }
 
 test(
@@ -28,7 +37,7 @@ test(
   async () => {
     const log = captureLog();
     const server = await testServer();
-    const routes = server.routes.toSorted((one, other) => turnOf(one) - turnOf(other));
+    const routes = server.routes;
     const faults = new Map<Route, string>();
     const succeeded = new Set<Route>();
 
@@ -50,6 +59,10 @@ test(
           if (reply.status === 201 && reply.body.id && !route.params) {
             (scene.ids[collectionOf(route)] ??= []).push(reply.body.id);
           }
+        }
+        if (USES_UP_THE_SCENE.test(route.path) || turnOf(route) === 2) {
+          const fresh = await playScene(server);
+          scene = { ...fresh, ids: { ...scene.ids, ...fresh.ids } };
         }
       }
     }

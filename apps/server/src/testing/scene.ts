@@ -33,6 +33,9 @@ export async function playScene(server: TestServer) {
   const assignment = await create(coordinator, `/api/requests/${open.id}/assignments`, {
     responderId: responder.id,
   });
+  const offer = await create(users.aid, `/api/requests/${open.id}/offers`, {
+    note: 'We have water.',
+  });
 
   /** By the part of an address that comes before the id. */
   const ids: Record<string, string[]> = {
@@ -40,6 +43,7 @@ export async function playScene(server: TestServer) {
     statuses: [status.id],
     requests: [claimed.id, open.id],
     assignments: [assignment],
+    offers: [offer],
     responders: [responder.id],
     users: [citizen.id, responder.id],
   };

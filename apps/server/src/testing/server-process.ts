@@ -28,7 +28,7 @@ export interface ServerProcess {
   /** SIGTERM, then waits for the exit. */
   stop(): Promise<CommandResult>;
   /** SIGKILL, then waits for the exit. */
-  kill(): Promise<CommandResult>;
+  kill: () => Promise<void>;
 }
 
 function spawnProgram(args: string[], { env, cwd, program }: ProcessOptions) {
@@ -84,5 +84,11 @@ export async function startServerProcess(
     ended.then(() => reject(new Error(`reliefmap did not start:\n${output()}`)), reject);
   }).finally(() => clearTimeout(deadline));
 
-  return { url, pid: child.pid, output, stop: () => end('SIGTERM'), kill: () => end('SIGKILL') };
+  return {
+    url,
+    pid: child.pid,
+    output,
+    stop: () => end('SIGTERM'),
+    kill: () => end('SIGKILL').then(() => undefined),
+  };
 }

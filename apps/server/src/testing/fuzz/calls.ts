@@ -47,7 +47,10 @@ function addressOf(route: Route, params: unknown, query: unknown): string {
     /:(\w+)/g,
     (_, name: string) => encodeURIComponent(asText(Object(params)[name])) || '%20',
   );
-  const pairs = Object.entries(Object(query)).map(([name, value]) => [name, asText(value)]);
+  const pairs = Object.entries(Object(query)).map(([name, value]): [string, string] => [
+    name,
+    asText(value),
+  ]);
   return `${path}?${new URLSearchParams(pairs).toString()}`;
 }
 
@@ -57,7 +60,9 @@ export function callsTo(route: Route, scene: Scene, viewer: TestCaller, hints: H
   const { citizen, responder, coordinator } = users;
   const { access } = route;
   const entitled =
-    typeof access === 'string' ? [citizen, responder, coordinator] : access.map((role) => users[role]);
+    typeof access === 'string'
+      ? [citizen, responder, coordinator]
+      : access.map((role) => users[role]);
   const existing = ids[collectionOf(route)];
   return fc
     .record({
