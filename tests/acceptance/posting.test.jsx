@@ -11,7 +11,7 @@ async function writeFoodRequest() {
   await type('What is happening?', 'No food since the water rose.');
 }
 
-const requestsOf = async (user) => (await user.must('GET', '/api/me/posts')).requests;
+const requestsOf = async (user) => (await user.must('GET', '/api/me/requests')).requests;
 
 test('check 1: a viewer sees markers and no Post buttons', async () => {
   await (await server.user('citizen')).askForHelp();

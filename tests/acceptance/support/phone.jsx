@@ -46,8 +46,11 @@ export function launchApp({ as, path, ...settings } = {}) {
   render(<App />);
 }
 
+/** Searching by role is slow, and searching without pause would leave the app no time to work. */
+const UNHURRIED = { interval: 250 };
+
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, UNHURRIED));
 }
 
 export async function type(label, text) {

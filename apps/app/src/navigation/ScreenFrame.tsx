@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import { type ComponentType, lazy, type ReactNode, Suspense, useDeferredValue } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { useT } from '../i18n/useT';
@@ -29,12 +29,14 @@ function ScreenFrame({ screen, children }: { screen: NamedScreen; children: Reac
   const t = useT();
   const { back } = useNavigator();
   const isInBar = useLinks().bar.some(({ name }) => name === screen.name);
+  // A navigator takes orders only after its own effects, which run after those of its first screen.
+  const isMounted = useDeferredValue(true, false);
   return (
     <Page isFocused={useIsFocused()} appName={t('app.name')}>
       <BackActionContext value={isInBar ? undefined : back}>
         <ErrorBoundary FallbackComponent={FailedScreen} onReset={reloadPage}>
           <Gate screen={screen}>
-            <Suspense fallback={<LoadingState />}>{children}</Suspense>
+            <Suspense fallback={<LoadingState />}>{isMounted && children}</Suspense>
           </Gate>
         </ErrorBoundary>
       </BackActionContext>

@@ -7,11 +7,22 @@ const Toaster = lazy(async () => {
   return { default: web.Toaster };
 });
 
+const BELOW_HEADER = { top: 68 };
+/** Taps go through a toast to whatever it covers. */
+const TOAST_STYLE = { pointerEvents: 'none', fontSize: 16, borderRadius: 12 } as const;
+
 export function ToastHost() {
   return (
     <ErrorBoundary fallback={null}>
       <Suspense>
-        <Toaster position="top-center" theme="system" />
+        <Toaster
+          position="top-center"
+          theme="system"
+          invert
+          offset={BELOW_HEADER}
+          mobileOffset={BELOW_HEADER}
+          toastOptions={{ style: TOAST_STYLE }}
+        />
       </Suspense>
     </ErrorBoundary>
   );

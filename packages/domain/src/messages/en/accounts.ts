@@ -16,7 +16,7 @@ export const accounts = {
   'accounts.showPassword': 'Show password',
   'accounts.hidePassword': 'Hide password',
   'accounts.phone': 'Phone number (optional)',
-  'accounts.phoneHint': 'Only the responder who claims your request can see it.',
+  'accounts.phoneHint': 'Only the responder who claims one of your requests can see this.',
   'accounts.userType': 'User type',
   'accounts.about.citizen': 'Post your status and ask for help.',
   'accounts.about.responder': 'Volunteer: claim requests near you. You can ask for help too.',
@@ -44,7 +44,7 @@ export const accounts = {
   'permission.title': 'Your location',
   'permission.why': 'Help finds you faster with your location',
   'permission.private':
-    'The public map shows it only to about 100 m. The exact place of a request goes to your responder and to coordinators.',
+    'The public map shows it only to about 100\u00a0m. The exact place of a request goes to your responder and to coordinators.',
   'permission.when':
     'It is read when you post or look at what is near. Responders share theirs only while on duty.',
   'permission.without': 'Without it, you type an address or place a pin for each post.',
