@@ -3,6 +3,7 @@ import {
   isInView,
   isMapChannel,
   lastOfEach,
+  ownChannelOf,
   sourcesOf,
   toJsonArray,
   type Interest,
@@ -78,10 +79,13 @@ export class Hub {
     this.position = last.seq;
 
     const byChannel = new Map<string, LoggedChange[]>();
+    const file = (channel: string, logged: LoggedChange) => {
+      if (!byChannel.get(channel)?.push(logged)) byChannel.set(channel, [logged]);
+    };
     for (const logged of batch) {
-      const changes = byChannel.get(logged.channel);
-      if (changes) changes.push(logged);
-      else byChannel.set(logged.channel, [logged]);
+      file(logged.channel, logged);
+      const own = ownChannelOf(logged);
+      if (own && this.channels.has(own)) file(own, logged);
     }
     for (const [channel, audiences] of this.channels) {
       const changes = isMapChannel(channel)

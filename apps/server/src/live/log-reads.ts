@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { requestChannel } from '@relief/domain/live/channels';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Queries } from '../db/engine';
 import { withinBox } from '../db/within-box';
@@ -27,6 +28,19 @@ export async function readLastNumber(db: Queries): Promise<number> {
   return (await query.executeTakeFirst())?.seq ?? 0;
 }
 
+/** The SQL twin of how the hub sorts changes. */
+function concerns({ channel, box }: Interest): RawBuilder<boolean> {
+  const sources = sourcesOf(channel);
+  const logged = sources ? sql`channel in (${sql.join(sources)})` : sql`channel like 'map:%'`;
+  if (channel.startsWith(requestChannel(''))) {
+    const id = channel.slice(requestChannel('').length);
+    return sql`(${logged} or (record_id = ${id} and payload like '%"type":"request"%'))`;
+  }
+  if (!box || !isMapChannel(channel)) return sql`${logged}`;
+  const [here, before] = [withinBox(box, 'lat', 'lng'), withinBox(box, 'from_lat', 'from_lng')];
+  return sql`${logged} and (lat is null or ${here} or ${before})`;
+}
+
 interface Range {
   after: number;
   through?: number;
@@ -46,17 +60,7 @@ export async function readLog(
     .orderBy('seq')
     .limit(limit);
   if (through !== undefined) query = query.where('seq', '<=', through);
-  if (interest) {
-    const { channel, box } = interest;
-    const sources = sourcesOf(channel);
-    query = sources
-      ? query.where('channel', 'in', sources)
-      : query.where('channel', 'like', 'map:%');
-    if (box && isMapChannel(channel)) {
-      const [here, before] = [withinBox(box, 'lat', 'lng'), withinBox(box, 'from_lat', 'from_lng')];
-      query = query.where(sql<boolean>`(lat is null or ${here} or ${before})`);
-    }
-  }
+  if (interest) query = query.where(concerns(interest));
   const toPoint = (lat: number | null, lng: number | null) =>
     lat === null || lng === null ? null : { lat, lng };
   return (await query.execute()).map((row) => ({

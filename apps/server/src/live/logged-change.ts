@@ -1,7 +1,7 @@
 import { boxContains, type Box } from '@relief/domain/geo/box';
 import type { Point } from '@relief/domain/geo/point';
 import type { Change } from '@relief/domain/live/change';
-import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
+import { ALL_MAPS_CHANNEL, requestChannel } from '@relief/domain/live/channels';
 
 import { EVERY_MAP_CHANNEL } from '../db/change-log';
 
@@ -32,6 +32,11 @@ export function isMapChannel(channel: string): boolean {
 export function sourcesOf(channel: string): string[] | undefined {
   if (channel === ALL_MAPS_CHANNEL) return undefined;
   return isMapChannel(channel) ? [channel, EVERY_MAP_CHANNEL] : [channel];
+}
+
+/** A request's changes are logged once, on a map channel, and reach its own channel from there. */
+export function ownChannelOf({ change }: LoggedChange): string | undefined {
+  return change.type === 'request' ? requestChannel(change.id) : undefined;
 }
 
 export function isInView(box: Box, { point, from }: LoggedChange): boolean {

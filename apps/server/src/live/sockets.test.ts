@@ -160,6 +160,26 @@ describe('private channels', () => {
     }
   });
 
+  it("carry a request's own changes beside its messages, live and from a cursor", async () => {
+    const { server, owner, responder, id, channel, say } = await claimedRequest();
+    const live = await follow(owner, channel);
+    const { cursor } = live;
+    await responder.postStatus({ id });
+    await owner.askForHelp();
+    await responder.must('POST', `/api/requests/${id}/en-route`);
+    const message = await say();
+    await live.change({ id: message.id });
+    await live.change({ id, state: 'en_route' });
+    await server.restart();
+
+    const late = await follow(owner, channel, { cursor });
+    await late.ping();
+    for (const { changes } of [live, late]) {
+      const kinds = new Set(changes.map((change) => `${change.type} ${change.id}`));
+      expect(kinds).toEqual(new Set([`request ${id}`, `message ${message.id}`]));
+    }
+  });
+
   it('give a former responder nothing new', async () => {
     const { owner, responder, id, channel, say } = await claimedRequest();
     const socket = await follow(responder, channel);
