@@ -31,7 +31,7 @@ for (const size of BOTH_SIZES) {
     await expect(row(page, 'Transport')).toContainText('No progress');
     await expect(row(page, 'Shelter')).toContainText('Expired');
     await expect(row(page, 'Food')).toContainText('Not confirmed');
-    await expect(row(page, 'Water')).toContainText('Help did not arrive');
+    await expect(row(page, 'Water')).toContainText('Nobody came');
     await saveScreenshots(page, 'follow-ups');
 
     await row(page, 'Injured, Mina').click();

@@ -11,7 +11,7 @@ export const button = (page: Page, name: string | RegExp) =>
 /** The row of a list whose label starts with these words. */
 export const row = (page: Page, start: string) =>
   screenOf(page).getByRole('button', {
-    name: new RegExp(`^${start}.*, (\\d+ (min|h|days?)|under)`, 'i'),
+    name: new RegExp(`^${start}.*, <?\\d+ (min|h|day)`),
   });
 
 export const tab = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { useKeys } from '../platform/useKeys';
+import { useIsWide } from './useIsWide';
 
 interface RowKeys<Item> {
   items: readonly Item[];
@@ -11,7 +12,7 @@ interface RowKeys<Item> {
   onExtend?: (items: Item[]) => void;
 }
 
-/** Moves through a list with the arrow keys. Give each row `rowRef(index)`. */
+/** Moves through a list with the arrow keys. Returns what makes each row's `ref`. */
 export function useRowKeys<Item>({ items, isCurrent, onMove, onExtend }: RowKeys<Item>) {
   const rows = useRef<(View | null)[]>([]);
   const current = items.findIndex(isCurrent);
@@ -32,14 +33,13 @@ export function useRowKeys<Item>({ items, isCurrent, onMove, onExtend }: RowKeys
   const extend = (by: number) =>
     onExtend?.([items[current], step(by)].filter((item) => item !== undefined));
 
-  useKeys({
+  const keys = {
     ArrowDown: () => step(1),
     ArrowUp: () => step(-1),
     'Shift+ArrowDown': () => extend(1),
     'Shift+ArrowUp': () => extend(-1),
-  });
-  return {
-    moveTo,
-    rowRef: (index: number) => (row: View | null) => void (rows.current[index] = row),
   };
+  // On a narrow screen a row opens a screen of its own, so there the arrows just scroll.
+  useKeys(useIsWide() ? keys : {});
+  return (index: number) => (row: View | null) => void (rows.current[index] = row);
 }

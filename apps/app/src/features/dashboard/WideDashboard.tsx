@@ -121,7 +121,7 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
 }
 
 const styles = StyleSheet.create({
-  header: { rowGap: 0, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   search: { flexGrow: 1, flexBasis: 300, maxWidth: 360 },
   list: { flexGrow: 1 },
   chart: { paddingBottom: space.md },

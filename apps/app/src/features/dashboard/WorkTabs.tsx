@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { Chip } from '../../ui/Chip';
@@ -9,6 +7,8 @@ import { useDuplicates } from '../duplicates';
 import { useFollowUps } from '../follow-ups';
 import { useIntakeQueue } from '../intake';
 import type { Dashboard, Tab } from './useDashboard';
+
+const TABS = { columnGap: 6, paddingStart: space.lg, paddingVertical: space.xs };
 
 interface WorkTabsProps {
   dashboard: Dashboard;
@@ -35,7 +35,7 @@ export function WorkTabs({ dashboard: { eventId, tab: current }, onChoose }: Wor
   }
 
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={t('dashboard.tabs')} style={styles.tabs}>
+    <Row wrap gap="none" role="radiogroup" aria-label={t('dashboard.tabs')} style={TABS}>
       {chip('queue')}
       {chip('followUps', followUps)}
       {chip('duplicates', duplicates)}
@@ -43,7 +43,3 @@ export function WorkTabs({ dashboard: { eventId, tab: current }, onChoose }: Wor
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { columnGap: 6, paddingStart: space.lg, paddingVertical: space.xs },
-});

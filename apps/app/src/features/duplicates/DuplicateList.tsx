@@ -24,7 +24,7 @@ export function DuplicateList({ eventId, isSelected, onSelect }: DuplicateListPr
   const paging = usePage(eventId);
   const query = useDuplicates(eventId, paging.page);
   const pairs = query.data?.pairs ?? [];
-  const { rowRef } = useRowKeys({ items: pairs, isCurrent: isSelected, onMove: onSelect });
+  const rowRef = useRowKeys({ items: pairs, isCurrent: isSelected, onMove: onSelect });
 
   if (!query.data) return <QueryState query={query} />;
   if (query.data.total === 0) {

@@ -29,7 +29,7 @@ export function FollowUpList({ eventId, selectedId, onSelect }: FollowUpListProp
   const query = useFollowUps({ eventId, page: paging.page });
   const entries = query.data?.entries ?? [];
   const isCurrent = ({ request, status }: FollowUp) => (request ?? status)?.id === selectedId;
-  const { rowRef } = useRowKeys({ items: entries, isCurrent, onMove: onSelect });
+  const rowRef = useRowKeys({ items: entries, isCurrent, onMove: onSelect });
 
   if (!query.data) return <QueryState query={query} />;
   if (query.data.total === 0) {

@@ -1,6 +1,6 @@
 export const followUps = {
   'followUps.kind.stalled': 'No progress',
-  'followUps.kind.not_arrived': 'Help did not arrive',
+  'followUps.kind.not_arrived': 'Nobody came',
   'followUps.kind.distress': 'No request',
   'followUps.kind.expired': 'Expired',
   'followUps.kind.unconfirmed': 'Not confirmed',

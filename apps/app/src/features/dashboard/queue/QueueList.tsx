@@ -14,7 +14,6 @@ import { RequestRow } from '../../../ui/RequestRow';
 import { Divider, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
-import { useIsWide } from '../../../ui/useIsWide';
 import { useRowKeys } from '../../../ui/useRowKeys';
 import type { Dashboard } from '../useDashboard';
 
@@ -33,11 +32,10 @@ interface QueueListProps {
 export function QueueList({ dashboard: { queue, batch }, selectedId, onSelect }: QueueListProps) {
   const t = useT();
   const format = useFormat();
-  const isWide = useIsWide();
   const { data } = queue.results;
   const entries = data?.entries ?? [];
-  const { rowRef } = useRowKeys({
-    items: isWide ? entries : [],
+  const rowRef = useRowKeys({
+    items: entries,
     isCurrent: ({ marker }) => marker.id === selectedId,
     onMove: ({ marker }) => onSelect(marker.id),
     onExtend: batch.add,

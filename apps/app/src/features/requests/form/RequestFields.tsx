@@ -11,6 +11,7 @@ import { LocationField } from '../../location';
 import { PhoneNumberNotice } from './PhoneNumberNotice';
 import { PhraseChips } from './PhraseChips';
 import type { RequestForm } from './requestForm';
+import { SameCallbackAsForm } from './SimilarToForm';
 
 interface Part {
   form: RequestForm;
@@ -63,6 +64,7 @@ export function PersonFields({ form, autoFocus }: Part & { autoFocus?: boolean }
         inputMode="tel"
         autoComplete="off"
       />
+      <SameCallbackAsForm form={form} />
     </>
   );
 }
