@@ -23,6 +23,7 @@ export function Badge({ label, fill }: BadgeProps) {
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderRadius: radius.sm,

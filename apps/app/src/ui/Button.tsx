@@ -1,5 +1,11 @@
 import type { ReactNode, Ref } from 'react';
-import { ActivityIndicator, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  useWindowDimensions,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import type { ColorName } from './palette';
@@ -14,6 +20,9 @@ const TEXT_COLORS = {
   danger: 'onFill',
   link: 'text',
 } as const satisfies Record<string, ColorName>;
+
+/** In pixels at normal text size. Buttons in a row that would get less than this stack. */
+const NARROWEST_SHARE = 120;
 
 export interface ButtonProps {
   label: string;
@@ -37,6 +46,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy, disabled, grow } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = TEXT_COLORS[variant];
   return (
     <Touchable
@@ -46,7 +56,12 @@ export function Button(props: ButtonProps) {
       disabled={disabled}
       onPress={() => !busy && onPress()}
       testID={props.testID}
-      style={[styles.button, styles[variant], grow && styles.grow, props.style]}
+      style={[
+        styles.button,
+        styles[variant],
+        grow && [styles.grow, { flexBasis: NARROWEST_SHARE * fontScale }],
+        props.style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={colors[color]} />
@@ -65,7 +80,7 @@ export function Button(props: ButtonProps) {
   );
 }
 
-/** Buttons side by side, which stack when their labels no longer fit. Give each `grow`. */
+/** Buttons side by side, which stack when there is too little room. Give each `grow`. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <Row wrap align="stretch">
@@ -94,5 +109,5 @@ const useStyles = themedStyles((colors) => ({
   danger: { backgroundColor: colors.dangerFill },
   link: { paddingHorizontal: 0, borderWidth: 0 },
   underlined: { textDecorationLine: 'underline' },
-  grow: { flexGrow: 1, minWidth: '40%' },
+  grow: { flexGrow: 1, paddingHorizontal: space.sm },
 }));

@@ -19,9 +19,10 @@ export function ChoiceTiles<Value>(props: ChoiceProps<Value> & { columns?: numbe
   return (
     <Field {...props}>
       <View role={groupRole} aria-label={props.label} style={styles.grid}>
-        {props.options.map(({ value, label, icon, fill }) => {
+        {props.options.map(({ value, label, icon, fill, ink = 'text' }) => {
           const chosen = isChosen(value);
           const onChosen = fill ? 'onFill' : 'onPrimary';
+          const color = chosen ? onChosen : ink;
           return (
             <View key={String(value)} style={[styles.cell, { width: `${100 / columns}%` }]}>
               <Touchable
@@ -35,13 +36,8 @@ export function ChoiceTiles<Value>(props: ChoiceProps<Value> & { columns?: numbe
                   chosen && fill !== undefined && { backgroundColor: fill, borderColor: fill },
                 ]}
               >
-                {icon && <Icon icon={icon} size={22} color={chosen ? onChosen : 'text'} />}
-                <Text
-                  center
-                  variant="caption"
-                  color={chosen ? onChosen : 'text'}
-                  style={styles.text}
-                >
+                {icon && <Icon icon={icon} size={22} color={color} />}
+                <Text center variant={columns > 2 ? 'caption' : 'label'} color={color}>
                   {label}
                 </Text>
               </Touchable>
@@ -55,7 +51,7 @@ export function ChoiceTiles<Value>(props: ChoiceProps<Value> & { columns?: numbe
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { padding: 3 },
+  cell: { flexGrow: 1, padding: 3 },
   tile: {
     flexGrow: 1,
     minHeight: 66,
@@ -69,5 +65,4 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
-  text: { maxWidth: '100%' },
 }));

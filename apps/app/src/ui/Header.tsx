@@ -19,50 +19,54 @@ export interface HeaderProps {
   level?: 1 | 2;
 }
 
-export function Header({ title, subtitle, actions, onBack, onClose, level = 1 }: HeaderProps) {
+export function Header(props: HeaderProps & { maxWidth?: number }) {
+  const { title, subtitle, actions, onBack, onClose, level = 1, maxWidth } = props;
   const t = useT();
   const styles = useStyles();
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon={ChevronLeft}
-          directional
-          label={t('ui.back')}
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
-      <View style={styles.words}>
-        <Heading level={level} variant="title">
-          {title}
-        </Heading>
-        {subtitle ? (
-          <Text variant="small" muted>
-            {subtitle}
-          </Text>
-        ) : null}
+    <View style={styles.rule}>
+      <View style={[styles.header, { maxWidth }]}>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            directional
+            label={t('ui.back')}
+            onPress={onBack}
+            style={styles.back}
+          />
+        )}
+        <View style={styles.words}>
+          <Heading level={level} variant="title">
+            {title}
+          </Heading>
+          {subtitle ? (
+            <Text variant="small" muted>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+        {onClose && (
+          <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
+        )}
       </View>
-      {actions}
-      {onClose && (
-        <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
-      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  rule: { borderBottomWidth: 1, borderColor: colors.divider },
   header: {
-    minHeight: 57,
+    width: '100%',
+    minHeight: 56,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
   },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: '35%', paddingVertical: space.xs },
   back: { marginStart: -space.lg, marginEnd: -space.md },
   close: { marginEnd: -space.md },
 }));

@@ -48,7 +48,7 @@ export function Notice({ message, title, tone = 'neutral', icon, banner, action 
             {title}
           </Text>
         ) : null}
-        <Text variant="small" color={ink} style={styles.message}>
+        <Text variant="small" color={ink}>
           {message}
         </Text>
         {action && !banner && <NoticeAction {...action} ink={ink} />}
@@ -80,7 +80,6 @@ function NoticeAction(props: {
 const styles = StyleSheet.create({
   box: { padding: space.md, borderRadius: radius.md },
   banner: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  message: { maxWidth: '100%' },
   action: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
   actionBelow: { maxWidth: '100%', marginTop: -space.xs, marginBottom: -space.md },
   actionBeside: { maxWidth: '40%', alignItems: 'flex-end', marginVertical: -space.sm },

@@ -34,7 +34,7 @@ export function Pane(props: PaneProps) {
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   return (
     <View style={styles.pane}>
-      <Header level={2} {...header} />
+      <Header level={2} {...header} maxWidth={contentWidth[width]} />
       {banner}
       {scroll ? (
         <ScrollView

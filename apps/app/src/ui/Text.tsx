@@ -38,7 +38,8 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1 },
+  // Lets a browser break a long word, where it would otherwise widen its row.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

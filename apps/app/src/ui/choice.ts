@@ -1,5 +1,6 @@
 import type { FieldProps } from './Field';
 import type { Glyph } from './Icon';
+import type { ColorName } from './palette';
 
 export interface Option<Value> {
   value: Value;
@@ -7,6 +8,8 @@ export interface Option<Value> {
   icon?: Glyph;
   /** A meaning colour that fills a chosen tile. */
   fill?: string;
+  /** The same meaning as a text colour, for a tile that is not chosen. */
+  ink?: ColorName;
 }
 
 type Selection<Value> =

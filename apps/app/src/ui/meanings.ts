@@ -2,7 +2,6 @@ import type { Category } from '@relief/domain/requests/vocabulary';
 import type { ResponderStatus } from '@relief/domain/responders/responder';
 import type { Preset } from '@relief/domain/statuses/status';
 import Baby from 'lucide-react-native/icons/baby';
-import Bandage from 'lucide-react-native/icons/bandage';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Car from 'lucide-react-native/icons/car';
 import Check from 'lucide-react-native/icons/check';
@@ -11,6 +10,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -40,7 +40,7 @@ export const PRESET_ICONS: Record<Preset, Glyph> = {
   safe: Check,
   going_to_rally_point: Footprints,
   home_destroyed: BrickWall,
-  injured: Bandage,
+  injured: HeartPulse,
   need_evacuation: LifeBuoy,
 };
 

@@ -119,8 +119,8 @@ function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
       }
     >
       <NeedFields form={form} />
-      <DescriptionField form={form} />
       <PlaceField form={form} forSomeoneElse={forSomeoneElse} />
+      <DescriptionField form={form} />
       <PrivateFields form={form} />
     </Screen>
   );

@@ -118,8 +118,9 @@ function NewRequestForm({ drafts, draft, onRestart }: NewRequestFormProps) {
       )}
       <WhoFields form={form} />
       <NeedFields form={form} />
-      <DescriptionField form={form} />
+      {/* Above the last required field, so that nobody reaches Send without passing it. */}
       <PlaceField form={form} />
+      <DescriptionField form={form} />
       <SimilarToForm form={form} />
       <PrivateFields form={form} />
       <Text variant="small" muted>

@@ -22,6 +22,13 @@ import { useDevicePosition } from '../location';
 import { dutyPosition } from './useOwnResponder';
 import { WhereDialog } from './WhereDialog';
 
+const INKS = {
+  available: 'success',
+  en_route: 'info',
+  busy: 'warning',
+  offline: 'textMuted',
+} as const;
+
 /** A responder's own status. Going on duty takes a position; going offline sends none. */
 export function DutyControls({ responder }: { responder: Responder }) {
   const t = useT();
@@ -65,6 +72,7 @@ export function DutyControls({ responder }: { responder: Responder }) {
           label: t(`responderStatus.${value}`),
           icon: RESPONDER_ICONS[value],
           fill: RESPONDER_COLORS[value],
+          ink: INKS[value],
         }))}
         value={responder.status}
         onChange={choose}

@@ -20,8 +20,7 @@ import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
-import { STREET_ZOOM } from '../../ui/map/mapItem';
-import { MapView } from '../../ui/map/MapView';
+import { DetailMap } from '../../ui/map/DetailMap';
 import { RESPONDER_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { RESPONDER_COLORS } from '../../ui/palette';
@@ -101,12 +100,9 @@ function ResponderFacts({ responder, showsMap }: { responder: Responder; showsMa
         <Notice tone="warning" message={t('responders.stale', { ago })} />
       )}
       {showsMap && point && (
-        <MapView
-          still
-          height={180}
+        <DetailMap
           label={t('responders.mapLabel')}
           items={[{ id, ...point, label: displayName, look: { type: 'responder', status } }]}
-          focus={{ center: point, zoom: STREET_ZOOM - 2 }}
         />
       )}
     </>

@@ -80,7 +80,13 @@ export default function PostStatusScreen() {
         </>
       }
     >
-      <FormChoice control={control} name="preset" label={t('statuses.preset')} options={options} />
+      <FormChoice
+        control={control}
+        name="preset"
+        label={t('statuses.preset')}
+        options={options}
+        columns={2}
+      />
       {DISTRESS_PRESETS.includes(preset) && (
         <Notice tone="warning" message={t('notice.notMonitored')} />
       )}

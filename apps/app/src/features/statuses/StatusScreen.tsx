@@ -18,8 +18,7 @@ import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
-import { STREET_ZOOM } from '../../ui/map/mapItem';
-import { MapView } from '../../ui/map/MapView';
+import { DetailMap } from '../../ui/map/DetailMap';
 import { PRESET_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { personName } from '../../ui/personName';
@@ -94,12 +93,9 @@ function StatusFacts({ status, showsMap }: { status: Status; showsMap: boolean }
       {!status.current && <Notice tone="info" message={t('statuses.replaced')} />}
       {status.hidden && <Notice tone="warning" message={t('statuses.hidden')} />}
       {showsMap && (
-        <MapView
-          still
-          height={200}
+        <DetailMap
           label={t('statuses.mapLabel')}
           items={[{ id, lat, lng, label, look: { type: 'status', preset } }]}
-          focus={{ center: { lat, lng }, zoom: STREET_ZOOM - 1 }}
         />
       )}
       {status.address ? <Fact icon={Lock} text={status.address} /> : null}

@@ -46,6 +46,8 @@ export interface MapViewProps {
   selectedId?: string | null;
   /** A picture only: no panning, zooming or pressing. */
   still?: boolean;
+  /** Draws each item by itself, however close they are. For a handful. */
+  ungrouped?: boolean;
   /** Makes a rounded box of this height. Without it the map fills its parent. */
   height?: number;
   inset?: MapInset;

@@ -16,6 +16,7 @@ interface Content {
   clusters: Cluster[];
   selectedId?: string | null;
   here?: Point | null;
+  ungrouped?: boolean;
 }
 
 function isInSight(point: Point, viewport: MapViewport, size: Size): boolean {
@@ -26,13 +27,13 @@ function isInSight(point: Point, viewport: MapViewport, size: Size): boolean {
 
 /** What is drawn: lone markers, groups, the selected marker even inside a group, and the user. */
 export function useCanvasMarkers(content: Content, viewport: MapViewport, size: Size) {
-  const { items, clusters, selectedId, here } = content;
+  const { items, clusters, selectedId, here, ungrouped } = content;
   const t = useT();
   const { colors } = useTheme();
   const level = Math.floor(viewport.zoom);
   const { singles, groups } = useMemo(
-    () => groupMarkers(items, clusters, level),
-    [items, clusters, level],
+    () => (ungrouped ? { singles: items, groups: [] } : groupMarkers(items, clusters, level)),
+    [items, clusters, level, ungrouped],
   );
 
   const selected = items.find(({ id }) => id === selectedId);

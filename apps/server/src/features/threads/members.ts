@@ -61,3 +61,13 @@ export async function addMember(
   const joined = { type: 'member', id: randomUUID(), state: 'joined', requestId } as const;
   tx.publish.signal(requestChannel(requestId), joined);
 }
+
+/** The change also makes the feed check its readers, which closes the helper's open thread. */
+export async function removeHelper(tx: Transaction, requestId: string, userId: string) {
+  await tx.db
+    .deleteFrom('thread_members')
+    .where((member) => member.and({ request_id: requestId, user_id: userId, role: 'helper' }))
+    .execute();
+  const left = { type: 'member', id: randomUUID(), state: 'left', requestId } as const;
+  tx.publish.signal(requestChannel(requestId), left);
+}

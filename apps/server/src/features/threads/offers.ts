@@ -12,7 +12,7 @@ import type { Created, Transaction } from '../../db/transaction';
 import { notify } from '../inbox/index';
 import { lockRequest, readRequest, requireAction } from '../requests/index';
 import { viewResponder } from '../responders/index';
-import { addMember } from './members';
+import { addMember, removeHelper } from './members';
 
 const OFFERS_SHOWN = 200;
 
@@ -82,13 +82,11 @@ export async function answerOffer(
     const signal = { type: 'offer', id: offerId, state, requestId: request.id } as const;
     tx.publish.signal(userChannel(offer.helper_id), signal, 2);
     await notify(tx, offer.helper_id, 'offer_admitted', request);
-  } else {
-    await tx.db
-      .deleteFrom('thread_members')
-      .where((member) =>
-        member.and({ request_id: request.id, user_id: offer.helper_id, role: 'helper' }),
-      )
-      .execute();
+  } else if (offer.state === 'admitted') {
+    await removeHelper(tx, request.id, offer.helper_id);
+    // A helper is not told of a block: to them the offer is unanswered again.
+    const signal = { type: 'offer', id: offerId, state: 'pending', requestId: request.id } as const;
+    tx.publish.signal(userChannel(offer.helper_id), signal, 3);
   }
   return { ...offer, state };
 }

@@ -3,7 +3,7 @@ export const responders = {
   'responders.status': 'Your status',
   'responders.offDuty': 'You are off duty. Your position is not shared.',
   'responders.onDuty':
-    'Your position is shared while the app is open: to about 100 m with everyone, exactly with coordinators.',
+    'While the app is open, everyone sees your position to 100 m, and coordinators exactly.',
   'responders.locating': 'Finding your position…',
   'responders.ownStale': 'Your position was last updated {{ago}}, so others see it as out of date.',
   'responders.updatePosition': 'Update my position',

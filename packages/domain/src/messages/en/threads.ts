@@ -2,8 +2,7 @@ export const threads = {
   'threads.title': 'Messages',
   'threads.write': 'Write a message',
   'threads.send': 'Send',
-  'threads.audience':
-    'Read only by the person who asked, the responder, and anyone shown here as having joined.',
+  'threads.audience': 'Private to the person who asked, the responder and anyone who joins below.',
   'threads.emptyTitle': 'No messages yet',
   'threads.emptyMessage': 'Say where to meet, what to bring, or what has changed.',
   'threads.joined': '{{name}} ({{type}}) joined, {{time}}',

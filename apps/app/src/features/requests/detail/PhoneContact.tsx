@@ -29,8 +29,9 @@ export function PhoneContact({ request }: { request: HelpRequest }) {
 
   const read = () => (isWanted ? void contact.refetch() : setWanted(true));
 
-  if (request.phoneWithheld || phone === null)
-    return <Fact muted icon={Phone} text={t('requests.noPhone')} />;
+  // A coordinator is refused where there is no callback number: the author's own is not for them.
+  const hasNone = request.phoneWithheld || phone === null || contact.failure?.code === 'forbidden';
+  if (hasNone) return <Fact muted icon={Phone} text={t('requests.noPhone')} />;
   if (phone === undefined) {
     return (
       <Stack gap="xs">

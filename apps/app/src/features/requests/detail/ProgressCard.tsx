@@ -24,8 +24,14 @@ function headline({ state, standing, responder }: HelpRequest, t: Translate): st
 }
 
 function explanation(request: HelpRequest, t: Translate, format: Format): string {
-  const { state, responder, cancelReason } = request;
-  if (state === 'open') return t('requests.openFor', { age: format.age(request.waitingSince) });
+  const { state, responder, cancelReason, standing } = request;
+  if (state === 'open') {
+    const waiting = t('requests.openFor', { age: format.age(request.waitingSince) });
+    return joinFacts(standing.owner && !request.hidden && t('requests.onTheMap'), waiting);
+  }
+  if (standing.activeResponder) {
+    return t('requests.claimLapses', { hours: PERIODS.claimWithoutProgress / HOUR });
+  }
   const change = request.history.findLast((entry) => entry.fromState !== entry.toState);
   const when = format.ago(change?.at ?? request.updatedAt);
   if (state === 'expired') {

@@ -1,4 +1,5 @@
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
+import { distanceKm } from '@relief/domain/geo/point';
 import { MINUTE } from '@relief/domain/limits';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import Accessibility from 'lucide-react-native/icons/accessibility';
@@ -14,6 +15,7 @@ import { joinFacts } from '../../../ui/joinFacts';
 import { personName } from '../../../ui/personName';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useDevicePosition } from '../../location';
 import type { RequestContent } from '../form/requestForm';
 
 /** A shorter wait in the outbox is not worth a mention. */
@@ -23,7 +25,8 @@ const NOTABLE_DELAY = 5 * MINUTE;
 export function PublicFacts({ request }: { request: HelpRequest }) {
   const t = useT();
   const format = useFormat();
-  const { author, description, reference } = request;
+  const { position } = useDevicePosition();
+  const { author, description, reference, standing } = request;
   const times = { written: format.ago(request.writtenAt), received: format.ago(request.createdAt) };
   const wasDelayed = Date.parse(request.createdAt) - Date.parse(request.writtenAt) >= NOTABLE_DELAY;
   return (
@@ -37,6 +40,9 @@ export function PublicFacts({ request }: { request: HelpRequest }) {
             author.displayName && personName(author, t),
             t(`userType.${author.userType}`),
             request.forSomeoneElse && t('requests.askedForSomeoneElse'),
+            position &&
+              !standing.owner &&
+              t('requests.away', { distance: format.km(distanceKm(position, request)) }),
           )}
         </Text>
         <Text selectable variant="small" muted>

@@ -1,18 +1,15 @@
-import { boxAround, boxOfPoints } from '@relief/domain/geo/box';
-import { distanceKm, publicPoint } from '@relief/domain/geo/point';
+import { boxAround } from '@relief/domain/geo/box';
+import { publicPoint } from '@relief/domain/geo/point';
 import { DISTANCES_KM } from '@relief/domain/limits';
 import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
 import { getResponderRoute } from '@relief/domain/responders/routes';
 
 import { useRouteQuery } from '../../../data/useRouteQuery';
 import { useT } from '../../../i18n/useT';
-import { type MapItem, STREET_ZOOM } from '../../../ui/map/mapItem';
-import { MapView } from '../../../ui/map/MapView';
+import { DetailMap } from '../../../ui/map/DetailMap';
+import type { MapItem } from '../../../ui/map/mapItem';
 import { requestTitle } from '../../../ui/RequestRow';
 import type { RequestContent } from '../form/requestForm';
-
-/** Nearer than this, fitting both markers would zoom in past the streets. */
-const SAME_STREET_KM = 0.25;
 
 interface RequestMapProps {
   request: RequestContent;
@@ -43,7 +40,7 @@ export function RequestMap({ request, responderId }: RequestMapProps) {
     label: requestTitle(request, t),
     look: { type: 'request', category, urgency },
   };
-  const items = [place];
+  const items: [MapItem, ...MapItem[]] = [place];
   if (
     responderId &&
     responder &&
@@ -60,15 +57,5 @@ export function RequestMap({ request, responderId }: RequestMapProps) {
       look: { type: 'responder', status },
     });
   }
-  const isSpread = items.some((item) => distanceKm(item, place) > SAME_STREET_KM);
-  const box = isSpread ? boxOfPoints(items) : undefined;
-  return (
-    <MapView
-      still
-      height={160}
-      label={t('requests.mapLabel')}
-      items={items}
-      focus={box ? { box } : { center: { lat, lng }, zoom: STREET_ZOOM - 1 }}
-    />
-  );
+  return <DetailMap label={t('requests.mapLabel')} items={items} />;
 }

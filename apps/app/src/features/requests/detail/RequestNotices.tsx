@@ -1,6 +1,4 @@
-import { HOUR, PERIODS } from '@relief/domain/limits';
 import type { HelpRequest } from '@relief/domain/requests/request';
-import { isHeld } from '@relief/domain/requests/vocabulary';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import { useOutbox } from '../../../data/useOutbox';
@@ -11,8 +9,8 @@ import { useNavigator } from '../../../navigation/useNavigator';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Section } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
 import { useLingering } from '../../../ui/useLingering';
+import { useEmergencyCall } from '../useEmergencyNotice';
 import type { QueuedStep } from '../waitingSteps';
 import { ProgressCard } from './ProgressCard';
 
@@ -57,7 +55,8 @@ export function RequestNotices({ request, expiresIn }: RequestNoticesProps) {
   const t = useT();
   const format = useFormat();
   const navigator = useNavigator();
-  const { repostedAs, duplicateOf, standing } = request;
+  const emergencyCall = useEmergencyCall();
+  const { repostedAs, duplicateOf, standing, state, urgency } = request;
   return (
     <>
       {request.hidden && <Notice tone="warning" message={t('requests.hidden')} />}
@@ -67,10 +66,8 @@ export function RequestNotices({ request, expiresIn }: RequestNoticesProps) {
           message={t('requests.expiresSoon', { duration: format.duration(expiresIn) })}
         />
       )}
-      {standing.activeResponder && isHeld(request.state) && (
-        <Text variant="small" muted>
-          {t('requests.claimLapses', { hours: PERIODS.claimWithoutProgress / HOUR })}
-        </Text>
+      {standing.owner && state === 'open' && urgency === 'life_threatening' && (
+        <Notice tone="warning" message={t('notice.notMonitored')} action={emergencyCall} />
       )}
       {repostedAs ? (
         <Notice

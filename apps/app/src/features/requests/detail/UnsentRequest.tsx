@@ -62,14 +62,7 @@ export function UnsentRequest({ item, ...frame }: Embedding & { item: OutboxItem
           onPress={async () => report(await outbox.retry(id))}
         />
       );
-    if (!user)
-      return (
-        <Button
-          variant="danger"
-          label={t('requests.unsent.signUp')}
-          onPress={() => navigator.open('SignUp')}
-        />
-      );
+    if (!user) return <AccountButtons />;
     return (
       <Button
         variant="danger"
@@ -121,5 +114,24 @@ export function UnsentRequest({ item, ...frame }: Embedding & { item: OutboxItem
       <Text selectable>{input.body.description}</Text>
       <PrivateFacts request={input.body} />
     </DetailFrame>
+  );
+}
+
+function AccountButtons() {
+  const t = useT();
+  const navigator = useNavigator();
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={t('requests.unsent.signUp')}
+        onPress={() => navigator.open('SignUp')}
+      />
+      <Button
+        variant="secondary"
+        label={t('requests.unsent.signIn')}
+        onPress={() => navigator.open('SignIn')}
+      />
+    </>
   );
 }
