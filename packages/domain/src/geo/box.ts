@@ -68,3 +68,10 @@ export function boxOfPoints(points: readonly Point[]): Box {
   });
   return [west, lats[0] ?? -90, east, lats.at(-1) ?? 90];
 }
+
+export function boxCorners([west, south, east, north]: Box): [southWest: Point, northEast: Point] {
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+}

@@ -106,7 +106,7 @@ export function LocationEditor({ value, onChange, onUseDevice, ...props }: Locat
 
   return (
     <Stack gap="sm">
-      {props.reason && !value && <Notice message={props.reason} />}
+      {props.reason && !value && !proposal && <Notice message={props.reason} />}
       <TextField
         label={t('location.address')}
         hint={text ? undefined : t('location.addressHint')}

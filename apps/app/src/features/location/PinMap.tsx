@@ -1,4 +1,4 @@
-import { boxCenter, boxContains } from '@relief/domain/geo/box';
+import { boxCenter } from '@relief/domain/geo/box';
 import { roundTo, type Point } from '@relief/domain/geo/point';
 import { useRef, useState } from 'react';
 
@@ -35,9 +35,8 @@ export function PinMap({ focus, point, onPlace }: PinMapProps) {
     if (!view) return;
     const rough = view.zoom < ROUGH_ZOOM;
     setPlacedRoughly(rough);
-    const steps = rough ? zoomCloser : 0;
-    if (steps > 0 || !boxContains(view.box, center))
-      map.current?.show({ center, zoom: view.zoom + steps });
+    if (rough && zoomCloser > 0) map.current?.show({ center, zoom: view.zoom + zoomCloser });
+    else map.current?.reveal(center);
   }
 
   const { lat, lng } = point ?? view?.center ?? centerOf(focus);

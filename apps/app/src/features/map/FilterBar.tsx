@@ -30,7 +30,13 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
 
   const age = filter.age ? ageLabel(filter.age, t) : t('map.filter.defaultAge');
   const chips = (
-    <Row wrap={wrap} gap="none" role="group" aria-label={t('map.filters')} style={styles.chips}>
+    <Row
+      wrap={wrap}
+      gap="none"
+      role="group"
+      aria-label={t('map.filters')}
+      style={[styles.chips, { columnGap: 6 }]}
+    >
       {LIST_FILTERS.map((name) => {
         const values: string[] = filter[name] ?? [];
         const chosen = optionsOf(name, t).filter(({ value }) => values.includes(value));
@@ -66,5 +72,5 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexShrink: 0, columnGap: 6, paddingHorizontal: space.md, paddingVertical: space.xs },
+  chips: { flexShrink: 0, paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -35,7 +35,17 @@ export function InfoWindow({ marker, onClose }: { marker: Marker; onClose: () =>
   const format = useFormat();
   const navigator = useNavigator();
   const now = useNow();
+  const remark = remarkOn(marker, now, t);
   const km = distanceTo(marker, useDevicePosition().position);
+  const facts = (
+    <Text variant="small" muted>
+      {joinFacts(
+        sourceOf(marker, t),
+        format.ago(timeOf(marker)),
+        km !== undefined && format.km(km),
+      )}
+    </Text>
+  );
   return (
     <Card
       variant="floating"
@@ -53,15 +63,9 @@ export function InfoWindow({ marker, onClose }: { marker: Marker; onClose: () =>
         </Row>
         <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
       </Row>
-      <Text variant="small" muted>
-        {joinFacts(
-          sourceOf(marker, t),
-          format.ago(timeOf(marker)),
-          km !== undefined && format.km(km),
-        )}
-      </Text>
-      <Row spread style={styles.foot}>
-        <Text grow>{remarkOn(marker, now, t)}</Text>
+      {remark ? facts : null}
+      <Row spread style={remark ? styles.foot : undefined}>
+        {remark ? <Text grow>{remark}</Text> : facts}
         <Button
           variant="link"
           label={t('map.details')}

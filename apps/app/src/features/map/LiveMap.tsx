@@ -1,4 +1,3 @@
-import { boxContains } from '@relief/domain/geo/box';
 import type { Marker } from '@relief/domain/live/change';
 import type { MapFilter } from '@relief/domain/map/filter';
 import Info from 'lucide-react-native/icons/info';
@@ -19,15 +18,16 @@ import { SpotList } from './SpotList';
 import type { LiveMapData } from './useMarkerList';
 import { useOpeningFocus } from './useOpeningFocus';
 
-const NEIGHBOURHOOD_ZOOM = 13;
+const NEIGHBOURHOOD_ZOOM = 14;
 
 export interface LiveMapProps extends Pick<MapViewProps, 'inset' | 'still' | 'height' | 'style'> {
   live: LiveMapData;
   filter: MapFilter;
-  viewport: MapViewport | undefined;
   onViewChange: (viewport: MapViewport) => void;
   /** Drawn with a ring even inside a cluster, and brought into view. */
   selected?: Marker | null;
+  /** Pixels at the bottom that the selected marker's info window takes. */
+  covered?: number;
   onSelect?: (marker: Marker | null) => void;
   mapRef: RefObject<MapHandle | null>;
   /** Drawn beside the boxes of the active events. */
@@ -38,7 +38,7 @@ export function LiveMap(props: LiveMapProps) {
   const {
     live,
     filter,
-    viewport,
+    covered,
     selected,
     onSelect,
     mapRef: map,
@@ -54,35 +54,31 @@ export function LiveMap(props: LiveMapProps) {
   const [spot, setSpot] = useState<Group>();
   const [legendOpen, setLegendOpen] = useState(false);
 
-  const markers = useMemo(
-    () =>
-      selected && !live.markers.some(({ id }) => id === selected.id) && live.clusters.length > 0
-        ? [...live.markers, selected]
-        : live.markers,
-    [live.markers, live.clusters, selected],
-  );
+  const markers = useMemo(() => {
+    const missing = selected && !live.markers.some(({ id }) => id === selected.id);
+    return missing ? [...live.markers, selected] : live.markers;
+  }, [live.markers, selected]);
   const items = useMemo(() => markers.map((marker) => toMapItem(marker, t)), [markers, t]);
   const areas = useMemo(() => {
     const shown = disasters?.events.filter(({ id, active }) =>
       filter.eventId ? id === filter.eventId : active,
     );
-    return [...(shown ?? []).map(({ id, bbox }) => ({ id, box: bbox })), ...(extraAreas ?? [])];
+    return [
+      ...(shown ?? []).map(({ id, bbox }) => ({ id, box: bbox, hollow: true })),
+      ...(extraAreas ?? []),
+    ];
   }, [disasters, filter.eventId, extraAreas]);
 
   const reveal = useEffectEvent(() => {
     if (!selected) return;
     opening.settle();
-    if (viewport && boxContains(viewport.box, selected)) return;
-    map.current?.show({
-      center: selected,
-      zoom: Math.max(viewport?.zoom ?? 0, NEIGHBOURHOOD_ZOOM),
-    });
+    map.current?.reveal(selected, covered);
   });
   useEffect(() => reveal(), [selected?.id]);
 
   async function showMe() {
     const result = await locate();
-    if (result.ok) map.current?.show({ center: result.fix, zoom: NEIGHBOURHOOD_ZOOM + 1 });
+    if (result.ok) map.current?.show({ center: result.fix, zoom: NEIGHBOURHOOD_ZOOM });
     else showToast(t(result.reason === 'denied' ? 'map.locationOff' : 'map.locationUnknown'));
   }
 
@@ -108,18 +104,8 @@ export function LiveMap(props: LiveMapProps) {
         }}
         controls={
           <>
-            <IconButton
-              variant="floating"
-              icon={Info}
-              label={t('map.legend')}
-              onPress={() => setLegendOpen(true)}
-            />
-            <IconButton
-              variant="floating"
-              icon={LocateFixed}
-              label={t('map.locate')}
-              onPress={showMe}
-            />
+            <IconButton icon={Info} label={t('map.legend')} onPress={() => setLegendOpen(true)} />
+            <IconButton icon={LocateFixed} label={t('map.locate')} onPress={showMe} />
           </>
         }
       />

@@ -8,7 +8,7 @@ import { LiveMap, type LiveMapProps } from './LiveMap';
 
 const EVERYTHING: MapFilter = {};
 
-type LiveMapPaneProps = Partial<Omit<LiveMapProps, 'live' | 'viewport'>>;
+type LiveMapPaneProps = Partial<Omit<LiveMapProps, 'live'>>;
 
 /** A live map that loads its own markers and fills its parent, for use beside other content. */
 export function LiveMapPane({ filter = EVERYTHING, onViewChange, ...rest }: LiveMapPaneProps) {
@@ -21,7 +21,7 @@ export function LiveMapPane({ filter = EVERYTHING, onViewChange, ...rest }: Live
       {...rest}
       live={live}
       filter={filter}
-      viewport={viewport}
+
       onViewChange={(view) => {
         setViewport(view);
         onViewChange?.(view);

@@ -11,9 +11,10 @@ import { useMainMap } from './useMainMap';
 
 /** The height of the filter bar and of a row of buttons, until they have been measured. */
 const BAR_HEIGHT = 56;
+const INFO_WINDOW_HEIGHT = 150;
 
 export function NarrowMap() {
-  const { chosen: _chosen, ...map } = useMainMap();
+  const { map } = useMainMap();
   const [top, setTop] = useState(BAR_HEIGHT);
   const [bottom, setBottom] = useState(BAR_HEIGHT);
   const heightTo = (set: (height: number) => void) => (event: LayoutChangeEvent) => {
@@ -27,7 +28,7 @@ export function NarrowMap() {
           <Freshness live={map.live} />
         </View>
       </View>
-      <LiveMap {...map} inset={{ top: top - space.xs, bottom }} />
+      <LiveMap {...map} covered={INFO_WINDOW_HEIGHT} inset={{ top: top - space.xs, bottom }} />
       <View style={styles.bottom}>
         {map.selected && (
           <View style={styles.info}>

@@ -19,8 +19,8 @@ import { useMarkerList } from './useMarkerList';
 /** List, map and detail side by side. */
 export function WideMap() {
   const t = useT();
-  const { chosen, ...map } = useMainMap();
-  const list = useMarkerList(map.live, map.viewport?.box ?? WORLD, map.filter);
+  const { map, chosen, viewport } = useMainMap();
+  const list = useMarkerList(map.live, viewport?.box ?? WORLD, map.filter);
   const close = () => map.onSelect(null);
   return (
     <>

@@ -33,3 +33,10 @@ test('with no posts it opens on the user, else the event, else nowhere in partic
   expect(openingFocus(null, [flood], [])).toEqual({ box: flood.bbox });
   expect(openingFocus(null, [{ ...flood, active: false }], [])).toBeUndefined();
 });
+
+test('a cluster is framed by all that it holds, and a user inside it sees their own streets', () => {
+  const crowd = { lat: 29.7, lng: -95.5, count: 3000, bbox: [-96, 29.4, -95, 30.1] };
+  expect(shows(openingFocus(null, [], [crowd]), KATY)).toBe(true);
+  const focus = openingFocus(HOUSTON, [], [crowd]);
+  expect([HOUSTON, KATY].map((point) => shows(focus, point))).toEqual([true, false]);
+});

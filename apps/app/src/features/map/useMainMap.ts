@@ -13,7 +13,7 @@ const OWN_POST_ZOOM = 13;
 /** Further out than this, a new post is lost among the others. */
 const REGION_ZOOM = 8;
 
-/** The state of the Map screen, in the shape that `LiveMap` takes. */
+/** The Map screen: `map` holds the props of `LiveMap`, and `chosen` the last marker pressed. */
 export function useMainMap() {
   const { filter, viewport, setViewport } = useMapState();
   const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
@@ -39,16 +39,11 @@ export function useMainMap() {
   useEffect(() => showOwnPost(), [ownPost?.id]);
 
   const current = live.markers.find(({ id }) => id === chosen?.id);
+  // As it now stands. One that has left the map is dropped, unless a cluster may hold it.
+  const selected = current ?? (live.clusters.length > 0 ? chosen : null);
   return {
-    live,
-    filter,
-    viewport,
-    onViewChange: setViewport,
-    mapRef,
-    onSelect,
-    /** As it now stands. One that has left the map is null, unless a cluster may hold it. */
-    selected: current ?? (live.clusters.length > 0 ? chosen : null),
-    /** As it was when it was chosen. */
+    map: { live, filter, mapRef, selected, onSelect, onViewChange: setViewport },
     chosen,
+    viewport,
   };
 }

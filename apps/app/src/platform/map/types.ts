@@ -50,6 +50,7 @@ export interface CanvasArea {
   /** The corners in order. Longitudes may pass ±180 to cross the date line. */
   outline: Point[];
   color: string;
+  fillOpacity: number;
 }
 
 /** What every map implementation takes. */

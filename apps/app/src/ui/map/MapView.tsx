@@ -1,7 +1,5 @@
 import type { Point } from '@relief/domain/geo/point';
 import type { Cluster } from '@relief/domain/map/routes';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import {
   use,
   useEffect,
@@ -13,13 +11,12 @@ import {
 } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useT } from '../../i18n/useT';
 import { MapCanvas } from '../../platform/map/MapCanvas';
 import { clampZoom } from '../../platform/map/projection';
-import { IconButton } from '../IconButton';
-import { radius, space, useTheme } from '../theme';
+import { radius, useTheme } from '../theme';
 import { isOneSpot, type Group } from './clustering';
 import { pinFace } from './faces';
+import { MapControls } from './MapControls';
 import type { MapArea, MapFocus, MapItem, MapPin, MapViewport } from './mapItem';
 import { SpotDialog } from './SpotDialog';
 import { StreetsContext } from './streets';
@@ -29,6 +26,8 @@ import { cameraFor, useViewport, type MapInset } from './useViewport';
 
 export interface MapHandle {
   show: (focus: MapFocus) => void;
+  /** Pans only if the point is out of sight, counting `covered` more pixels at the bottom. */
+  reveal: (point: Point, covered?: number) => void;
 }
 
 export interface MapViewProps {
@@ -51,7 +50,7 @@ export interface MapViewProps {
   /** Makes a rounded box of this height. Without it the map fills its parent. */
   height?: number;
   inset?: MapInset;
-  /** Buttons above those for zooming. */
+  /** Plain icon buttons, above those for zooming. */
   controls?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<MapHandle>;
@@ -71,9 +70,8 @@ const NO_INSET: MapInset = { top: 0, bottom: 0 };
 export function MapView({ ref, ...props }: MapViewProps) {
   const { items = NONE, clusters = NONE, pins = NONE, areas = NONE, inset = NO_INSET } = props;
   const { still = false, height } = props;
-  const t = useT();
   const { colors, scheme } = useTheme();
-  const { size, viewport, onLayout, show } = useViewport(props.focus, inset);
+  const { size, viewport, onLayout, show, reveal } = useViewport(props.focus, inset);
   const { markers, groups } = useCanvasMarkers({ ...props, items, clusters }, viewport, size);
   const canvasAreas = useCanvasAreas(areas);
   const [spot, setSpot] = useState<Group>();
@@ -82,7 +80,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
     show(focus);
     props.onMove?.();
   }
-  useImperativeHandle(ref, () => ({ show: move }));
+  useImperativeHandle(ref, () => ({ show: move, reveal }));
 
   const reportView = useEffectEvent((view: MapViewport) => props.onViewChange?.(view));
   useEffect(() => reportView(viewport), [viewport]);
@@ -120,21 +118,9 @@ export function MapView({ ref, ...props }: MapViewProps) {
         onPress={(point) => props.onPress?.(point)}
       />
       {!still && (
-        <View style={[styles.controls, { top: inset.top + space.sm }]}>
+        <MapControls top={inset.top} onZoom={zoomBy}>
           {props.controls}
-          <IconButton
-            variant="floating"
-            icon={Plus}
-            label={t('map.zoomIn')}
-            onPress={() => zoomBy(1)}
-          />
-          <IconButton
-            variant="floating"
-            icon={Minus}
-            label={t('map.zoomOut')}
-            onPress={() => zoomBy(-1)}
-          />
-        </View>
+        </MapControls>
       )}
       {spot && (
         <SpotDialog
@@ -151,5 +137,4 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   fill: { flex: 1 },
   box: { borderRadius: radius.md, borderWidth: 1 },
-  controls: { position: 'absolute', end: space.sm, gap: space.sm, pointerEvents: 'box-none' },
 });

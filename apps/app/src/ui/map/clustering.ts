@@ -1,4 +1,4 @@
-import { boxOfPoints, type Box } from '@relief/domain/geo/box';
+import { boxCorners, boxOfPoints, type Box } from '@relief/domain/geo/box';
 import { distanceKm, type Point } from '@relief/domain/geo/point';
 import type { Cluster } from '@relief/domain/map/routes';
 import Supercluster from 'supercluster';
@@ -7,7 +7,7 @@ import { MAX_ZOOM } from '../../platform/map/projection';
 import { isCritical, type MapItem } from './mapItem';
 
 /** One marker's width, so that no marker hides another. */
-const RADIUS_PIXELS = 50;
+const RADIUS_PIXELS = 52;
 /** No zoom pulls markers apart that are closer than this. */
 const ONE_SPOT_KM = 0.02;
 
@@ -28,12 +28,7 @@ function isItem(member: Member): member is MapItem {
 }
 
 function cornersOf(member: Member): Point[] {
-  if (isItem(member) || !member.bbox) return [member];
-  const [west, south, east, north] = member.bbox;
-  return [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  ];
+  return isItem(member) || !member.bbox ? [member] : boxCorners(member.bbox);
 }
 
 function groupOf(members: Member[], at: Point): Group {
@@ -55,7 +50,8 @@ function groupOf(members: Member[], at: Point): Group {
 export function groupMarkers(items: MapItem[], clusters: Cluster[], zoom: number) {
   const level = Math.min(MAX_ZOOM, Math.floor(zoom));
   const index = new Supercluster<{ member: Member }>({
-    radius: RADIUS_PIXELS,
+    // The library knows whole zooms only.
+    radius: RADIUS_PIXELS / 2 ** (zoom - level),
     minZoom: level,
     maxZoom: level,
   }).load(
@@ -84,6 +80,6 @@ export function groupMarkers(items: MapItem[], clusters: Cluster[], zoom: number
   return { singles, groups };
 }
 
-export function isOneSpot({ box: [west, south, east, north] }: Group): boolean {
-  return distanceKm({ lat: south, lng: west }, { lat: north, lng: east }) < ONE_SPOT_KM;
+export function isOneSpot({ box }: Group): boolean {
+  return distanceKm(...boxCorners(box)) < ONE_SPOT_KM;
 }

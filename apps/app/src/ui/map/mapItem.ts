@@ -28,8 +28,11 @@ export interface MapPin extends Point {
   onMove: (point: Point) => void;
 }
 
-/** An event's box or an alert's polygon. The colour is `#rrggbb`. */
-export type MapArea = { id: string; color?: string } & ({ box: Box } | { outline: Point[] });
+/** An event's box or an alert's polygon. The colour is `#rrggbb`; a hollow one is only outlined. */
+export type MapArea = { id: string; color?: string; hollow?: boolean } & (
+  | { box: Box }
+  | { outline: Point[] }
+);
 
 /** What the map should show: a point at a zoom, or all of a box. */
 export type MapFocus = Camera | { box: Box };

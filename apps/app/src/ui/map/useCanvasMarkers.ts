@@ -30,7 +30,8 @@ export function useCanvasMarkers(content: Content, viewport: MapViewport, size: 
   const { items, clusters, selectedId, here, ungrouped } = content;
   const t = useT();
   const { colors } = useTheme();
-  const level = Math.floor(viewport.zoom);
+  // In steps, so that a slight pinch does not regroup everything.
+  const level = Math.floor(viewport.zoom * 4) / 4;
   const { singles, groups } = useMemo(
     () => (ungrouped ? { singles: items, groups: [] } : groupMarkers(items, clusters, level)),
     [items, clusters, level, ungrouped],

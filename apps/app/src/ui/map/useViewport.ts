@@ -1,7 +1,14 @@
+import type { Point } from '@relief/domain/geo/point';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import { cameraForBox, keepOnWorld, shiftPoint, visibleBox } from '../../platform/map/projection';
+import {
+  cameraForBox,
+  keepOnWorld,
+  shiftPoint,
+  toPixel,
+  visibleBox,
+} from '../../platform/map/projection';
 import type { Camera, Size } from '../../platform/map/types';
 import { STREET_ZOOM, type MapFocus, type MapViewport } from './mapItem';
 
@@ -12,7 +19,7 @@ export interface MapInset {
 }
 
 /** Room round a box for the markers on its edge, and for the buttons at the side. */
-const MARGIN: Size = { width: 128, height: 96 };
+const MARGIN: Size = { width: 144, height: 96 };
 
 export function cameraFor(focus: MapFocus, size: Size, inset: MapInset): Camera {
   if (!('box' in focus)) return focus;
@@ -49,5 +56,20 @@ export function useViewport(focus: MapFocus, inset: MapInset) {
       setSize({ width: layout.width, height: layout.height });
   }
 
-  return { size, viewport, onLayout, show: (to: MapFocus) => setMoved({ from: focusKey, to }) };
+  /** Brings a point back if it is off the map, or under an inset or `covered` more pixels. */
+  function reveal(point: Point, covered = 0) {
+    const { x, y } = toPixel(point, viewport, size);
+    const [top, bottom] = [inset.top, size.height - inset.bottom - covered];
+    if (x > 0 && x < size.width && y > top && y < bottom) return;
+    const middle = shiftPoint(point, { x: 0, y: (size.height - top - bottom) / 2 }, zoom);
+    setMoved({ from: focusKey, to: { center: middle, zoom } });
+  }
+
+  return {
+    size,
+    viewport,
+    onLayout,
+    reveal,
+    show: (to: MapFocus) => setMoved({ from: focusKey, to }),
+  };
 }

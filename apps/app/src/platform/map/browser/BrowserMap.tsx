@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 
 import { GROUND_COLORS } from '../groundColors';
 import { MAX_ZOOM, MIN_ZOOM } from '../projection';
 import type { MapCanvasProps } from '../types';
+import { GRID_IMAGE, gridImage } from './baseStyle';
 import { BrowserMarkers } from './BrowserMarkers';
 import { useMapCamera } from './useMapCamera';
 import { useMapStyle } from './useMapStyle';
@@ -26,6 +27,9 @@ function createMap(container: HTMLElement, { camera, still, label }: MapCanvasPr
     boxZoom: false,
     attributionControl: { compact: false },
     locale: { 'Map.Title': label },
+  });
+  map.on('style.load', () => {
+    if (!map.hasImage(GRID_IMAGE)) map.addImage(GRID_IMAGE, gridImage());
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();

@@ -46,7 +46,7 @@ export function fileStyle(path: string, scheme: 'light' | 'dark'): StyleSpecific
       streets: {
         type: 'vector',
         url: `pmtiles://${location.origin}${path}`,
-        attribution: '© OpenStreetMap contributors · Protomaps',
+        attribution: '©\u00a0OpenStreetMap\u00a0contributors',
       },
     },
     layers: all

@@ -46,9 +46,9 @@ function useStreetStyle(map: MapLibreMap, streets: StreetMap, scheme: Scheme) {
 }
 
 function areaStyle(areas: CanvasArea[]): Pick<StyleSpecification, 'sources' | 'layers'> {
-  const features = areas.map(({ outline, color }) => ({
+  const features = areas.map(({ outline, color, fillOpacity }) => ({
     type: 'Feature' as const,
-    properties: { color },
+    properties: { color, fillOpacity },
     geometry: {
       type: 'Polygon' as const,
       coordinates: [[...outline, ...outline.slice(0, 1)].map(({ lat, lng }) => [lng, lat])],
@@ -61,7 +61,7 @@ function areaStyle(areas: CanvasArea[]): Pick<StyleSpecification, 'sources' | 'l
         id: 'area-fill',
         type: 'fill',
         source: 'areas',
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.08 },
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'fillOpacity'] },
       },
       {
         id: 'area-edge',

@@ -9,7 +9,15 @@ import { fromLatLng, fromRegion, toLatLng, toRegion } from './region';
 import { useMarkerImages } from './useMarkerImages';
 
 const MOVE_MILLISECONDS = 300;
-const AREA_FILL_ALPHA = '1A';
+
+function withOpacity(color: string, opacity: number): string {
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}
 
 /** The phone's own map. Where its tiles fail it shows a plain ground, and the markers stay. */
 export function NativeMap(props: MapCanvasProps) {
@@ -55,13 +63,13 @@ export function NativeMap(props: MapCanvasProps) {
             props.onPress(fromLatLng(nativeEvent.coordinate));
         }}
       >
-        {props.areas.map(({ id, outline, color }) => (
+        {props.areas.map(({ id, outline, color, fillOpacity }) => (
           <Polygon
             key={id}
             coordinates={outline.map(toLatLng)}
             strokeColor={color}
             strokeWidth={2}
-            fillColor={color + AREA_FILL_ALPHA}
+            fillColor={withOpacity(color, fillOpacity)}
           />
         ))}
         {markers.map((marker) => (

@@ -45,7 +45,7 @@ export function PlainGround({ camera, size, areas, gridColor }: PlainGroundProps
           key={area.id}
           points={cornersOf(area, camera, size)}
           fill={area.color}
-          fillOpacity={0.1}
+          fillOpacity={area.fillOpacity}
           stroke={area.color}
           strokeWidth={2}
         />
