@@ -2,6 +2,7 @@ import config from '../../playwright.config';
 import { expect, screenOf, test } from './support/fixtures';
 import { descriptionsOf } from './support/offline';
 import { fillRequest } from './support/request-form';
+import { signedInStorage } from './support/session';
 
 // Browsers trust `localhost`. Under another name, loopback stands for a shelter's laptop.
 const HOST = 'shelter.test';
@@ -12,11 +13,8 @@ test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, rule
 test('over plain HTTP, a request written offline is kept and sent', async ({ server, page }) => {
   const ana = await server.user('citizen');
   const origin = server.url.replace('127.0.0.1', HOST);
-  const state = { status: 'signed_in', token: ana.token, user: ana.user, sharedDevice: false };
-  await page.addInitScript(
-    (session) => localStorage.setItem('reliefmap.session', session),
-    JSON.stringify({ server: origin, state }),
-  );
+  const [{ name, value }] = signedInStorage(origin, ana).origins[0].localStorage;
+  await page.addInitScript((entry) => localStorage.setItem(...entry), [name, value]);
   await page.goto(`${origin}/requests/new`);
   expect(await page.evaluate(() => [isSecureContext, 'serviceWorker' in navigator])).toEqual([
     false,

@@ -59,6 +59,22 @@ describe('an outbox belongs to one account', () => {
     expect((await phone.read(listMessagesRoute, { params })).messages).toHaveLength(1);
   });
 
+  it('signs out of every tab with no network, and lets the user sign in again', async () => {
+    const ana = await scene.device('citizen');
+    const otherTab = await ana.openTab();
+    ana.link.cut();
+    await postRequest(ana);
+    await ana.client.signOut();
+    await ana.settle();
+    expect([otherTab.session.state.status, otherTab.outbox.items]).toEqual(['viewer', []]);
+
+    ana.link.heal();
+    await ana.signIn();
+    await ana.device.stores.preferences.write('language', '"es"');
+    await drain(ana);
+    expect(await storedRequests(ana)).toHaveLength(1);
+  });
+
   it('holds a request written with no account until its writer confirms it', async () => {
     const phone = await scene.device();
     const id = await postRequest(phone);

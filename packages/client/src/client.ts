@@ -9,6 +9,7 @@ import { Link } from './link';
 import { Courier } from './outbox/courier';
 import { Outbox } from './outbox/outbox';
 import type { SenderOptions } from './outbox/sender';
+import { shareSignOuts } from './session/other-tabs';
 import { Session, type TokenStore } from './session/session';
 import { accountIdOf, tokenOf, type SessionState } from './session/session-state';
 import { OfflineCache } from './storage/offline-cache';
@@ -104,6 +105,7 @@ export class Client {
       this.serverClock.watch(() => {
         if (this.link.state.isOnline && this.link.state.isVisible) this.probe();
       }),
+      shareSignOuts(this.session, stores.preferences, this.device.newId),
       stores.outbox.watch(() => void this.adoptOtherTabsItems()),
       this.session.store.subscribe((state, before) => this.followSession(state, before)),
       this.link.store.subscribe((state, before) => {

@@ -4,6 +4,8 @@ import type { SettingsInput } from '@relief/server/settings';
 import { startTestServer, type TestServer } from '@relief/server/testing/test-server';
 import type { TestUser } from '@relief/server/testing/test-users';
 
+import { signedInStorage } from './session';
+
 export { expect };
 
 export const SIZES = { phone: { width: 360, height: 760 }, desktop: { width: 1440, height: 900 } };
@@ -77,15 +79,6 @@ export const test = base.extend<Fixtures>({
     expect(faults, 'uncaught errors, and calls to anything but this machine').toEqual([]);
   },
 });
-
-function signedInStorage(origin: string, { token, user }: TestUser) {
-  const state = { status: 'signed_in', token, user, sharedDevice: false };
-  const value = JSON.stringify({ server: origin, state });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'reliefmap.session', value }] }],
-  };
-}
 
 /** The screen in front. Those behind it stay in the page, hidden, and can hold the same words. */
 export function screenOf(page: Page) {

@@ -91,6 +91,8 @@ export async function playStorm(
     if (link.sockets === 'silent') link.breakSockets();
     link.heal();
   }
+  // An idle app has had no cause to find out that its token has ended.
+  for (const { client } of players) await client.refreshUser();
   // Long enough for the last delayed copy to land, and for the longest backoff.
   for (let round = 0; round < 8 || players.some(({ isBusy }) => isBusy); round++) {
     if (round > 100) throw new Error('An outbox is jammed');

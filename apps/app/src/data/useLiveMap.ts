@@ -7,6 +7,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useT } from '../i18n/useT';
 import { toFailure } from './result';
 import { useClient } from './useClient';
+import { useConnection } from './useConnection';
 
 const NOTHING_YET: LiveMapState = {
   markers: [],
@@ -23,6 +24,7 @@ const NOTHING_YET: LiveMapState = {
 export function useLiveMap(box: Box | null, zoom: number, filter: MapFilter) {
   const t = useT();
   const client = useClient();
+  const { online } = useConnection();
   const [state, setState] = useState(NOTHING_YET);
   const [loadedView, setLoadedView] = useState<string | null>(null);
   const map = useRef<LiveMap>(undefined);
@@ -53,7 +55,7 @@ export function useLiveMap(box: Box | null, zoom: number, filter: MapFilter) {
     total: clusters.reduce((sum, { count }) => sum + count, markers.length),
     updatedAt,
     isLoading: loadedView !== view || (isStale && !error),
-    isStale: isStale || (error !== undefined && updatedAt !== undefined),
+    isStale: updatedAt !== undefined && (isStale || error !== undefined || !online),
     failure: error ? toFailure(error, t) : null,
     refetch: useCallback(async () => map.current?.load(), []),
   };

@@ -52,7 +52,10 @@ export function openStore(name: StoreName): Store {
   return {
     read: (key) => withDatabase((database) => database.get('entries', key)),
     readAll: () => withDatabase((database) => database.getAll('entries')),
-    write: (key, value) => commit((entries) => entries.put(value, key)),
+    async write(key, value) {
+      await commit((entries) => entries.put(value, key));
+      if (name === 'outbox') askNotToBeEvicted();
+    },
     update: (key, change) =>
       commit(async (entries) => {
         const value = change(await entries.get(key));
@@ -66,4 +69,10 @@ export function openStore(name: StoreName): Store {
       return () => channel.close();
     },
   };
+}
+
+/** A browser that is short of space deletes a site's data, unless it has agreed not to. */
+function askNotToBeEvicted(): void {
+  // Pages on plain HTTP have no `navigator.storage`.
+  globalThis.navigator?.storage?.persist().catch(() => undefined);
 }
