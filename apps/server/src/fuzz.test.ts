@@ -44,8 +44,7 @@ test(
     for (let round = 0; round < ROUNDS; round++) {
       let scene = await playScene(server);
       const { cursor } = await server.viewer.must('GET', '/api/map');
-      for (const [index, route] of routes.entries()) {
-        if (turnOf(route) === 2) scene = await playScene(server);
+      for (const [index, route] of inTurn(routes, SEED + round).entries()) {
         const calls = callsTo(route, scene, server.viewer, sceneHints(scene, cursor));
         const sampling = { seed: SEED * 1e6 + round * 1e3 + index, numRuns: CALLS_PER_ROUND };
         for (const { caller, address, body } of fc.sample(calls, sampling)) {
