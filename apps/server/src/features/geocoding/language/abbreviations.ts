@@ -39,8 +39,8 @@ export const TRAILING_TYPES = byShortForm([
   'lane ln',
   'loop',
   'parkway pkwy pky pkway',
-  // One entry for both languages, since "Pl." stands for either.
-  'place pl platz',
+  'place pl',
+  'platz',
   'plaza plz',
   'road rd',
   'square sq',
@@ -53,6 +53,9 @@ export const TRAILING_TYPES = byShortForm([
   'way wy',
   'weg',
 ]);
+
+/** "Pl." and "St." stand for either, so these count as one type. */
+export const SAME_TYPES = byShortForm(['place platz', 'street strasse straat']);
 
 /** Types that come before the name, as in "Calle Mayor" and "Rue Capois". */
 export const LEADING_TYPES = byShortForm([

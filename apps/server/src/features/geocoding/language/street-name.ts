@@ -5,6 +5,7 @@ import {
   NAME_WORDS,
   ORDINALS,
   ROAD_CLASSES,
+  SAME_TYPES,
   TITLES,
   TRAILING_TYPES,
 } from './abbreviations';
@@ -59,6 +60,11 @@ function asNumberedRoad(words: string[]): string[] {
   return isNumbered ? [...words.slice(0, start), 'highway', number] : words;
 }
 
+/** "ß" arrives here as "ss", but getting it wrong is still one typo. */
+function withSingleS(text: string): string {
+  return text.replaceAll('ss', 's');
+}
+
 export function readStreetName(typed: readonly string[]): StreetName {
   const words = separateJoinedType(typed);
   // In "Avenue E" and "E Street" the letter is the name.
@@ -72,10 +78,10 @@ export function readStreetName(typed: readonly string[]): StreetName {
     .join('')
     .replace(/[-/]/g, '');
   return {
-    key: before + typeBefore + core + typeAfter + after,
-    core,
+    key: withSingleS(before + typeBefore + core + typeAfter + after),
+    core: withSingleS(core),
     direction: before + after,
-    type: typeBefore + typeAfter,
+    type: SAME_TYPES.get(typeAfter) ?? typeBefore + typeAfter,
   };
 }
 

@@ -68,6 +68,7 @@ describe('street addresses', () => {
     ['110 Ave A', '110 Avenue A'],
     ['Muhlenstr. 110, 10115 Berlin', '110 Mühlenstraße, Berlin, 10115'],
     ['Muehlen Strasse 110, 14167 Berlin', '110 Mühlenstraße, Berlin, 14167'],
+    ['Mühlenstrafe 110, 10115 Berlin', '110 Mühlenstraße, Berlin, 10115'],
     ['calle colon, 110, Paiporta', '110 Calle Colón'],
   ])('reads "%s" as %s', async (text, address) => {
     const match = await first(text);
