@@ -11,7 +11,9 @@ export type Answer = Cached<unknown> | { refusal: CallError };
 /** Names a reply in memory and on the device. It is never shared across accounts or servers. */
 export function replyKey(client: Client, route: Route, input: WireInput): string {
   const account = accountIdOf(client.session.state) ?? 'viewer';
-  return `${account} ${client.server}${routeUrl(route, input)}`;
+  // A read with a body, such as an import's preview, has another answer for each body.
+  const body = input.body === undefined ? '' : ` ${JSON.stringify(input.body)}`;
+  return `${account} ${client.server}${routeUrl(route, input)}${body}`;
 }
 
 export const answerQueryKey = (key: string) => ['answer', key] as const;
