@@ -29,6 +29,8 @@ import { WorkTabs } from './WorkTabs';
 
 /** From this many pixels there is room for a chart under the queue. */
 const TALL_FROM = 860;
+/** From this many pixels there is room for the map between the list and the detail. */
+const MAP_FROM = 1150;
 
 function SidePane({ dashboard, selection, onSelect }: WorkListProps) {
   const t = useT();
@@ -56,7 +58,8 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
   const t = useT();
   const navigator = useNavigator();
   const { online } = useConnection();
-  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const { width, height } = useWindowDimensions();
+  const [isTall, hasMap] = [height >= TALL_FROM, width >= MAP_FROM];
   const [choosesEvent, setChoosesEvent] = useState(false);
   const { tab, counts, queue, batch } = dashboard;
   const onSelect = (next: Selection) => navigator.setParams({ ...NOTHING, ...next });
@@ -112,8 +115,8 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
       <Divider />
       <SavedCopyNotice query={counts} />
       <Totals counts={counts.data} />
-      <SplitView start={lists} end={<SidePane {...work} />}>
-        <DashboardMap {...work} />
+      <SplitView start={lists} end={hasMap && <SidePane {...work} />}>
+        {hasMap ? <DashboardMap {...work} /> : <SidePane {...work} />}
       </SplitView>
       {choosesEvent && <EventDialog dashboard={dashboard} onClose={() => setChoosesEvent(false)} />}
     </>

@@ -14,10 +14,10 @@ import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useConfirm } from '../../ui/confirm';
+import { DetailFrame } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { FieldError } from '../../ui/Field';
 import { joinFacts } from '../../ui/joinFacts';
-import { Pane } from '../../ui/Pane';
 import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { requestTitle, UrgencyBadge } from '../../ui/RequestRow';
@@ -28,6 +28,7 @@ function asksForLess(kept: HelpRequest, merged: HelpRequest): boolean {
   return (
     urgencyRank(kept.urgency) < urgencyRank(merged.urgency) ||
     kept.headcount < merged.headcount ||
+    Boolean(merged.needs?.some((need) => !kept.needs?.includes(need))) ||
     (isHeld(merged.state) && !isHeld(kept.state))
   );
 }
@@ -79,9 +80,9 @@ export function PairPane({ survivorId, duplicateId, onClose }: PairPaneProps) {
 
   if (!survivor || !duplicate) {
     return (
-      <Pane title={t('duplicates.title')} onClose={onClose}>
+      <DetailFrame embedded title={t('duplicates.title')} onClose={onClose}>
         <QueryState query={survivor ? second : first} />
-      </Pane>
+      </DetailFrame>
     );
   }
 
@@ -116,7 +117,8 @@ export function PairPane({ survivorId, duplicateId, onClose }: PairPaneProps) {
   );
   const metres = Math.round(distanceKm(survivor, duplicate) * 1000);
   return (
-    <Pane
+    <DetailFrame
+      embedded
       title={t('duplicates.title')}
       subtitle={t('duplicates.apart', { distance: format.number(metres) })}
       onClose={onClose}
@@ -137,6 +139,6 @@ export function PairPane({ survivorId, duplicateId, onClose }: PairPaneProps) {
       <Text variant="small" muted>
         {t('duplicates.mergeHint')}
       </Text>
-    </Pane>
+    </DetailFrame>
   );
 }

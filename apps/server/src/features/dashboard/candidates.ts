@@ -25,13 +25,15 @@ function readAvailable(db: Queries, responderIds: string[]) {
     .innerJoin('users', 'users.id', 'responders.user_id')
     .selectAll('responders')
     .select(['display_name', 'verified'])
-    .select(({ selectFrom }) => [
-      selectFrom('requests')
+    .select((responder) => [
+      responder
+        .selectFrom('requests')
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .whereRef('requests.responder_id', '=', 'responders.user_id')
         .where('requests.state', 'in', HELD_STATES)
         .as('held'),
-      selectFrom('assignments')
+      responder
+        .selectFrom('assignments')
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .whereRef('assignments.responder_id', '=', 'responders.user_id')
         .where('assignments.state', '=', 'pending')

@@ -22,7 +22,7 @@ async function setScene() {
     read,
     queue: async (query?: object) =>
       (await read('/queue', query)).entries.map(({ marker }) => marker.id),
-    async onDuty(name: string, fields?: object) {
+    onDuty: async (name: string, fields?: object) => {
       const responder = await server.user('responder', { name });
       await responder.goOnDuty(fields);
       return responder;

@@ -11,7 +11,7 @@ const anyRequest = fc.record({
   lat: fc.integer({ min: -6, max: 6 }).map((steps) => 40 + steps / 10_000),
   lng: fc.integer({ min: -6, max: 6 }).map((steps) => (steps > 0 ? -180 : 180) + steps / 10_000),
 });
-const anyStep = fc.tuple(fc.constantFrom(...'abcdefgh'), fc.option(anyRequest));
+const anyStep = fc.tuple(fc.constantFrom(...'abcdefgh'.split('')), fc.option(anyRequest));
 
 it('lists only true pairs, each once, and some pair whenever one exists', () => {
   fc.assert(

@@ -19,20 +19,20 @@ export function selectListed(db: Queries) {
   return db
     .selectFrom('follow_ups')
     .where('listed', '=', 1)
-    .where(({ eb, or, and, not, exists, selectFrom }) => {
-      const liveRequest = selectFrom('requests')
+    .where((entry) => {
+      const liveRequest = entry
+        .selectFrom('requests')
         .select('requests.id')
         .whereRef('requests.user_id', '=', 'follow_ups.user_id')
         .where('requests.state', 'in', LIVE_STATES)
         .where('for_someone_else', '=', 0);
-      const shownStatus = selectFrom('statuses')
+      const shownStatus = entry
+        .selectFrom('statuses')
         .select('statuses.id')
         .whereRef('statuses.id', '=', 'follow_ups.record_id')
         .where('statuses.hidden', '=', 0);
-      return or([
-        eb('kind', '!=', 'distress'),
-        and([not(exists(liveRequest)), exists(shownStatus)]),
-      ]);
+      const isUnanswered = entry.not(entry.exists(liveRequest)).and(entry.exists(shownStatus));
+      return entry('kind', '!=', 'distress').or(isUnanswered);
     });
 }
 

@@ -57,8 +57,12 @@ async function fill(db: Queries, view: RequestView): Promise<void> {
       );
       const last = rows[ROWS_PER_PAGE - 1];
       if (!last) break;
-      page = first.where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('requests.updated_at', 'requests.id'), '>', tuple(last.updated_at, last.id)),
+      page = first.where((row) =>
+        row(
+          row.refTuple('requests.updated_at', 'requests.id'),
+          '>',
+          row.tuple(last.updated_at, last.id),
+        ),
       );
     }
   }

@@ -10,7 +10,7 @@ export const dashboard = {
 
   'dashboard.criticalOpen': 'Life-threatening, open',
   'dashboard.respondersAvailable': 'Responders available',
-  'dashboard.lastDay': '{{state}}, last 24 h',
+  'dashboard.lastDay': '{{state}}, 24 h',
   'dashboard.overview': 'Overview',
   'dashboard.byCategory': 'Open by category',
   'dashboard.byUrgency': 'Open by urgency',

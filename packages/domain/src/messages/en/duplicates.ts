@@ -15,7 +15,7 @@ export const duplicates = {
     'The merged request is cancelled. Its reporter sees the progress of the one kept, and can undo this by reposting.',
   'duplicates.lossTitle': 'The request you keep asks for less',
   'duplicates.lossMessage':
-    '{{merged}} is more urgent, is for more people or already has a responder. Merging does not carry that over to {{kept}}.',
+    '{{merged}} is more urgent, is for more people, lists other needs or already has a responder. Merging does not carry that over to {{kept}}.',
   'duplicates.mergeAnyway': 'Merge anyway',
   'duplicates.merged': '{{merged}} merged into {{kept}}',
 } as const;

@@ -20,7 +20,7 @@ export function Totals({
     <StatRow>
       <Stat label={t('requestState.open')} value={counts?.byState.open ?? UNKNOWN} />
       <Stat
-        label={t('dashboard.criticalOpen')}
+        label={t(brief ? 'urgency.life_threatening' : 'dashboard.criticalOpen')}
         value={critical ?? UNKNOWN}
         danger={Boolean(critical)}
       />

@@ -43,15 +43,15 @@ export function useQueueSearch(eventId: string | undefined, onNarrowed: () => vo
     isNarrowed: Boolean(search) || FILTER_NAMES.some(listed),
     /** False while the results shown are those of earlier words. */
     isCurrent: search === text.trim() && !results.isRefreshing,
-    type(typed: string) {
+    type: (typed: string) => {
       setText(typed);
       onNarrowed();
     },
-    filter(part: Partial<Filters>) {
+    filter: (part: Partial<Filters>) => {
       setFilters({ ...filters, ...part });
       onNarrowed();
     },
-    clear() {
+    clear: () => {
       setText('');
       setFilters(NO_FILTERS);
     },

@@ -10,6 +10,7 @@ import { useT } from '../../../i18n/useT';
 import { Card } from '../../../ui/Card';
 import { joinFacts } from '../../../ui/joinFacts';
 import { personName } from '../../../ui/personName';
+import { UrgencyBadge } from '../../../ui/RequestRow';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { themedStyles } from '../../../ui/theme';
@@ -48,14 +49,10 @@ function explanation(request: HelpRequest, t: Translate, format: Format): string
 }
 
 /** Where a request stands on the server. It never says that anyone is coming before a claim. */
-export function ProgressCard({ request, brief }: { request: HelpRequest; brief?: boolean }) {
+export function ProgressCard({ request }: { request: HelpRequest }) {
   const t = useT();
   const format = useFormat();
   const reached = STEPS.findIndex((step) => step === request.state);
-  // A coordinator's screen needs the room for responders.
-  if (brief && request.state === 'open') {
-    return <Text variant="strong">{explanation(request, t, format)}</Text>;
-  }
   return (
     <Card>
       <Stack gap="none">
@@ -68,6 +65,18 @@ export function ProgressCard({ request, brief }: { request: HelpRequest; brief?:
       </Stack>
       {reached >= 0 && <ProgressSteps reached={reached} />}
     </Card>
+  );
+}
+
+/** The urgency and the wait, on one line. */
+export function ProgressLine({ request }: { request: HelpRequest }) {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Row wrap>
+      <UrgencyBadge urgency={request.urgency} />
+      <Text>{explanation(request, t, format)}</Text>
+    </Row>
   );
 }
 

@@ -21,7 +21,7 @@ import { OutcomeCard } from './OutcomeCard';
 import { PhoneContact } from './PhoneContact';
 import { PhonePrivacy } from './PhonePrivacy';
 import { planActions } from './planActions';
-import { ProgressCard } from './ProgressCard';
+import { ProgressCard, ProgressLine } from './ProgressCard';
 import { PrivateFacts, PublicFacts } from './RequestFacts';
 import { RequestMap } from './RequestMap';
 import { RequestNotices, StepNotices } from './RequestNotices';
@@ -78,6 +78,8 @@ export function SentRequest({
     plan.main !== undefined || plan.beside.length > 0 || actions.problem !== undefined;
   const asksOutcome =
     standing.keeper && received.state === 'fulfilled' && !request.outcome && !request.repostedAs;
+  // An open request on the dashboard leaves its room to the responders.
+  const isBrief = assignsHere && received.state === 'open';
   const mayCall = standing.activeResponder
     ? isHeld(state)
     : standing.coordinator && request.forSomeoneElse;
@@ -86,11 +88,11 @@ export function SentRequest({
     <DetailFrame
       {...frame}
       title={requestTitle(request, t)}
-      actions={<UrgencyBadge urgency={request.urgency} />}
+      actions={!isBrief && <UrgencyBadge urgency={request.urgency} />}
       footer={hasButtons && <ActionButtons request={request} plan={plan} actions={actions} />}
     >
       {lead}
-      <ProgressCard request={received} brief={assignsHere} />
+      {isBrief ? <ProgressLine request={received} /> : <ProgressCard request={received} />}
       <StepNotices steps={steps} />
       <RequestNotices request={received} expiresIn={expiresIn} />
       {asksOutcome && <OutcomeCard requestId={id} />}
