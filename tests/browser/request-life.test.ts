@@ -53,6 +53,10 @@ test('an edit leaves the pin alone and repeats the notice; a cancellation takes 
 
   await button(page, 'Edit').click();
   await button(page, 'One more').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toContainText('Leave without saving?');
+  await button(page, 'Go back').click();
+  await expect(page).toHaveURL(`/requests/${id}/edit`);
   await choice(page, 'Life-threatening').click();
   await button(page, 'Save changes').click();
   await button(page, 'I understand, post it').click();

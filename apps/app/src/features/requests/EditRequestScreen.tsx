@@ -1,11 +1,12 @@
 import { refusalOf } from '@relief/domain/requests/actions';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Result } from '../../data/result';
 import { useOutbox } from '../../data/useOutbox';
 import { useQueue } from '../../data/useQueue';
 import { useRequest } from '../../data/useRequest';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
@@ -86,27 +87,28 @@ function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
   const [original] = useState(request);
   const form = useZodForm(requestFormSchema, toFormValues(original));
   const { isDirty, isSubmitting } = form.formState;
+  const isSaved = useRef(false);
 
   async function submit(values: RequestFormOutput) {
     const edit = toEdit(original, values);
     if (edit.urgency === 'life_threatening' && !(await acceptsNotice())) return;
     const result = await save(edit);
+    isSaved.current = result.ok;
     if (result.ok) navigator.back();
     else form.setError('root', { message: result.failure.message });
   }
 
-  async function leave() {
-    const question = {
+  useLeaveGuard(isDirty, async () => {
+    if (isSaved.current) return true;
+    return confirm({
       title: t('requests.dropChangesTitle'),
       confirmLabel: t('requests.dropChanges'),
-    };
-    if (!isDirty || (await confirm(question))) navigator.back();
-  }
+    });
+  });
 
   return (
     <Screen
       title={t('requests.editTitle')}
-      onBack={leave}
       footer={
         <>
           <SubmitProblem form={form} />

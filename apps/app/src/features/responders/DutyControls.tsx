@@ -1,5 +1,4 @@
 import type { Point } from '@relief/domain/geo/point';
-import { PERIODS } from '@relief/domain/limits';
 import {
   isStale,
   type Responder,
@@ -19,7 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { RESPONDER_COLORS } from '../../ui/palette';
 import { Stack } from '../../ui/Stack';
 import { useDevicePosition } from '../location';
-import { dutyPosition } from './useOwnResponder';
+import { dutyPosition, isCurrent } from './useOwnResponder';
 import { WhereDialog } from './WhereDialog';
 
 const INKS = {
@@ -53,8 +52,7 @@ export function DutyControls({ responder }: { responder: Responder }) {
     const result = await locate();
     setLocating(false);
     if (latestChoice.current !== status) return undefined;
-    if (result.ok && Date.now() - result.fix.takenAt <= PERIODS.positionFixCurrent)
-      return send(status, result.fix);
+    if (result.ok && isCurrent(result.fix)) return send(status, result.fix);
     const mayKeepPlace = known && !isOutOfDate && status !== responder.status;
     return mayKeepPlace ? send(status, known) : setNeedsPlaceFor(status);
   }

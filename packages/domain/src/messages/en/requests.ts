@@ -11,6 +11,7 @@ export const requests = {
   'requests.urgency': 'How urgent?',
   'requests.headcount': 'How many people?',
   'requests.description': 'What is happening?',
+  'requests.descriptionExample': 'Public. Type, or tap a phrase below.',
   'requests.privateDetails': 'Details for the responder (optional)',
   'requests.privateDetailsExample': 'Floor, door, medicines',
   'requests.needs': 'Needs to plan for (optional)',
@@ -61,7 +62,6 @@ export const requests = {
   'requests.emergencyCall': 'Call {{number}}',
   'requests.emergencyContinue': 'I understand, post it',
 
-  'requests.progress': 'Progress: {{step}}',
   'requests.step.sent': 'Sent',
   'requests.headline.open': 'Nobody has claimed this yet',
   'requests.headline.claimed': '{{name}} claimed this request',
@@ -109,8 +109,6 @@ export const requests = {
   'requests.mapLabel': 'Where help is needed',
   'requests.noText': 'The text is no longer shown.',
   'requests.askedFor': 'For {{name}}',
-  'requests.address': 'Address',
-  'requests.position': 'Exact position',
   'requests.approximate': 'The place is shown to about 100 m. Whoever claims it gets the address.',
   'requests.privateFacts': 'Private to the person who asked, the responder and coordinators.',
   'requests.askedForSomeoneElse': 'Asking for someone else',
@@ -118,7 +116,6 @@ export const requests = {
   'requests.received': 'received {{received}}',
   'requests.writtenAndReceived': 'written {{written}}, received {{received}}',
 
-  'requests.phone': 'Phone',
   'requests.showPhone': 'Show phone number',
   'requests.showPhoneHint': 'The person who asked is told that you looked.',
   'requests.noPhone': 'No phone number is shared for this request. Send a message instead.',

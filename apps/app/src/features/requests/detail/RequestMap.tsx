@@ -2,6 +2,7 @@ import { boxAround } from '@relief/domain/geo/box';
 import { publicPoint } from '@relief/domain/geo/point';
 import { DISTANCES_KM } from '@relief/domain/limits';
 import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
+import { isLive } from '@relief/domain/requests/vocabulary';
 import { getResponderRoute } from '@relief/domain/responders/routes';
 
 import { useRouteQuery } from '../../../data/useRouteQuery';
@@ -12,7 +13,7 @@ import { requestTitle } from '../../../ui/RequestRow';
 import type { RequestContent } from '../form/requestForm';
 
 interface RequestMapProps {
-  request: RequestContent;
+  request: RequestContent & { state?: string };
   /** The responder who holds it, shown while they are on duty. */
   responderId?: string | null;
 }
@@ -38,7 +39,7 @@ export function RequestMap({ request, responderId }: RequestMapProps) {
     lat,
     lng,
     label: requestTitle(request, t),
-    look: { type: 'request', category, urgency },
+    look: { type: 'request', category, urgency, closed: !isLive(request.state ?? 'open') },
   };
   const items: [MapItem, ...MapItem[]] = [place];
   if (

@@ -120,6 +120,7 @@ export function DescriptionField({ form }: Part) {
         control={form.control}
         name="description"
         label={t('requests.description')}
+        placeholder={t('requests.descriptionExample')}
         hint={t('requests.publicHint')}
         multiline
       />
