@@ -10,18 +10,16 @@ export function followClient(client: Client, queries: QueryClient): (() => void)
   return [
     client.link.store.subscribe(({ isOnline, isVisible }) => {
       if (!isOnline || !isVisible) return;
-      void client.outbox.sender
-        .whenIdle()
-        .then(() =>
-          queries.refetchQueries(
-            {
-              type: 'active',
-              predicate: ({ state, meta }) =>
-                state.status === 'error' || meta?.refreshOnReturn === true,
-            },
-            { cancelRefetch: false },
-          ),
-        );
+      void client.outbox.sender.whenIdle().then(() =>
+        queries.refetchQueries(
+          {
+            type: 'active',
+            predicate: ({ state, meta }) =>
+              state.status === 'error' || meta?.refreshOnReturn === true,
+          },
+          { cancelRefetch: false },
+        ),
+      );
     }),
     client.session.store.subscribe((state, before) => {
       const earlier = accountIdOf(before) ?? 'viewer';

@@ -5,7 +5,9 @@ import { testServer } from '../testing/use-test-server';
 
 /** Holds up every turn of the event loop, as a flood of calls would. Returns how to stop. */
 function overload(): () => void {
-  const timer = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 190));
+  const timer = setInterval(() =>
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 190),
+  );
   onTestFinished(() => clearInterval(timer));
   return () => clearInterval(timer);
 }
@@ -16,7 +18,9 @@ test('under overload the map gives way, requests and claims go on, and then all 
   const readMap = () => server.viewer.get('/api/map');
 
   const relieve = overload();
-  await expect.poll(readMap).toSatisfy(({ status, headers }) => status === 503 && headers.has('retry-after'));
+  await expect
+    .poll(readMap)
+    .toSatisfy(({ status, headers }) => status === 503 && headers.has('retry-after'));
   const created = await citizen.post('/api/requests', requestBody());
   expect(created.status).toBe(201);
   expect((await responder.post(`/api/requests/${created.body.id}/claim`)).status).toBe(200);

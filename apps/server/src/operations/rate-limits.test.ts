@@ -38,15 +38,19 @@ async function signIn(server: TestServer, name: string, password: string, from =
   return reply;
 }
 
-test('500 people behind one address can sign up and ask for help', { timeout: 180_000 }, async () => {
-  const server = await limitedServer();
-  const replies = await tally(500, async (index) => {
-    const account = { name: `Person ${index}`, password: TEST_PASSWORD, userType: 'citizen' };
-    const { token } = await server.viewer.must('POST', '/api/accounts', account);
-    return new TestCaller(server.url, token).post('/api/requests', requestBody());
-  });
-  expect(replies).toEqual({ 201: 500 });
-});
+test(
+  '500 people behind one address can sign up and ask for help',
+  { timeout: 180_000 },
+  async () => {
+    const server = await limitedServer();
+    const replies = await tally(500, async (index) => {
+      const account = { name: `Person ${index}`, password: TEST_PASSWORD, userType: 'citizen' };
+      const { token } = await server.viewer.must('POST', '/api/accounts', account);
+      return new TestCaller(server.url, token).post('/api/requests', requestBody());
+    });
+    expect(replies).toEqual({ 201: 500 });
+  },
+);
 
 test('an outbox of 200 gets through, and a flood is told when to come back', async () => {
   const server = await limitedServer();
@@ -64,7 +68,10 @@ test('an outbox of 200 gets through, and a flood is told when to come back', asy
 test('sign-ups from one address have a limit', async () => {
   const { viewer } = await limitedServer();
   const { max } = RATE_LIMITS.signUpsByAddress;
-  expect(await tally(max + 1, () => viewer.post('/api/accounts', {}))).toEqual({ 400: max, 429: 1 });
+  expect(await tally(max + 1, () => viewer.post('/api/accounts', {}))).toEqual({
+    400: max,
+    429: 1,
+  });
 });
 
 test("a stranger's guesses are cut off without locking out the owner", async () => {
@@ -76,7 +83,9 @@ test("a stranger's guesses are cut off without locking out the owner", async () 
 
   expect((await signIn(server, owner.name, TEST_PASSWORD, '192.0.2.2')).status).toBe(200);
   expect((await owner.post('/api/requests', requestBody())).status).toBe(201);
-  expect((await owner.post('/api/me/recovery-code', { password: TEST_PASSWORD })).status).toBeLessThan(300);
+  expect(
+    (await owner.post('/api/me/recovery-code', { password: TEST_PASSWORD })).status,
+  ).toBeLessThan(300);
 
   vi.setSystemTime(Date.now() + GUESSES.timeWindow);
   onTestFinished(() => void vi.useRealTimers());
@@ -102,7 +111,9 @@ test.each([
   ['the limits can be lifted', 'off', undefined],
 ] as const)('%s', async (_, rateLimits, refused) => {
   const server = await testServer({ rateLimits });
-  const replies = await tally(GUESSES.max + 1, (n) => signIn(server, 'ana', 'guess', `192.0.2.${n}`));
+  const replies = await tally(GUESSES.max + 1, (n) =>
+    signIn(server, 'ana', 'guess', `192.0.2.${n}`),
+  );
   expect(replies[429]).toBe(refused);
 });
 

@@ -26,11 +26,14 @@ async function headersOf(url: string, headers = {}) {
 }
 
 describe('the web app', () => {
-  test.each(['/', '/requests/42', '/server?url=http://example.org'])('opens at %s', async (path) => {
-    const reply = await (await serverWithWebApp()).viewer.get(path);
-    expect(reply).toMatchObject({ status: 200, body: PAGE });
-    expect(reply.headers.get('cache-control')).toBe('no-cache');
-  });
+  test.each(['/', '/requests/42', '/server?url=http://example.org'])(
+    'opens at %s',
+    async (path) => {
+      const reply = await (await serverWithWebApp()).viewer.get(path);
+      expect(reply).toMatchObject({ status: 200, body: PAGE });
+      expect(reply.headers.get('cache-control')).toBe('no-cache');
+    },
+  );
 
   test('does not stand in for a missing call or file, nor reach outside its folder', async () => {
     const { viewer } = await serverWithWebApp();
@@ -51,7 +54,9 @@ describe('the web app', () => {
       'cache-control': expect.stringContaining('immutable'),
       vary: expect.stringMatching(/accept-encoding/i),
     });
-    expect(await headersOf(url, { 'accept-encoding': 'gzip' })).not.toHaveProperty('content-encoding');
+    expect(await headersOf(url, { 'accept-encoding': 'gzip' })).not.toHaveProperty(
+      'content-encoding',
+    );
   });
 });
 
@@ -62,11 +67,16 @@ describe('security headers', () => {
     expect(plain['content-security-policy']).toMatch(/script-src 'self';.*frame-ancestors 'none'/);
     expect(plain['x-content-type-options']).toBe('nosniff');
     expect(plain).not.toHaveProperty('strict-transport-security');
-    expect(await headersOf(url, { 'x-forwarded-proto': 'https' })).toHaveProperty('strict-transport-security');
+    expect(await headersOf(url, { 'x-forwarded-proto': 'https' })).toHaveProperty(
+      'strict-transport-security',
+    );
   });
 
   test('let the page reach PostHog and a map style once they are chosen', async () => {
-    const server = await serverWithWebApp({ posthogKey: 'key', posthogHost: 'https://counts.example' });
+    const server = await serverWithWebApp({
+      posthogKey: 'key',
+      posthogHost: 'https://counts.example',
+    });
     const styleUrl = 'https://maps.example/style.json';
     await (await server.user('admin')).must('PUT', '/api/admin/tiles/style', { styleUrl });
     const policy = (await headersOf(`${server.url}/list`))['content-security-policy'];

@@ -6,7 +6,17 @@ type Schema = z.core.JSONSchema.JSONSchema;
 /** Plausible values for a field that its schema alone cannot give, such as the id of a record. */
 export type Hints = (field: string) => unknown[] | undefined;
 
-const ODD_SHAPES = [null, true, [], [[]], {}, { toString: 1 }, 'null', 'constructor', '__proto__'];
+const ODD_SHAPES: unknown[] = [
+  null,
+  true,
+  [],
+  [[]],
+  {},
+  { toString: 1 },
+  'null',
+  'constructor',
+  '__proto__',
+];
 const ODD_NUMBERS = [-1, 0, 0.5, 1e-320, 2 ** 31, 2 ** 53, -1e308, 1e308, 'NaN', '1e999', '1,2,3'];
 const ODD_TEXTS = [
   '',
