@@ -119,7 +119,9 @@ test.describe('with a web folder that can be changed', () => {
     await page.context().route('**/api/requests', (route) => route.abort());
     await expect(async () => {
       await page.goto('/outbox');
-      await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+      await page.evaluate(async () =>
+        Boolean(await (await navigator.serviceWorker.ready).update()),
+      );
       expect(await page.locator('body').getAttribute('data-version')).toBe('next');
     }).toPass();
     await expect(screenOf(page)).toContainText('Written in the old version');

@@ -40,7 +40,14 @@ function defeatIdempotency({ link }: Player): void {
 describe('after failing links heal', () => {
   const totals: Tally = {};
   afterAll(() => {
-    if (process.env.RELIEF_FAULT_SEEDS) console.table(Object.entries(totals).sort());
+    if (process.env.RELIEF_FAULT_SEEDS)
+      console.table(
+        Object.fromEntries(
+          Object.keys(totals)
+            .sort()
+            .map((name) => [name, totals[name]]),
+        ),
+      );
   });
 
   it.each(SEEDS)(
