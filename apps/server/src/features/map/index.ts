@@ -4,10 +4,10 @@ import { PAGE_SIZE } from '@relief/domain/paging';
 
 import type { Feature } from '../../feature';
 import { sendJson } from '../../http/send-json';
-import { toJsonArray } from '../../live/logged-change';
 import { MapView } from '../../live/map-index/map-view';
 import { MarkerList } from '../../live/map-index/marker-list';
 import { pruneChanges } from '../../live/pruning';
+import { markerReply } from './marker-reply';
 import { olderMarkers, reachesPastIndex } from './older-markers';
 
 export const map: Feature = {
@@ -22,10 +22,7 @@ export const map: Feature = {
       const view = new MapView(bbox, zoom);
       if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => view.add(entry));
       const { markers, clusters } = view.draw(mapIndex.select(query), mapIndex.now());
-      return sendJson(
-        reply,
-        `{"cursor":"${cursor}","markers":${toJsonArray(markers)},"clusters":${JSON.stringify(clusters)}}`,
-      );
+      return sendJson(reply, markerReply(markers, { clusters, cursor }));
     });
 
     router.handle(listMarkersRoute, async ({ query, reply }) => {
@@ -34,7 +31,7 @@ export const map: Feature = {
       if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => list.add(entry));
       const { markers, total } = list.read(mapIndex.select(query), mapIndex.now());
       const more = page < LAST_MAP_PAGE && total > (page + 1) * PAGE_SIZE;
-      return sendJson(reply, `{"markers":${toJsonArray(markers)},"total":${total},"more":${more}}`);
+      return sendJson(reply, markerReply(markers, { total, more }));
     });
   },
   timers: [pruneChanges],

@@ -155,6 +155,15 @@ describe('the map', () => {
     }
   });
 
+  it("gives a place's name unchanged in any script", async () => {
+    const server = await testServer();
+    const place = { id: randomUUID(), kind: 'shelter', name: 'Café "राम" 🏠', lat: 1, lng: 2 };
+    await (await server.user('coordinator')).must('POST', '/api/places', place);
+    expect((await read(server)).markers).toMatchObject([place]);
+    await server.restart();
+    expect((await read(server)).markers).toMatchObject([place]);
+  });
+
   it('names the parameter that is wrong', async () => {
     const { viewer } = await testServer();
     for (const query of ['bbox=1,2,3', 'bbox=0,5,1,4', 'zoom=x', 'age=-1', 'type=ship']) {

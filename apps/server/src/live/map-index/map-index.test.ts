@@ -8,7 +8,7 @@ import { CATEGORIES, isLive, REQUEST_STATES, URGENCIES } from '@relief/domain/re
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { toEntry } from './entry';
+import { Entry } from './entry';
 import { MapIndex } from './map-index';
 import { MapView } from './map-view';
 import { MarkerList } from './marker-list';
@@ -203,7 +203,7 @@ describe('thousands of requests on one point', () => {
 
   it('are one critical cluster with no width, which counts markers from elsewhere too', () => {
     const view = new MapView([-95.371, 29.759, -95.369, 29.761], 22);
-    view.add(toEntry(request(5000)));
+    view.add(new Entry(request(5000)));
     expect(view.draw(index.select({}), START)).toEqual({
       markers: [],
       clusters: [{ ...point, count: 5001, critical: true, bbox: [-95.37, 29.76, -95.37, 29.76] }],

@@ -2,7 +2,7 @@ import type { Marker, MarkerType } from '@relief/domain/live/change';
 import { shownUntil, type MapFilter } from '@relief/domain/map/filter';
 import { LRUCache } from 'lru-cache';
 
-import { toEntry, type Entry } from './entry';
+import { Entry } from './entry';
 import { QuadNode } from './quadtree';
 import { Selection, type ShownUntil } from './selection';
 import type { Tally } from './tally';
@@ -38,7 +38,7 @@ export class MarkerStore {
   apply(marker: Marker, json: string | undefined, now: number): void {
     const previous = this.get(marker.type, marker.id);
     if (previous) this.remove(previous);
-    const entry = toEntry(marker, json);
+    const entry = new Entry(marker, json);
     if (heldUntil(entry) < now) return;
     this.byId[entry.type].set(entry.id, entry);
     this.root.insert(entry);
