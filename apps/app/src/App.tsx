@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from './data/DataProvider';
 import { useNow } from './data/useNow';
 import { MapProvider } from './features/map/MapProvider';
+import { KeepPlacesOffline } from './features/places/useNearestPlaces';
 import { DutyReporter } from './features/responders/DutyReporter';
 import { NowContext } from './i18n/useFormat';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -17,6 +18,7 @@ export function App() {
       <SystemBars />
       <DataProvider>
         <DutyReporter />
+        <KeepPlacesOffline />
         <NowProvider>
           <ConfirmProvider>
             <MapProvider>

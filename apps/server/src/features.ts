@@ -18,10 +18,12 @@ import { inbox } from './features/inbox/index';
 import { intake } from './features/intake/index';
 import { map } from './features/map/index';
 import { nearby } from './features/nearby/index';
+import { openData } from './features/open-data/index';
 import { places } from './features/places/index';
 import { requests } from './features/requests/index';
 import { responders } from './features/responders/index';
 import { statuses } from './features/statuses/index';
+import { supplies } from './features/supplies/index';
 import { threads } from './features/threads/index';
 import { tiles } from './features/tiles/index';
 
@@ -42,6 +44,8 @@ export const FEATURES: readonly Feature[] = [
   assignments,
   threads,
   history,
+  supplies,
+  openData,
   dashboard,
   duplicates,
   followUps,

@@ -1,4 +1,4 @@
-import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
+import { COORDINATORS_CHANNEL, SUPPLIERS_CHANNEL } from '@relief/domain/live/channels';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { FEATURES } from './features';
@@ -12,6 +12,7 @@ const CHANNELS = {
   map: { name: ({ event }) => `map:${event.id}`, allowed: EVERYONE },
   request: { name: ({ claimed }) => `request:${claimed.id}`, allowed: ['owner', 'active'] },
   coordinators: { name: () => COORDINATORS_CHANNEL, allowed: ['coordinator'] },
+  suppliers: { name: () => SUPPLIERS_CHANNEL, allowed: ['company', 'aid', 'coordinator'] },
   user: { name: ({ owner }) => `user:${owner.id}`, allowed: ['owner'] },
 };
 

@@ -32,6 +32,7 @@ export const CAPS = {
   similarRequests: 3,
   mapItems: 500,
   placesPerPage: 1000,
+  requestsPerShipment: 200,
 } as const;
 
 export const DISTANCES_KM = {
@@ -53,6 +54,7 @@ export const TEXT_LENGTHS = {
   privateDetails: 1000,
   message: 1000,
   offerNote: 280,
+  shipmentItems: 280,
   placeName: 200,
   placeSupplies: 500,
   reason: 280,

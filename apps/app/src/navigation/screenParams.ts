@@ -28,7 +28,10 @@ export type ScreenParams = {
   TakeCall: undefined;
   NeedsLocation: undefined;
   Import: { kind?: string } | undefined;
-  Supplies: undefined;
+  Supplies: { tab?: string } | undefined;
+  LogShipment: { place?: string; lat?: string; lng?: string } | undefined;
+  NewPlace: undefined;
+  EditPlace: { id: string };
   Places: undefined;
   History: undefined;
   Events: undefined;

@@ -1,3 +1,6 @@
+import { PLACE_KEEPERS } from '@relief/domain/places/place';
+import { SUPPLIERS } from '@relief/domain/supplies/shipment';
+import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -10,6 +13,7 @@ import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Menu from 'lucide-react-native/icons/menu';
+import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
@@ -34,6 +38,18 @@ export const screenTable: ScreenTable = {
     load: () => import('../features/responders/RespondScreen'),
     access: ['responder'],
     link: { icon: HandHelping, label: 'nav.respond', tab: ['responder'], side: true },
+    preload: true,
+  },
+  Supplies: {
+    path: 'supplies',
+    load: () => import('../features/supplies/SuppliesScreen'),
+    access: SUPPLIERS,
+    link: { icon: Package, label: 'nav.supplies', tab: ['company', 'aid'], side: true },
+  },
+  Places: {
+    path: 'places',
+    load: () => import('../features/places/PlacesScreen'),
+    link: { icon: Building2, label: 'nav.places', tab: ['citizen'], side: true },
     preload: true,
   },
   History: {
@@ -133,6 +149,26 @@ export const screenTable: ScreenTable = {
   Responder: {
     path: 'responders/:id',
     load: () => import('../features/responders/ResponderScreen'),
+  },
+  LogShipment: {
+    path: 'shipments/new',
+    load: () => import('../features/supplies/LogShipmentScreen'),
+    access: SUPPLIERS,
+  },
+  NewPlace: {
+    path: 'places/new',
+    load: () => import('../features/places/PlaceFormScreen'),
+    access: PLACE_KEEPERS,
+  },
+  Place: {
+    path: 'places/:id',
+    load: () => import('../features/places/PlaceScreen'),
+    preload: true,
+  },
+  EditPlace: {
+    path: 'places/:id/edit',
+    load: () => import('../features/places/PlaceFormScreen'),
+    access: PLACE_KEEPERS,
   },
   NewEvent: {
     path: 'events/new',

@@ -18,6 +18,7 @@ import type {
 } from './rows/requests';
 import type { ResponderRow } from './rows/responders';
 import type { StatusRow } from './rows/statuses';
+import type { ShipmentRequestRow, ShipmentRow } from './rows/supplies';
 import type { MessageRow, OfferRow, ThreadMemberRow } from './rows/threads';
 
 export interface Tables {
@@ -36,6 +37,8 @@ export interface Tables {
   statuses: StatusRow;
   responders: ResponderRow;
   places: PlaceRow;
+  shipments: ShipmentRow;
+  shipment_requests: ShipmentRequestRow;
   messages: MessageRow;
   thread_members: ThreadMemberRow;
   offers: OfferRow;

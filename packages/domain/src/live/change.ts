@@ -48,6 +48,7 @@ export const signalSchema = z.object({
     'intake',
     'follow_up',
     'duplicate',
+    'shipment',
   ]),
   id: z.string(),
   /** An assignment's or offer's state, or a notification's kind. */

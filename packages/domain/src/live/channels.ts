@@ -17,3 +17,6 @@ export function userChannel(userId: string): string {
 
 /** What all coordinators share: assignments, follow-ups and dismissed duplicates. */
 export const COORDINATORS_CHANNEL = 'coordinators:00000000-0000-0000-0000-000000000000';
+
+/** Every organisation's shipments, for companies, aid organisations and coordinators. */
+export const SUPPLIERS_CHANNEL = 'suppliers:00000000-0000-0000-0000-000000000000';

@@ -5,11 +5,12 @@ import {
   idField,
   idParams,
   listParameter,
+  numberParameter,
   optionalTextField,
   textField,
 } from '../fields';
 import { boxParameter } from '../geo/box';
-import { pointFields } from '../geo/point';
+import { latitude, longitude, pointFields } from '../geo/point';
 import { TEXT_LENGTHS } from '../limits';
 import { pageQuery } from '../paging';
 import type { Route } from '../route';
@@ -87,4 +88,13 @@ export const removePlaceRoute = {
   summary: 'Take a place off the map',
   access: PLACE_KEEPERS,
   params: idParams,
+} as const satisfies Route;
+
+export const listNearestPlacesRoute = {
+  method: 'GET',
+  path: '/api/places/nearest',
+  summary: 'The 100 places nearest to a point, within about 300 km',
+  access: 'public',
+  query: z.object({ lat: numberParameter(latitude), lng: numberParameter(longitude) }),
+  reply: z.object({ places: z.array(placeSchema) }),
 } as const satisfies Route;

@@ -14,7 +14,9 @@ import { LocationEditor } from './LocationEditor';
 import { LocationSummary } from './LocationSummary';
 import { useDeviceFix, type FixState } from './useDeviceFix';
 
-interface LocationFieldProps {
+export interface LocationFieldProps {
+  /** What it is the location of, where that is not a person. */
+  label?: string;
   /** Null until there is a location that may be sent. */
   value: ChosenLocation | null;
   onChange: (value: ChosenLocation | null) => void;
@@ -111,7 +113,7 @@ export function LocationField({ ref, ...props }: LocationFieldProps) {
     if (switching) clear();
   }, [switching]);
 
-  const label = t(forSomeoneElse ? 'location.theirLabel' : 'location.label');
+  const label = props.label ?? t(forSomeoneElse ? 'location.theirLabel' : 'location.label');
   return (
     <View
       ref={ref}

@@ -3,6 +3,7 @@ import type { Point } from '@relief/domain/geo/point';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
+import { useT } from '../../i18n/useT';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';
@@ -10,12 +11,13 @@ import { Text } from '../../ui/Text';
 import { useNearestTown } from './useNearestTown';
 
 function Whereabouts({ point }: { point: Point }) {
+  const t = useT();
   const town = useNearestTown(point);
   return (
     <Row wrap gap="none" style={{ columnGap: 8 }}>
       {town && (
         <Text variant="small" muted>
-          {town}
+          {t('location.near', { town: town.label })}
         </Text>
       )}
       <Text variant="small" muted style={{ writingDirection: 'ltr' }}>

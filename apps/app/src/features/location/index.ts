@@ -1,4 +1,7 @@
 export type { ChosenLocation } from './choice';
+export { FormLocation, locationField } from './FormLocation';
+export { useHereabouts } from './useHereabouts';
+export { useNearestTown } from './useNearestTown';
 export { LocationField } from './LocationField';
 export { useDevicePosition } from './useDevicePosition';
 export { MainViewContext, useLastRegion, useStartingFocus } from './startingFocus';

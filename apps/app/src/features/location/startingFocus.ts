@@ -26,12 +26,17 @@ export function useLastRegion() {
   return { region, remember };
 }
 
+/** The newest event that is going on. */
+export function useActiveDisaster() {
+  const { data } = useRouteQuery(listDisastersRoute, {}, { persist: true, freshMs: MINUTE });
+  return data?.events.find(({ active }) => active);
+}
+
 /** A first guess for a map on which the user is about to choose something. */
 export function useStartingFocus(): MapFocus {
   const view = use(MainViewContext);
   const { region } = useLastRegion();
-  const { data } = useRouteQuery(listDisastersRoute, {}, { persist: true, freshMs: MINUTE });
-  const disaster = data?.events.find(({ active }) => active);
+  const disaster = useActiveDisaster();
   if (view) return { center: view.center, zoom: view.zoom };
   return disaster ? { box: disaster.bbox } : (region ?? WORLD_FOCUS);
 }

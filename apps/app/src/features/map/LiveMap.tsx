@@ -8,7 +8,7 @@ import { useT } from '../../i18n/useT';
 import { showToast } from '../../platform/toast';
 import { IconButton } from '../../ui/IconButton';
 import type { Group } from '../../ui/map/clustering';
-import type { MapArea, MapViewport } from '../../ui/map/mapItem';
+import type { MapArea, MapFocus, MapViewport } from '../../ui/map/mapItem';
 import { MapView, type MapHandle, type MapViewProps } from '../../ui/map/MapView';
 import { useDisasters } from '../disasters';
 import { useDevicePosition, useLastRegion } from '../location';
@@ -22,6 +22,8 @@ const NEIGHBOURHOOD_ZOOM = 14;
 
 export interface LiveMapProps extends Pick<MapViewProps, 'inset' | 'still' | 'height' | 'style'> {
   live: LiveMapData;
+  /** Where to look, in place of where a map opens by itself. */
+  focus?: MapFocus;
   filter: MapFilter;
   onViewChange: (viewport: MapViewport) => void;
   /** Drawn with a ring even inside a cluster, and brought into view. */
@@ -88,7 +90,7 @@ export function LiveMap(props: LiveMapProps) {
         {...frame}
         ref={map}
         label={t('map.label')}
-        focus={opening.focus}
+        focus={props.focus ?? opening.focus}
         items={items}
         clusters={live.clusters}
         areas={areas}

@@ -6,10 +6,9 @@ import { SplitView } from '../../ui/SplitView';
 import { Divider, Row } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { DetailPane, hasDetailPane } from './DetailPane';
+import { DetailPane } from './DetailPane';
 import { FilterBar } from './FilterBar';
 import { Freshness } from './Freshness';
-import { InfoWindow } from './InfoWindow';
 import { LiveMap } from './LiveMap';
 import { MarkerList } from './MarkerList';
 import { PostButtons } from './PostButtons';
@@ -38,7 +37,7 @@ export function WideMap() {
       <Divider />
       <Freshness banner live={map.live} />
       <SplitView
-        end={chosen && hasDetailPane(chosen) && <DetailPane marker={chosen} onClose={close} />}
+        end={chosen && <DetailPane marker={chosen} onClose={close} />}
         start={
           <MarkerList
             list={list}
@@ -49,11 +48,6 @@ export function WideMap() {
         }
       >
         <LiveMap {...map} />
-        {map.selected && !hasDetailPane(map.selected) && (
-          <View style={styles.info}>
-            <InfoWindow marker={map.selected} onClose={close} />
-          </View>
-        )}
       </SplitView>
     </>
   );
@@ -63,5 +57,4 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   filters: { flex: 1 },
   buttons: { minWidth: 320 },
-  info: { position: 'absolute', bottom: space.xl, start: space.md, width: 360, maxWidth: '92%' },
 });

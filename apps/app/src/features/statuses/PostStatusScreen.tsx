@@ -1,6 +1,6 @@
 import { DISTRESS_PRESETS, PRESETS } from '@relief/domain/statuses/status';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { useConnection } from '../../data/useConnection';
 import { useDraft } from '../../data/useDraft';
@@ -16,7 +16,8 @@ import { PRESET_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTrack } from '../analytics';
-import { LocationField } from '../location';
+import { FormLocation } from '../location';
+import { RallyPointChoice } from '../places';
 import { PhoneNumberNotice } from '../requests';
 import { RequestOffer } from './RequestOffer';
 import { type StatusFormOutput, statusFormSchema } from './statusForm';
@@ -31,7 +32,10 @@ export default function PostStatusScreen() {
   const noteDraft = useDraft<string>('status-note');
   const form = useZodForm(statusFormSchema, { preset: 'safe', note: '', location: null });
   const { control, formState, setValue, getValues } = form;
-  const [preset, note] = useWatch({ control, name: ['preset', 'note'] });
+  const [preset, note, location, placeId] = useWatch({
+    control,
+    name: ['preset', 'note', 'location', 'placeId'],
+  });
   const [distress, setDistress] = useState<StatusFormOutput>();
 
   useEffect(() => {
@@ -90,18 +94,14 @@ export default function PostStatusScreen() {
       {DISTRESS_PRESETS.includes(preset) && (
         <Notice tone="warning" message={t('notice.notMonitored')} />
       )}
-      <Controller
-        control={control}
-        name="location"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <LocationField
-            ref={ref}
-            value={value}
-            onChange={onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormLocation control={control} name="location" />
+      {preset === 'going_to_rally_point' && location && (
+        <RallyPointChoice
+          around={location}
+          value={placeId}
+          onChange={(id) => setValue('placeId', id)}
+        />
+      )}
       <FormText
         control={control}
         name="note"

@@ -2,7 +2,8 @@ import type { Translate } from '@relief/domain/messages/translator';
 import { postStatusRoute } from '@relief/domain/statuses/routes';
 import type * as z from 'zod';
 
-import { locationField, type RequestFormValues } from '../requests';
+import { locationField } from '../location';
+import type { RequestFormValues } from '../requests';
 
 export const statusFormSchema = postStatusRoute.body
   .pick({ preset: true, note: true, placeId: true })

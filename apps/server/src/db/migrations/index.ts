@@ -14,6 +14,7 @@ import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
 import { createStatuses } from './statuses';
+import { createSupplies } from './supplies';
 import { createThreads } from './threads';
 
 /** Applied in this order and recorded by name. A released one never changes: add another. */
@@ -25,6 +26,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   statuses: createStatuses,
   responders: createResponders,
   places: createPlaces,
+  supplies: createSupplies,
   threads: createThreads,
   assignments: createAssignments,
   inbox: createInbox,

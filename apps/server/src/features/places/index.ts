@@ -4,6 +4,7 @@ import {
   createPlaceRoute,
   editPlaceRoute,
   getPlaceRoute,
+  listNearestPlacesRoute,
   listPlacesRoute,
   markPlaceSuppliedRoute,
   removePlaceRoute,
@@ -16,10 +17,13 @@ import { withinBox } from '../../db/within-box';
 import type { Feature } from '../../feature';
 import { changePlace, placeColumns, readPlace, savePlaces, selectPlaces } from './commands';
 import { placeMarkers } from './markers';
+import { selectNearestPlaces } from './nearest';
 import { presentPlace } from './view';
 
 export { changePlace, readPlace, savePlaces, selectPlaces } from './commands';
-export { placeMarker, presentPlace } from './view';
+export { isEditable, placeMarker, presentPlace } from './view';
+
+const NEAREST_SHOWN = 100;
 
 export const places: Feature = {
   routes(router, { database, clock }) {
@@ -33,6 +37,10 @@ export const places: Feature = {
       if (mine) query = query.where('created_by', '=', user?.id ?? '');
       const { rows, more } = await readPage(query, page, CAPS.placesPerPage);
       return { places: rows.map((row) => presentPlace(row, user)), more };
+    });
+    router.handle(listNearestPlacesRoute, async ({ user, query }) => {
+      const rows = await selectNearestPlaces(database.read, query).limit(NEAREST_SHOWN).execute();
+      return { places: rows.map((row) => presentPlace(row, user)) };
     });
     router.handle(getPlaceRoute, async ({ user, params }) =>
       presentPlace(await readPlace(database.read, params.id), user),

@@ -81,11 +81,13 @@ export async function setScene(server: TestServer) {
     caller.must('POST', `/api/requests/${id}/${action}`);
   await Promise.all([step(former, claimed, 'claim'), step(former, fulfilled, 'claim')]);
   await Promise.all([step(former, claimed, 'release'), step(former, fulfilled, 'fulfil')]);
+  const load = { destLat: 39.8, destLng: -89.65, items: 'water', quantity: 1 };
   const [assignment, offer] = await Promise.all([
     create(coordinator, `/api/requests/${assigned.id}/assignments`, { responderId: responder.id }),
     create(aid, `/api/requests/${claimed.id}/offers`, { note: 'A secret offer' }),
     create(owner, `/api/requests/${claimed.id}/messages`, { body: 'A secret message' }),
     step(active, claimed, 'claim'),
+    create(aid, '/api/shipments', { ...load, eta: '2027-03-01T00:00:00Z' }),
   ]);
 
   const staff = { pending, coordinator, company, aid, researcher, admin };

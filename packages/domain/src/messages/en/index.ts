@@ -16,9 +16,11 @@ import { map } from './map';
 import { menu } from './menu';
 import { navigation } from './navigation';
 import { outbox } from './outbox';
+import { places } from './places';
 import { requests } from './requests';
 import { responders } from './responders';
 import { statuses } from './statuses';
+import { supplies } from './supplies';
 import { terms } from './terms';
 import { threads } from './threads';
 import { tiles } from './tiles';
@@ -45,6 +47,8 @@ export const english = {
   ...outbox,
   ...disasters,
   ...tiles,
+  ...places,
+  ...supplies,
   ...terms,
   ...responders,
   ...statuses,

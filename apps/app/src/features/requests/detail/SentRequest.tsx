@@ -13,6 +13,7 @@ import { DetailFrame, type Embedding } from '../../../ui/DetailFrame';
 import { Fact } from '../../../ui/Fact';
 import { requestTitle, UrgencyBadge } from '../../../ui/RequestRow';
 import { OfferDialog, OfferList, useOffers } from '../../messages';
+import { RequestShipments } from '../../shipments';
 import { type QueuedStep, withWaitingSteps } from '../waitingSteps';
 import { ActionButtons, MoreActions } from './ActionButtons';
 import { CancelDialog } from './CancelDialog';
@@ -108,6 +109,7 @@ export function SentRequest({
       )}
       {mayCall && <PhoneContact key={request.claimId} request={request} />}
       {standing.owner && <PhonePrivacy request={request} />}
+      <RequestShipments request={received} />
       {children}
       <History entries={request.history} />
       {repostOf ? (

@@ -1,13 +1,13 @@
 import { CAPS } from '@relief/domain/limits';
 import { CATEGORIES, NEEDS, URGENCIES } from '@relief/domain/requests/vocabulary';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { useT } from '../../../i18n/useT';
 import { ChoiceChips } from '../../../ui/ChoiceChips';
 import { FormChoice, FormStepper, FormText } from '../../../ui/form/fields';
 import { CATEGORY_ICONS } from '../../../ui/meanings';
 import { Stack } from '../../../ui/Stack';
-import { LocationField } from '../../location';
+import { FormLocation } from '../../location';
 import { PhoneNumberNotice } from './PhoneNumberNotice';
 import { PhraseChips } from './PhraseChips';
 import type { RequestForm } from './requestForm';
@@ -163,14 +163,11 @@ export function PlaceField({
   form: { control },
   forSomeoneElse,
 }: Part & { forSomeoneElse?: boolean }) {
-  const { field, fieldState } = useController({ control, name: 'location' });
   const onBehalfOf = useWatch({ control, name: 'onBehalfOf' });
   return (
-    <LocationField
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
+    <FormLocation
+      control={control}
+      name="location"
       forSomeoneElse={forSomeoneElse ?? Boolean(onBehalfOf)}
     />
   );

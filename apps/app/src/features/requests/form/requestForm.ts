@@ -2,16 +2,11 @@ import { PERIODS } from '@relief/domain/limits';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { newRequestSchema, requestContent, type RequestEdit } from '@relief/domain/requests/routes';
 import type { DefaultValues, UseFormReturn } from 'react-hook-form';
-import * as z from 'zod';
+import type * as z from 'zod';
+
+import { locationField } from '../../location';
 
 const PLACE = { lat: true, lng: true, address: true } as const;
-
-const placeSchema = requestContent.pick(PLACE);
-
-/** One field for the point and its address, which is null until the user has a place. */
-export const locationField = placeSchema
-  .nullable()
-  .pipe(z.object(placeSchema.shape, 'requests.locationMissing'));
 
 /** The server's own rules, with the place gathered into one field. */
 export const requestFormSchema = newRequestSchema

@@ -4,6 +4,7 @@ import { dashboardRows } from './dashboard';
 import { historyRows } from './history';
 import { mapRows } from './map';
 import { requestRows } from './requests';
+import { supplyRows } from './supplies';
 
 export const PERMISSION_ROWS: PermissionRows = {
   ...accountRows,
@@ -11,4 +12,5 @@ export const PERMISSION_ROWS: PermissionRows = {
   ...historyRows,
   ...mapRows,
   ...requestRows,
+  ...supplyRows,
 };

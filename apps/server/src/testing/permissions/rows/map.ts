@@ -24,6 +24,8 @@ export const mapRows: PermissionRows = {
   },
   'POST /api/events/:id/close': { allowed: ['coordinator', 'admin'], on: ({ event }) => event },
 
+  'GET /api/open-data.geojson': read(),
+  'GET /api/places/nearest': read('lat=39.8&lng=-89.7'),
   'GET /api/places': read(BOX),
   'GET /api/places/:id': { ...onStore, allowed: EVERYONE },
   'POST /api/places': {

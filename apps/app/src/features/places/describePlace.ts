@@ -1,0 +1,17 @@
+import type { Translate } from '@relief/domain/messages/translator';
+import type { Place } from '@relief/domain/places/place';
+
+import type { MapItem } from '../../ui/map/mapItem';
+
+export function placeItem({ id, lat, lng, name, kind }: Place): MapItem {
+  return { id, lat, lng, label: name, look: { type: 'place', kind } };
+}
+
+/** What is known of a place's room and access; what nobody has said is left out. */
+export function describeFacilities({ capacity, pets, stepFree }: Place, t: Translate): string[] {
+  return [
+    capacity !== null && t('places.roomFor', { count: capacity }),
+    pets !== null && t(pets ? 'places.petsYes' : 'places.petsNo'),
+    stepFree !== null && t(stepFree ? 'places.stepFreeYes' : 'places.stepFreeNo'),
+  ].filter((fact) => fact !== false);
+}

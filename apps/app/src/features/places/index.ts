@@ -1,0 +1,2 @@
+export { PlacePane } from './PlaceScreen';
+export { RallyPointChoice } from './RallyPointChoice';
