@@ -51,11 +51,14 @@ export function namedScopes({ query }: Search): Scope[] {
 }
 
 /** Around the places that the text names or the user looks at, and anywhere if it names none. */
-export function widerScopes({ localities, focus }: Search): Scope[] {
-  const centres = [...localities.slice(0, MOST_BOXES), ...focus.slice(0, MOST_BOXES)];
+export function widerScopes({ localities, focus }: Search, isInNamedScope: boolean): Scope[] {
+  const hasPlace = isInNamedScope || localities.some(({ explains }) => !explains.includes(0));
+  const centres = [
+    ...localities.slice(0, MOST_BOXES),
+    ...(isInNamedScope ? [] : focus.slice(0, MOST_BOXES)),
+  ];
   const boxes = centres.map((point) => ({ box: boxAround(point, SAME_PLACE_KM) }));
-  const followsStreet = localities.some(({ explains }) => !explains.includes(0));
-  return followsStreet ? boxes : [...boxes, 'anywhere'];
+  return hasPlace ? boxes : [...boxes, 'anywhere'];
 }
 
 export async function streetsIn(book: AddressBook, scopes: Scope[], cores: string[]) {

@@ -3,6 +3,7 @@ import { distanceKm } from '@relief/domain/geo/point';
 import type { Street } from '../addresses/address-book';
 import { townNearest } from '../gazetteer/gazetteer';
 import { qualifiersOf } from '../gazetteer/town';
+import { TRAILING_TYPES } from '../language/abbreviations';
 import { isOneTypoApart } from '../language/typos';
 import { placeKey, wordsOf } from '../language/words';
 import { COSTS, type Fit } from './fit';
@@ -17,19 +18,26 @@ export function placeFit(
   street: Street,
   localities: Locality[],
 ): Fit | undefined {
+  if (reading.rest.length === 0) return { cost: 0 };
   const unexplained = new Set(reading.rest);
   const accountFor = (test: (span: Span) => boolean) => explain(query, unexplained, test);
   const isBegun = (span: Span, key: string, typed: string) =>
     span.end === query.words.length && typed !== '' && key.startsWith(typed);
   const named = localities.filter(({ explains }) => explains.every((at) => unexplained.has(at)));
   const nearby = named.filter((locality) => distanceKm(locality, street) <= SAME_PLACE_KM);
-  const region = placeKey(wordsOf(street.region));
 
   const hasPostcode = accountFor((span) => span.postcodeKey === street.postcodeKey);
   const hasTown = accountFor((span) => span.placeKey === street.townKey);
   const hasMistypedTown = accountFor((span) => isOneTypoApart(span.placeKey, street.townKey));
+  const region = placeKey(wordsOf(street.region));
   accountFor((span) => span.placeKey === region);
   let cost = hasMistypedTown ? COSTS.neighbouringPlace : 0;
+
+  // In "12 Harrison Creek Road" the street is not Harrison.
+  const { end } = reading.street;
+  const isCutShort = () => unexplained.has(end) && !query.breaks.has(end) && !reading.name.type;
+  const next = query.words[end] ?? '';
+  if (isCutShort() && next.length > 2 && TRAILING_TYPES.has(next)) return undefined;
 
   if (unexplained.size > 0) {
     const town = townNearest(street);
@@ -52,9 +60,6 @@ export function placeFit(
 
   const isElsewhere = named.length > 0 && nearby.length === 0 && !hasPostcode;
   const isConfirmed = hasPostcode || hasTown || hasMistypedTown || nearby.length > 0;
-  // In "12 Harrison Creek Road" the street is not Harrison, and in "Main St 12" 12 is no stray word.
-  const { end } = reading.street;
-  const isCutShort = unexplained.has(end) && !query.breaks.has(end) && !reading.name.type;
-  if (isElsewhere || !isConfirmed || isCutShort) return undefined;
+  if (isElsewhere || !isConfirmed || isCutShort()) return undefined;
   return { cost: cost + COSTS.unknownWords + unexplained.size / 10, doubtful: true };
 }

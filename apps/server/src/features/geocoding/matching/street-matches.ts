@@ -1,6 +1,6 @@
 import { distanceKm } from '@relief/domain/geo/point';
 
-import type { AddressBook, Street } from '../addresses/address-book';
+import type { AddressBook, House, Scope, Street } from '../addresses/address-book';
 import { streetNameOf } from '../language/street-name';
 import {
   namedScopes,
@@ -63,7 +63,7 @@ function asMatch({ street, cost, doubtful }: StreetFit, house: HouseFit): Ranked
 
 async function placeHouses(book: AddressBook, fits: StreetFit[]): Promise<RankedMatch[]> {
   const numbers = new Set(fits.flatMap((fit) => fit.number?.value ?? []));
-  const houses = new Map<number | undefined, Awaited<ReturnType<AddressBook['housesAround']>>>();
+  const houses = new Map<number | undefined, House[]>();
   for (const number of numbers) {
     const streetIds = fits.filter((fit) => fit.number?.value === number).map((f) => f.street.id);
     houses.set(number, await book.housesAround(streetIds, number));
@@ -87,22 +87,24 @@ async function placeHouses(book: AddressBook, fits: StreetFit[]): Promise<Ranked
 /** The addresses and streets of one book that fit the text. Looks no further than it must. */
 export async function matchStreets(book: AddressBook, search: Search): Promise<RankedMatch[]> {
   const fits = new Map<number, StreetFit | undefined>();
-  const matchesWith = (streets: Street[]) => {
-    for (const street of streets) {
+  const consider = async (scopes: Scope[], cores: string[]) => {
+    for (const street of await streetsIn(book, scopes, cores)) {
       if (!fits.has(street.id)) fits.set(street.id, bestFit(search, street));
     }
-    const best = [...fits.values()]
+    return [...fits.values()]
       .filter((fit) => fit !== undefined)
-      .sort(by((fit) => fit.cost + distanceToFocus(fit.street, search.focus) / 1e5));
-    return placeHouses(book, best.slice(0, MOST_STREETS));
+      .sort(by((fit) => distanceToFocus(fit.street, search.focus)))
+      .sort(by((fit) => fit.cost))
+      .slice(0, MOST_STREETS);
   };
 
   const cores = typedCores(search);
   if (cores.length === 0) return [];
   const named = namedScopes(search);
-  const plain = await matchesWith(await streetsIn(book, named, cores));
+  const plain = await placeHouses(book, await consider(named, cores));
   if (plain.some((match) => match.cost === 0)) return plain;
 
   const allCores = await similarCores(book, search);
-  return matchesWith(await streetsIn(book, [...named, ...widerScopes(search)], allCores));
+  const isInNamedScope = (await consider(named, allCores)).length > 0;
+  return placeHouses(book, await consider(widerScopes(search, isInNamedScope), allCores));
 }

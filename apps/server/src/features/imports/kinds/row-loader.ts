@@ -19,7 +19,7 @@ export interface LoaderContext {
   times: TimeSettings;
   t: Translate;
   /** Tells the user, once, of something that was assumed. */
-  note(text: string): void;
+  note: (text: string) => void;
 }
 
 /** What differs between addresses, places and call logs. */

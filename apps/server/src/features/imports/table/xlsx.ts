@@ -53,7 +53,7 @@ async function* readRows(file: string, workbook: Workbook, part: string): AsyncG
     close(tag) {
       collector.close(tag);
       if (tag === 'row')
-        finished.push({ ...row, cells: Array.from(row.cells, (text = '') => text) });
+        finished.push({ ...row, cells: Array.from(row.cells, (text?: string) => text ?? '') });
       const text = tag === 'c' && cellText(workbook, cell, collector.take());
       if (!text) return;
       if (!(column < IMPORT_LIMITS.columns)) {
