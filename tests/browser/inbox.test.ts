@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
 
-test('news is shown by the browser, and kept in the inbox', async ({ server, open }) => {
+test('news is shown by the browser while the tab is hidden, and kept in the inbox', async ({
+  server,
+  open,
+}) => {
   const [citizen, responder] = [await server.user('citizen'), await server.user('responder')];
   const { id, reference } = await citizen.askForHelp();
   const page = await open('/menu', {
@@ -25,6 +28,10 @@ test('news is shown by the browser, and kept in the inbox', async ({ server, ope
   await expect(screenOf(page)).toContainText('Nothing yet');
   await expect(screenOf(page)).toContainText('Alerts arrive only while Relief Map is running');
 
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
   await responder.must('POST', `/api/requests/${id}/claim`);
   await responder.must('POST', `/api/requests/${id}/messages`, {
     id: randomUUID(),

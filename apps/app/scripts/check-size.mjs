@@ -1,5 +1,5 @@
 // Adds up what a browser must download before Welcome and the request form can be used.
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Brotli, as the server sends it. The map's code loads afterwards and is not counted. */
@@ -23,7 +23,13 @@ function addWithImports({ file, css = [], imports = [] }) {
 }
 [manifest['index.html'], ...FIRST_SCREENS.map(findChunk)].forEach(addWithImports);
 
-const bytes = [...files].reduce((sum, file) => sum + statSync(join(build, `${file}.br`)).size, 0);
+/** The smallest files have no compressed twin. */
+function bytesSent(file) {
+  const path = join(build, file);
+  return statSync(existsSync(`${path}.br`) ? `${path}.br` : path).size;
+}
+
+const bytes = [...files].reduce((sum, file) => sum + bytesSent(file), 0);
 console.log(
   `${(bytes / 1000).toFixed(1)} kB in ${files.size} files; the budget is ${BUDGET_BYTES / 1000} kB`,
 );

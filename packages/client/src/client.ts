@@ -44,6 +44,7 @@ export class Client {
   readonly feed: Feed;
   private readonly cleanUps: Cancel[] = [];
   private isStopped = false;
+  private listensWhileHidden = false;
 
   constructor(
     readonly server: string,
@@ -82,6 +83,7 @@ export class Client {
       api,
       token,
       openSocket: () => device.openSocket(server.replace(/^http/, 'ws') + SOCKET_PATH),
+      mayPoll: () => this.link.state.isVisible,
       waitForTurn: () => this.outbox.sender.whenIdle(),
       onContact: () => this.link.report(true),
       onDoubt: () => void this.refreshUser(),
@@ -109,11 +111,18 @@ export class Client {
       stores.outbox.watch(() => void this.adoptOtherTabsItems()),
       this.session.store.subscribe((state, before) => this.followSession(state, before)),
       this.link.store.subscribe((state, before) => {
-        if (!state.isVisible) this.feed.pause();
+        if (!this.isListening) this.feed.pause();
         if (state.isOnline || state.isVisible !== before.isVisible) this.wake();
       }),
     );
     this.wake();
+  }
+
+  /** Keeps the socket open behind other apps and tabs, for notifications. It still does not poll. */
+  listenWhileHidden(isWanted: boolean): void {
+    this.listensWhileHidden = isWanted;
+    if (!this.isListening) this.feed.pause();
+    else if (!this.link.state.isVisible) this.wake();
   }
 
   stop(): void {
@@ -153,7 +162,11 @@ export class Client {
 
   private wake(): void {
     this.outbox.sender.wake();
-    if (this.link.state.isVisible && !this.isStopped) this.feed.resume();
+    if (this.isListening && !this.isStopped) this.feed.resume();
+  }
+
+  private get isListening(): boolean {
+    return this.link.state.isVisible || this.listensWhileHidden;
   }
 
   private probe(): void {

@@ -17,7 +17,7 @@ function newPhone() {
     files: new Map(),
     sharedFiles: [],
     /** A promise that calls wait for before they leave the phone. */
-    heldUntil: undefined,
+    heldUntil: Promise.resolve(),
   };
 }
 

@@ -48,6 +48,12 @@ jest.mock('@nozbe/watermelondb/adapters/sqlite/sqlite-node/Database', () => {
   };
 });
 
+// What Hermes lacks and Node has, so that code which leans on it fails here too.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat'])
+  delete Intl[name];
+delete globalThis.crypto;
+require('intl-pluralrules');
+
 logger.silence();
 Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneWebSocket });
 

@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type ParamListBase,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useSession } from '../data/useSession';
@@ -25,8 +20,7 @@ import { usePreloadedScreens } from './usePreloadedScreens';
 export function AppNavigator() {
   const { user, status } = useSession();
   const isWide = useIsWide();
-  const container = useNavigationContainerRef<ParamListBase>();
-  const navigator = useMemo(() => createNavigator(container), [container]);
+  const [{ container, navigator }] = useState(createNavigator);
   const links = useMemo(() => arrangeLinks(screens, user, isWide), [user, isWide]);
   const [{ screen, section }, setPlace] = useState<{ screen?: string; section?: string }>({});
   const isReady = screen !== undefined;

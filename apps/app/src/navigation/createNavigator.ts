@@ -1,15 +1,17 @@
 import {
   CommonActions,
-  type NavigationContainerRef,
+  createNavigationContainerRef,
   type ParamListBase,
   StackActions,
 } from '@react-navigation/native';
 
-import { HOME, isEntrance, isSection } from './screens';
+import { HOME, isEntrance, isSection, workplaceOf } from './screens';
 import type { Navigator } from './useNavigator';
 
 /** Lets screens name a destination without knowing whether it is a tab or a stacked screen. */
-export function createNavigator(container: NavigationContainerRef<ParamListBase>): Navigator {
+export function createNavigator() {
+  const container = createNavigationContainerRef<ParamListBase>();
+
   function open(name: string, params?: object) {
     const current = container.getCurrentRoute();
     if (isSection(name)) {
@@ -29,9 +31,10 @@ export function createNavigator(container: NavigationContainerRef<ParamListBase>
     container.resetRoot({ index: routes.length - 1, routes });
   }
 
-  return {
+  const navigator: Navigator = {
     open,
     restart,
+    restartFor: (role) => restart(workplaceOf(role)),
     replace(name: string, params?: object) {
       if (isSection(name) || isSection(container.getCurrentRoute()?.name ?? '')) open(name, params);
       else container.dispatch(StackActions.replace(name, params));
@@ -48,6 +51,7 @@ export function createNavigator(container: NavigationContainerRef<ParamListBase>
     },
     setParams: (params) => container.setParams(params),
   };
+  return { container, navigator };
 }
 
 /** A second tap on a slow phone must not open a second copy. */

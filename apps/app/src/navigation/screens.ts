@@ -1,3 +1,5 @@
+import type { Role } from '@relief/domain/accounts/roles';
+
 import type { ScreenEntry } from './screenEntry';
 import type { ScreenName } from './screenParams';
 import { screenTable } from './screenTable';
@@ -15,6 +17,12 @@ export const HOME = 'Home';
 export function isSection(name: string): boolean {
   const link = screenTable[name as ScreenName]?.link;
   return Boolean(link?.tab ?? link?.side);
+}
+
+export function workplaceOf(role: Role): ScreenName {
+  if (role === 'admin') return 'Admin';
+  const own = screens.find(({ link }) => link?.tab !== 'everyone' && link?.tab?.includes(role));
+  return own?.name ?? 'Map';
 }
 
 export function isEntrance(name: string): boolean {

@@ -1,3 +1,4 @@
+import type { Role } from '@relief/domain/accounts/roles';
 import { createContext, use } from 'react';
 
 import type { Destination } from './screenParams';
@@ -11,6 +12,8 @@ export interface Navigator {
   back: () => void;
   /** Forgets the history and starts again, as after signing out. */
   restart: (...destination: Destination) => void;
+  /** Starts again at the screen where this role works: its own tab, or else the map. */
+  restartFor: (role: Role) => void;
   /** Closes the screens of the way in, and returns to what sent the user there, or to the map. */
   enter: () => void;
   /** Changes this screen's own params, and with them its URL. */

@@ -17,6 +17,7 @@ export interface FeedOptions {
   random: () => number;
   openSocket: () => Socket;
   token: () => string | undefined;
+  mayPoll: () => boolean;
   /** Resolves when more urgent traffic has gone. */
   waitForTurn: () => Promise<void>;
   onContact: () => void;
@@ -152,7 +153,7 @@ export class Feed {
 
   private async poll(subscriptions: Subscription[]): Promise<void> {
     await this.options.waitForTurn();
-    if (!this.isActive) return;
+    if (!this.isActive || !this.options.mayPoll()) return;
     await Promise.all(subscriptions.map((subscription) => subscription.poll(this.options.api)));
   }
 }

@@ -24,7 +24,8 @@ function ServerForm({ offered }: { offered: string | undefined }) {
   const t = useT();
   const confirm = useConfirm();
   const { back, restart } = useNavigator();
-  const { user, server, changeServer } = useSession();
+  const session = useSession();
+  const { user, server } = session;
   const count = useOutbox().items.length;
   const { control, handleSubmit, setValue } = useZodForm(serverForm, {
     address: offered ?? server,
@@ -48,7 +49,7 @@ function ServerForm({ offered }: { offered: string | undefined }) {
       message: t('server.consequences'),
       confirmLabel: t('server.confirm'),
     });
-    if (agreed) await changeServer(address);
+    if (agreed) await session.changeServer(address);
   });
 
   return (

@@ -14,7 +14,7 @@ import { Stack } from '../../ui/Stack';
 import { AlertsNotice } from './AlertsNotice';
 import { describeNearby, describeNotification } from './entries';
 import { EntryRow } from './EntryRow';
-import { useNearbyRequests } from './useNearbyRequests';
+import { useNearbyNews } from './useNearbyNews';
 import { useNotificationsPage } from './useNotificationsPage';
 import { useUnreadCount } from './useUnreadCount';
 
@@ -36,7 +36,7 @@ function InboxPage({ page }: { page: number }) {
   const t = useT();
   const format = useFormat();
   const query = useNotificationsPage(page);
-  const [nearby] = useNearbyRequests();
+  const [nearby] = useNearbyNews();
   const [showsNext, setShowsNext] = useState(false);
   const entries = [
     ...(query.data?.notifications ?? []).map((item) => describeNotification(item, t)),
@@ -65,7 +65,7 @@ function InboxPage({ page }: { page: number }) {
 /** On leaving and not on arriving, so that "New" stays in sight while the user reads. */
 function useMarkReadOnLeaving() {
   const unread = useUnreadCount();
-  const [nearby, keepNearby] = useNearbyRequests();
+  const [nearby, keepNearby] = useNearbyNews();
   const markRead = useRouteAction(markNotificationsReadRoute);
   const onLeave = useRef(() => {});
   useEffect(() => {

@@ -8,15 +8,17 @@ import { getResponderRoute } from '@relief/domain/responders/routes';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useChanges } from '../../data/useChanges';
+import { useClient } from '../../data/useClient';
 import { useRouteQuery } from '../../data/useRouteQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { notifier } from '../../platform/notifier';
 import { showToast } from '../../platform/toast';
+import { useAlertPermission } from './alertPermission';
 import { describeNearby, describeNotification, type Entry } from './entries';
 import { findNewNearby } from './findNewNearby';
-import { useNearbyRequests } from './useNearbyRequests';
+import { useNearbyNews } from './useNearbyNews';
 import { useNotificationsPage } from './useNotificationsPage';
 
 /** After hours offline the rest are left to the inbox, so that the phone does not buzz for minutes. */
@@ -27,9 +29,20 @@ const NEARBY_KEPT = 30;
 
 /** Turns what arrives by socket or by polling into notifications, for as long as it is mounted. */
 export function Notifications({ user }: { user: User }) {
+  useListeningWhileHidden();
   useInboxNotifications();
   useNearbyNotifications(user);
   return null;
+}
+
+/** An alert matters most when the user is looking at something else. */
+function useListeningWhileHidden() {
+  const client = useClient();
+  const isAllowed = useAlertPermission() === 'granted';
+  useEffect(() => {
+    client.listenWhileHidden(isAllowed);
+    return () => client.listenWhileHidden(false);
+  }, [client, isAllowed]);
 }
 
 function useNotify() {
@@ -61,7 +74,7 @@ function useNearbyNotifications(user: User) {
   const t = useT();
   const format = useFormat();
   const notify = useNotify();
-  const [kept, keep] = useNearbyRequests();
+  const [kept, keep] = useNearbyNews();
   const quietUntil = useRef(0);
   const position = usePositionWhileAvailable(user);
 

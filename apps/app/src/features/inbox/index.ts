@@ -1,2 +1,3 @@
 export { Notifications } from './Notifications';
 export { useUnreadCount } from './useUnreadCount';
+export { offerAlerts } from './alertPermission';

@@ -1,8 +1,8 @@
-import { useNearbyRequests } from './useNearbyRequests';
+import { useNearbyNews } from './useNearbyNews';
 import { useNotificationsPage } from './useNotificationsPage';
 
 export function useUnreadCount(): number {
-  const [nearby] = useNearbyRequests();
+  const [nearby] = useNearbyNews();
   const { data } = useNotificationsPage(0);
   return (data?.unread ?? 0) + nearby.filter(({ read }) => !read).length;
 }

@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTrack } from '../analytics';
+import { offerAlerts } from '../inbox';
 import { usePrefill } from './form/prefill';
 import {
   DescriptionField,
@@ -82,6 +83,7 @@ function NewRequestForm({ drafts, draft, onRestart }: NewRequestFormProps) {
     const result = await queue('request', { body: toRequestBody(values) });
     if (!result.ok) return form.setError('root', { message: result.failure.message });
     track('post_created', { kind: 'request' });
+    offerAlerts();
     drafts.clear();
     navigator.replace('Request', { id: result.value.id });
   }

@@ -17,6 +17,7 @@ import { RESPONDER_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { RESPONDER_COLORS } from '../../ui/palette';
 import { Stack } from '../../ui/Stack';
+import { offerAlerts } from '../inbox';
 import { useDevicePosition } from '../location';
 import { dutyPosition, isCurrent } from './useOwnResponder';
 import { WhereDialog } from './WhereDialog';
@@ -52,6 +53,7 @@ export function DutyControls({ responder }: { responder: Responder }) {
     const result = await locate();
     setLocating(false);
     if (latestChoice.current !== status) return undefined;
+    offerAlerts();
     if (result.ok && isCurrent(result.fix)) return send(status, result.fix);
     const mayKeepPlace = known && !isOutOfDate && status !== responder.status;
     return mayKeepPlace ? send(status, known) : setNeedsPlaceFor(status);

@@ -14,16 +14,16 @@ const latest = createStore<{ accountId?: string | null; requests?: NearbyRequest
  * The part of the inbox that lives on this device, newest first. It shows where the responder has
  * been, so it is stored as a draft is: for one account, and only until they sign out.
  */
-export function useNearbyRequests() {
+export function useNearbyNews() {
   const accountId = useAccountId();
-  const { draft: stored, save } = useDraft<NearbyRequest[]>('nearbyRequests');
+  const stored = useDraft<NearbyRequest[]>('nearbyRequests');
   const changed = useStore(latest, (state) =>
     state.accountId === accountId ? state.requests : undefined,
   );
 
   function keep(requests: NearbyRequest[]) {
     latest.setState({ accountId, requests });
-    save(requests);
+    stored.save(requests);
   }
-  return [changed ?? stored ?? NONE, keep] as const;
+  return [changed ?? stored.draft ?? NONE, keep] as const;
 }
