@@ -22,6 +22,8 @@ export function openSqlite(file: string): Engine {
   writer.pragma('fullfsync = ON');
   // Erased text is overwritten in the file, not just unlinked.
   writer.pragma('secure_delete = ON');
+  // A savepoint's undo log serves no recovery, and would otherwise spill into a temporary file.
+  writer.pragma('temp_store = MEMORY');
   // SQLite's own wait for another process would block the event loop; the group commit waits.
   writer.pragma('busy_timeout = 0');
   const reader = new Sqlite(file, { readonly: true });

@@ -14,6 +14,9 @@ import { isMapChannel } from './logged-change';
 
 const HEARTBEAT_MS = 60_000;
 
+/** A frame that is too large or malformed is the sender's fault, and `ws` tells it so. */
+function ignoreBadFrame(): void {}
+
 function connectionContext(services: Services, requireChannel: RequireChannel): ConnectionContext {
   const { feed, clock, settings, log, authenticate } = services;
   async function userOf(token: string) {
@@ -75,8 +78,6 @@ export async function serveSockets(
 
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
-    // A frame that is too large or malformed is the sender's fault, and `ws` tells it so.
-    errorHandler: () => undefined,
     preClose(done) {
       clearInterval(heartbeat);
       hub.restartAt(hub.position);
@@ -100,6 +101,8 @@ export async function serveSockets(
       },
     },
     (socket, { ip }) => {
+      // The plugin's own listener would keep the upgrade's request in memory with each socket.
+      socket.removeAllListeners('error').on('error', ignoreBadFrame);
       const connection = new Connection(socket, context);
       connections.add(connection);
       count(ip, 1);
