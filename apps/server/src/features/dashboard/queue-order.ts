@@ -3,6 +3,7 @@ import { areaOf } from '@relief/domain/geo/area';
 import { LIVE_STATES, urgencyRank } from '@relief/domain/requests/vocabulary';
 import { foldForSearch } from '@relief/domain/text';
 
+import { shared } from '../../live/map-index/entry';
 import type { MirroredRequest, RequestView } from '../requests/index';
 
 interface Waiting extends Pick<MirroredRequest, 'id' | 'state' | 'category' | 'urgency'> {
@@ -20,10 +21,10 @@ function toWaiting(row: MirroredRequest): Waiting {
   const names = [row.behalf_name, row.behalf_name ? null : row.display_name];
   return {
     id,
-    state,
-    category,
-    urgency,
-    eventId: row.event_id,
+    state: shared(state),
+    category: shared(category),
+    urgency: shared(urgency),
+    eventId: shared(row.event_id),
     area: areaOf({ lat: row.public_lat, lng: row.public_lng }),
     rank: urgencyRank(urgency),
     since: row.waiting_since,
@@ -62,8 +63,8 @@ export class QueueOrder implements RequestView {
     this.isTidy = false;
   }
 
-  /** The ids of all that match, in order. */
-  find({ search = '', eventId, state, category, urgency, area }: QueueQuery): string[] {
+  /** All that match, in order. */
+  find({ search = '', eventId, state, category, urgency, area }: QueueQuery): { id: string }[] {
     if (!this.isTidy) {
       // Sorting what is nearly in order takes about one pass.
       this.ordered = this.ordered.filter((entry) => !entry.isGone).sort(byTurn);
@@ -72,16 +73,14 @@ export class QueueOrder implements RequestView {
     const words = [...new Set(foldForSearch(search).split(' '))].filter(Boolean);
     const usualStates = words.length > 0 ? LIVE_STATES : ['open'];
     const states = state?.length ? state : usualStates;
-    return this.ordered
-      .filter(
-        (entry) =>
-          (!eventId || entry.eventId === eventId) &&
-          allows(states, entry.state) &&
-          allows(category, entry.category) &&
-          allows(urgency, entry.urgency) &&
-          allows(area, entry.area) &&
-          words.every((word) => entry.text.includes(word)),
-      )
-      .map((entry) => entry.id);
+    return this.ordered.filter(
+      (entry) =>
+        (!eventId || entry.eventId === eventId) &&
+        allows(states, entry.state) &&
+        allows(category, entry.category) &&
+        allows(urgency, entry.urgency) &&
+        allows(area, entry.area) &&
+        words.every((word) => entry.text.includes(word)),
+    );
   }
 }

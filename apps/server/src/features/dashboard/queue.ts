@@ -9,11 +9,11 @@ import type { Services } from '../../services';
 import { readRequests, requestMarker } from '../requests/index';
 import type { QueueOrder } from './queue-order';
 
-async function findByReference(db: Queries, search = ''): Promise<string | undefined> {
+async function findByReference(db: Queries, search = '') {
   const reference = parseReference(search);
   if (!reference) return undefined;
   const query = db.selectFrom('requests').select('id').where('reference', '=', reference);
-  return (await query.executeTakeFirst())?.id;
+  return query.executeTakeFirst();
 }
 
 async function latestAssignments(db: Queries, requestIds: string[]) {
@@ -35,8 +35,9 @@ export async function readQueue(
   const matches = order.find(query);
   // A reference read over the radio is found whatever the filters say.
   const named = await findByReference(db, query.search);
-  const ids = named ? [named, ...matches.filter((id) => id !== named)] : matches;
-  const { rows: pageIds, more } = slicePage(ids, query.page);
+  const found = named ? [named, ...matches.filter(({ id }) => id !== named.id)] : matches;
+  const { rows, more } = slicePage(found, query.page);
+  const pageIds = rows.map(({ id }) => id);
   const assignments = await latestAssignments(db, pageIds);
 
   const entries = (await readRequests(db, pageIds)).map((row) => {
@@ -48,5 +49,5 @@ export async function readQueue(
       assignment: assignments.get(row.id) ?? null,
     };
   });
-  return { entries, total: ids.length, more };
+  return { entries, total: found.length, more };
 }

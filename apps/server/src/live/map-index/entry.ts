@@ -10,7 +10,7 @@ const sharedWords = new Map<string, string>(
   [...MARKER_TYPES, ...REQUEST_STATES, ...CATEGORIES, ...URGENCIES].map((word) => [word, word]),
 );
 
-function shared<Word extends string | null | undefined>(word: Word): Word {
+export function shared<Word extends string | null | undefined>(word: Word): Word {
   if (!word) return word;
   if (!sharedWords.has(word)) sharedWords.set(word, word);
   return sharedWords.get(word) as Word;
