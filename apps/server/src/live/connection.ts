@@ -102,7 +102,9 @@ export class Connection {
   /** When the database fails, the socket closes and its reader resumes from the cursor it has. */
   private enqueue(task: () => unknown): void {
     this.queue = this.queue
-      .then(async () => void (this.isOpen && (await task())))
+      .then(async () => {
+        if (this.isOpen) await task();
+      })
       .catch((error: unknown) => {
         this.context.onFailure(error);
         this.close();

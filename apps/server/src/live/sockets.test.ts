@@ -100,7 +100,8 @@ describe('a cursor', () => {
 
     for (const { markers, socket } of readers) {
       await socket.until(() => markers.length + socket.changes.length >= created.length);
-      expect([...markers.map(({ id }) => id), ...idsOf(socket)].sort()).toEqual(created.sort());
+      const seen: string[] = [...markers.map(({ id }) => id), ...idsOf(socket)];
+      expect(seen.sort()).toEqual(created.sort());
     }
   });
 

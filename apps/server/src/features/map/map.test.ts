@@ -16,6 +16,8 @@ async function read(server: TestServer, query = '', path = '/api/map') {
 const idsOn = async (server: TestServer, query?: string) =>
   (await read(server, query)).markers.map(({ id }) => id).sort();
 
+const sorted = (...ids: string[]) => ids.sort();
+
 const totalOf = ({ markers, clusters }) =>
   clusters.reduce((sum, { count }) => sum + count, markers.length);
 
@@ -74,8 +76,8 @@ describe('the map', () => {
     await responder.must('POST', `/api/requests/${fulfilled.id}/claim`);
     await responder.must('POST', `/api/requests/${fulfilled.id}/fulfil`);
     await citizen.must('POST', `/api/requests/${cancelled.id}/cancel`, { reason: 'duplicate' });
-    const shown = [status.id, open.id, fulfilled.id].sort();
-    const withClosed = [...shown, cancelled.id].sort();
+    const shown = sorted(status.id, open.id, fulfilled.id);
+    const withClosed = sorted(...shown, cancelled.id);
     expect(await idsOn(server)).toEqual(shown);
     expect(await idsOn(server, 'closed=true')).toEqual(withClosed);
 
@@ -126,7 +128,7 @@ describe('the map', () => {
     const status = await citizen.postStatus({ lat: -17, lng: 178 });
     await citizen.askForHelp({ lat: -17, lng: 0 });
     const fiji = 'bbox=177,-18,-179,-16';
-    expect(await idsOn(server, fiji)).toEqual([east.id, west.id, status.id].sort());
+    expect(await idsOn(server, fiji)).toEqual(sorted(east.id, west.id, status.id));
     expect(await idsOn(server, `${fiji}&type=status,responder`)).toEqual([status.id]);
     expect(await idsOn(server, `${fiji}&category=food,medical`)).toEqual([east.id]);
     expect(await idsOn(server, 'bbox=177,-18,181,-16&urgency=low')).toEqual([west.id]);
