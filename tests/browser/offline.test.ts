@@ -13,6 +13,25 @@ import { fillRequest, submitRequest } from './support/request-form';
 
 const INSTALLED = { serviceWorkers: 'allow' } as const;
 
+test('a request written offline outlives its tab, and arrives once', async ({ server, open }) => {
+  const ana = await server.user('citizen');
+  const page = await open('/requests/new', { as: ana, ...INSTALLED });
+  const context = page.context();
+  await waitUntilInstalled(page);
+  await goOffline(context, server);
+  await fillRequest(page, 'Written with no signal');
+  await submitRequest(page);
+  await expect(screenOf(page)).toContainText('Saved on this device');
+  const address = page.url();
+  await page.close();
+
+  const reopened = await openTab(context, address);
+  await expect(reopened.getByText('Offline – 1 item waiting')).toBeVisible();
+  await goOnline(context, server);
+  await expect(screenOf(reopened)).toContainText('Nobody has claimed this yet');
+  expect(await descriptionsOf(ana)).toEqual(['Written with no signal']);
+});
+
 test('requests written offline in two tabs outlive both, and arrive once each', async ({
   server,
   open,
