@@ -21,6 +21,8 @@ export const ERROR_STATUS = {
   suspended: 403,
   wrong_password: 403,
   link_used: 403,
+  form_expired: 403,
+  bad_signature: 403,
   wrong_recovery_code: 403,
   not_found: 404,
   upload_gone: 404,

@@ -11,6 +11,7 @@ import { history } from './history';
 import { imports } from './imports';
 import { inbox } from './inbox';
 import { intake } from './intake';
+import { lite } from './lite';
 import { location } from './location';
 import { map } from './map';
 import { menu } from './menu';
@@ -22,6 +23,7 @@ import { responders } from './responders';
 import { statuses } from './statuses';
 import { supplies } from './supplies';
 import { terms } from './terms';
+import { textMessages } from './text-messages';
 import { threads } from './threads';
 import { tiles } from './tiles';
 import { ui } from './ui';
@@ -36,6 +38,8 @@ export const english = {
   ...accounts,
   ...imports,
   ...intake,
+  ...textMessages,
+  ...lite,
   ...dashboard,
   ...duplicates,
   ...followUps,
