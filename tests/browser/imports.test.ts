@@ -47,7 +47,7 @@ for (const size of ['phone', 'desktop'] as const) {
     await saveScreenshots(page, 'intake-queue');
     await press(/^Medical · 2 people/);
     await press('Put on the map');
-    await expect(screenOf(page)).toContainText('Find the address or place the pin first.');
+    await expect(screenOf(page)).toContainText('Find the address, or place and confirm the pin.');
     await saveScreenshots(page, 'intake-entry');
     await press('Confirm this spot');
     await press('Put on the map');

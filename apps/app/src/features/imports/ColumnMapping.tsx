@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 
 const EXAMPLE_LENGTH = 80;
 
@@ -30,6 +31,7 @@ export function ColumnMapping({ kind, preview, onChoose }: ColumnMappingProps) {
   const [showsAll, setShowsAll] = useState(preview.obstacle !== null);
   const all: readonly ImportField[] = IMPORT_FIELDS[kind];
   const fields = all.filter((field) => showsAll || columns[field]);
+  const unread = headers.filter((header) => !Object.values(columns).includes(header));
   const exampleAt = (at: number) =>
     rows
       .map((row) => row.cells[at])
@@ -44,6 +46,11 @@ export function ColumnMapping({ kind, preview, onChoose }: ColumnMappingProps) {
 
   return (
     <Section title={t('imports.columns')}>
+      {unread.length > 0 && (
+        <Text variant="small" muted numberOfLines={3}>
+          {t('imports.unreadColumns', { headers: unread.join(', ') })}
+        </Text>
+      )}
       <View>
         {fields.map((field) => (
           <ListRow

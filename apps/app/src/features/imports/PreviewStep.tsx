@@ -50,6 +50,7 @@ export function PreviewStep({ upload, onStarted, onStartOver }: PreviewStepProps
     <Screen
       title={t(`imports.kind.${upload.kind}`)}
       subtitle={upload.name}
+      width="wide"
       onBack={discard}
       footer={
         <>

@@ -34,6 +34,8 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
     field: { ref: locationRef, value: location, onChange: setLocation },
     fieldState,
   } = useController({ control, name: 'location' });
+  // Beside the buttons, since on a phone the map pushes the field's own error out of sight.
+  const problem = fieldState.error?.message ?? failure?.message;
   const Frame = inPlaceOf === 'screen' ? Screen : Pane;
   const address = entry.address ?? entry.suggestion?.matchedAddress ?? '';
   return (
@@ -43,7 +45,7 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
       {...(inPlaceOf ? { onBack: onClose } : { onClose })}
       footer={
         <>
-          {failure && <Notice tone="danger" message={failure.message} />}
+          {problem ? <Notice tone="danger" message={problem} /> : null}
           <ButtonRow>
             <Button
               variant="secondary"
@@ -68,7 +70,6 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
         value={location ?? null}
         onChange={setLocation}
         reported={{ address, guess: entry.suggestion }}
-        error={fieldState.error?.message}
       />
       <FormChoice
         control={control}

@@ -1,6 +1,6 @@
 import type { GeocodeMatch } from '@relief/domain/geocoding/routes';
 import type { IntakeEntry, IntakeSource } from '@relief/domain/intake/routes';
-import { userChannel } from '@relief/domain/live/channels';
+import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
 import {
   URGENCIES,
   urgencyRank,
@@ -64,15 +64,12 @@ export function presentEntry(row: IntakeEntryRow): IntakeEntry {
 }
 
 /** Makes every coordinator's screen load the queue again. */
-export async function signalCoordinators(tx: Transaction): Promise<void> {
-  const coordinators = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where((user) => user.and({ user_type: 'coordinator', approved: 1, deleted: 0 }))
-    .execute();
-  for (const { id } of coordinators) {
-    tx.publish.signal(userChannel(id), { type: 'intake', id: 'queue', state: 'changed' }, tx.now);
-  }
+export function signalCoordinators(tx: Transaction): void {
+  tx.publish.signal(
+    COORDINATORS_CHANNEL,
+    { type: 'intake', id: 'queue', state: 'changed' },
+    tx.now,
+  );
 }
 
 /** Takes entries off the queue and erases what they hold. */
@@ -88,5 +85,5 @@ export async function closeEntries(
     .set({ state, texts: '[]', ...erased })
     .where('id', 'in', ids)
     .execute();
-  await signalCoordinators(tx);
+  signalCoordinators(tx);
 }

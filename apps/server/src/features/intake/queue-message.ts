@@ -40,6 +40,6 @@ export async function queueMessage(
       .where('id', '=', row.id)
       .execute();
   }
-  await signalCoordinators(tx);
+  signalCoordinators(tx);
   return { record: row.id, created };
 }

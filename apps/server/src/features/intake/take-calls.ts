@@ -58,7 +58,7 @@ export async function takeCalls(tx: Transaction, coordinator: Actor, calls: Logg
   if (queued.length > 0) {
     const rows = queued.map((call) => newEntry(call, tx.now));
     await tx.db.insertInto('intake_entries').values(rows).execute();
-    await signalCoordinators(tx);
+    signalCoordinators(tx);
   }
   return { added: submissions.length, queued: queued.length };
 }

@@ -82,6 +82,7 @@ export const imports = {
   'imports.noRows': 'The file has column names but no rows.',
   'imports.columns': 'Columns',
   'imports.columnFor': 'Column for {{field}}',
+  'imports.unreadColumns': 'These will not be read unless you choose them below: {{headers}}',
   'imports.notRead': 'Not read',
   'imports.moreFields': 'Show the other fields',
   'imports.sheet': 'Sheet',

@@ -25,7 +25,7 @@ export const intake = {
   'intake.headcount': 'How many people',
   'intake.details': 'Details for the responder',
   'intake.detailsHint': 'Only the responder and coordinators can read this.',
-  'intake.locationMissing': 'Find the address or place the pin first.',
+  'intake.locationMissing': 'Find the address, or place and confirm the pin.',
   'intake.place': 'Put on the map',
   'intake.placed': 'Request {{reference}} is on the map',
   'intake.dismiss': 'Dismiss',

@@ -2,6 +2,7 @@ import type { PermissionRows } from '../row';
 import { accountRows } from './accounts';
 import { dashboardRows } from './dashboard';
 import { historyRows } from './history';
+import { importRows } from './imports';
 import { mapRows } from './map';
 import { requestRows } from './requests';
 import { supplyRows } from './supplies';
@@ -10,6 +11,7 @@ export const PERMISSION_ROWS: PermissionRows = {
   ...accountRows,
   ...dashboardRows,
   ...historyRows,
+  ...importRows,
   ...mapRows,
   ...requestRows,
   ...supplyRows,
