@@ -115,7 +115,7 @@ function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
           <Button
             label={t('requests.saveChanges')}
             busy={isSubmitting}
-            onPress={form.handleSubmit(submit)}
+            onPress={() => form.handleSubmit(submit)()}
           />
         </>
       }
