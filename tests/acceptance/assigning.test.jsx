@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { launchApp, newId, press, server } from './support/phone';
+import { expectToLeave, launchApp, newId, press, server } from './support/phone';
 
 async function setScene() {
   const responder = await server.user('responder', { name: 'Alex Kim' });
@@ -34,7 +34,7 @@ describe('check 7: a declined assignment', () => {
     launchApp({ as: responder, path: 'respond' });
     await press(/^Decline/);
 
-    await waitFor(() => expect(screen.queryByText(/^Assigned to you/)).toBeNull());
+    await expectToLeave(() => screen.queryByText(/^Assigned to you/));
     expect(await read(coordinator, request)).toMatchObject({ state: 'open' });
     const { assignments } = await coordinator.must(
       'GET',

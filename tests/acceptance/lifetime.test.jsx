@@ -1,8 +1,8 @@
 import { PERIODS } from '@relief/domain/limits';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { device } from './support/device';
-import { launchApp, PASSWORD, press, server, signIn, type } from './support/phone';
+import { expectToLeave, launchApp, PASSWORD, press, server, signIn, type } from './support/phone';
 
 test('check 11: after 72 h untouched, a request shows as expired and leaves the map', async () => {
   const citizen = await server.user('citizen');
@@ -20,7 +20,7 @@ test('check 11: after 72 h untouched, a request shows as expired and leaves the 
   await citizen.askForHelp({ category: 'food' });
   await press('Back');
   await screen.findByRole('button', { name: /^Food · 4 people/ });
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Water/ })).toBeNull());
+  await expectToLeave(() => screen.queryByRole('button', { name: /^Water/ }));
 });
 
 test('check 12: a deleted account cannot sign in, and its posts show "Former user"', async () => {

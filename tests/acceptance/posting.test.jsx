@@ -1,8 +1,16 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { stores } from '../../apps/app/src/data/stores';
 import { device, setAirplaneMode } from './support/device';
-import { launchApp, press, server, signIn, SPRINGFIELD, type } from './support/phone';
+import {
+  expectToLeave,
+  launchApp,
+  press,
+  server,
+  signIn,
+  SPRINGFIELD,
+  type,
+} from './support/phone';
 
 async function writeFoodRequest() {
   await press('Ask for help');
@@ -72,7 +80,7 @@ test('check 8: a request made in airplane mode waits, and is sent once back onli
 
   setAirplaneMode(false);
   expect(await screen.findByText('Nobody has claimed this yet')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText(/^Offline|^Sending \d/)).toBeNull());
+  await expectToLeave(() => screen.queryByText(/^Offline|^Sending \d/));
   expect(await requestsOf(citizen)).toMatchObject([{ category: 'food', ...SPRINGFIELD }]);
 });
 

@@ -6,6 +6,8 @@ const WORKPLACES = {
   Citizen: '/map',
   Responder: '/respond',
   Coordinator: '/dashboard',
+  Company: '/supplies',
+  'Aid organization': '/supplies',
   Researcher: '/history',
   Administrator: '/admin',
 };

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
 import { App } from '../../../apps/app/src/App';
@@ -51,6 +51,11 @@ const UNHURRIED = { interval: 250 };
 
 export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }, UNHURRIED));
+}
+
+/** Compares a boolean, because a failing matcher takes seconds to print a whole element. */
+export async function expectToLeave(query) {
+  await waitFor(() => expect(query() === null).toBe(true), UNHURRIED);
 }
 
 export async function type(label, text) {

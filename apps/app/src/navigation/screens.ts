@@ -21,7 +21,10 @@ export function isSection(name: string): boolean {
 
 export function workplaceOf(role: Role): ScreenName {
   if (role === 'admin') return 'Admin';
-  const own = screens.find(({ link }) => link?.tab !== 'everyone' && link?.tab?.includes(role));
+  const own = screens.find(
+    ({ access, link }) =>
+      Array.isArray(access) && link?.tab !== 'everyone' && link?.tab?.includes(role),
+  );
   return own?.name ?? 'Map';
 }
 
