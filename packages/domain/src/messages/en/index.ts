@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
+import { alerts } from './alerts';
 import { calls } from './calls';
 import { dashboard } from './dashboard';
 import { disasters } from './disasters';
@@ -31,6 +32,7 @@ import { ui } from './ui';
 /** The source catalogue. Every other language has the same keys. */
 export const english = {
   ...admin,
+  ...alerts,
   ...errors,
   ...history,
   ...menu,
