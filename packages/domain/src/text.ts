@@ -22,3 +22,9 @@ const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670]/g;
 export function foldForSearch(text: string): string {
   return nameKey(text).normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC');
 }
+
+/** The start of a text, on one line, for a row of a list. */
+export function excerpt(text: string, length = 60): string {
+  const letters = Array.from(text.replace(/\s+/g, ' '));
+  return letters.slice(0, length).join('') + (letters.length > length ? '…' : '');
+}

@@ -1,6 +1,6 @@
+import { createFormat, type Format } from '@relief/domain/messages/format';
 import { createContext, use, useMemo } from 'react';
 
-import { createFormat, type Format } from './format';
 import { LanguageContext } from './language';
 
 /** The server's time in milliseconds, renewed now and then so that ages on screen keep up. */

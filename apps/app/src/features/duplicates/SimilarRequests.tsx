@@ -3,6 +3,7 @@ import { nearbySimilarRoute, sameCallbackRoute } from '@relief/domain/duplicates
 import { publicPoint, type Point } from '@relief/domain/geo/point';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import type { Category } from '@relief/domain/requests/vocabulary';
+import { excerpt } from '@relief/domain/text';
 import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
@@ -12,7 +13,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Card } from '../../ui/Card';
-import { excerpt } from '../../ui/excerpt';
 import { joinFacts } from '../../ui/joinFacts';
 import { RequestRow } from '../../ui/RequestRow';
 import { Stack } from '../../ui/Stack';

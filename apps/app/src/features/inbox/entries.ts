@@ -1,8 +1,8 @@
 import type { Notification, NotificationKind } from '@relief/domain/inbox/routes';
 import type { Marker } from '@relief/domain/live/change';
+import type { Format } from '@relief/domain/messages/format';
 import type { Translate } from '@relief/domain/messages/translator';
 
-import type { Format } from '../../i18n/format';
 import type { Destination } from '../../navigation/screenParams';
 import { joinFacts } from '../../ui/joinFacts';
 import { requestTitle } from '../../ui/RequestRow';

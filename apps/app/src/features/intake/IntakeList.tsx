@@ -1,4 +1,5 @@
 import type { IntakeEntry } from '@relief/domain/intake/routes';
+import { excerpt } from '@relief/domain/text';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
 
@@ -6,7 +7,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { EmptyState } from '../../ui/EmptyState';
-import { excerpt } from '../../ui/excerpt';
 import { joinFacts } from '../../ui/joinFacts';
 import { Notice } from '../../ui/Notice';
 import { Pager } from '../../ui/Pager';

@@ -1,7 +1,6 @@
+import type { Format } from '@relief/domain/messages/format';
 import type { Translate } from '@relief/domain/messages/translator';
 import type { ShipmentNotice } from '@relief/domain/supplies/shipment';
-
-import type { Format } from '../../i18n/format';
 
 /** "400 × cases of water" */
 export function describeLoad({ quantity, items }: ShipmentNotice, t: Translate, format: Format) {

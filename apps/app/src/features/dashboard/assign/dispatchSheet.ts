@@ -1,9 +1,9 @@
 import type { SheetLine } from '@relief/domain/dashboard/routes';
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
+import type { Format } from '@relief/domain/messages/format';
 import type { Translate } from '@relief/domain/messages/translator';
 import escapeHtml from 'escape-html';
 
-import type { Format } from '../../../i18n/format';
 import { joinFacts } from '../../../ui/joinFacts';
 
 const STYLE = `

@@ -1,10 +1,10 @@
 import { HOUR, PERIODS } from '@relief/domain/limits';
+import type { Format } from '@relief/domain/messages/format';
 import type { Translate } from '@relief/domain/messages/translator';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { isHeld } from '@relief/domain/requests/vocabulary';
 import { View } from 'react-native';
 
-import type { Format } from '../../../i18n/format';
 import { useFormat } from '../../../i18n/useFormat';
 import { useT } from '../../../i18n/useT';
 import { Card } from '../../../ui/Card';

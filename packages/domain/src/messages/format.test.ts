@@ -1,8 +1,8 @@
-import { DAY, HOUR, MINUTE } from '@relief/domain/limits';
-import { translateEnglish } from '@relief/domain/messages/translator';
 import { expect, test } from 'vitest';
 
+import { DAY, HOUR, MINUTE } from '../limits';
 import { createFormat } from './format';
+import { translateEnglish } from './translator';
 
 const now = Date.parse('2027-03-01T12:00:00Z');
 const format = createFormat({ locale: 'en-US', t: translateEnglish }, now);

@@ -1,6 +1,5 @@
-import { DAY, HOUR, MINUTE } from '@relief/domain/limits';
-
-import type { Language } from './language';
+import { DAY, HOUR, MINUTE } from '../limits';
+import type { Translate } from './translator';
 
 /** An ISO 8601 time, or milliseconds since 1970. */
 type Moment = string | number;
@@ -8,7 +7,7 @@ type Moment = string | number;
 export type Format = ReturnType<typeof createFormat>;
 
 /** Durations are worded by the catalogue, because Hermes has no Intl.RelativeTimeFormat. */
-export function createFormat({ locale, t }: Language, now: number) {
+export function createFormat({ locale, t }: { locale: string; t: Translate }, now: number) {
   const { whole, tenths, time, date, dateTime } = getFormatters(locale);
   const since = (moment: Moment) => now - new Date(moment).getTime();
 
