@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { extractWith } from '@relief/server/features/tiles/testing/extract';
 
-import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
+import { expect, saveScreenshots, screenOf, SIZES, test } from './support/fixtures';
 import { button, COLORS, drawnMap, markersOf, shareOfColor } from './support/map';
 
 const STYLE_BACKGROUND = '#FFCC00';
@@ -91,4 +91,27 @@ test('the administrator is told why an old file is refused, and uploads a curren
   await saveScreenshots(page, 'street-map');
   await upload(extractWith('kind'));
   await expect(screenOf(page)).toContainText('Using the file on this server');
+});
+
+test('a page saved for offline use can load a style that was chosen afterwards', async ({
+  server,
+  browser,
+}) => {
+  const { host, styleUrl } = await startStyleHost();
+  // Not through `open`, which fails a test at the first refusal by the old security policy.
+  const page = await browser.newPage({ baseURL: server.url, viewport: SIZES.phone });
+  await page.goto('/map');
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+  await (await server.user('admin')).must('PUT', '/api/admin/tiles/style', { styleUrl });
+
+  await expect(async () => {
+    await page.reload();
+    const map = await drawnMap(page);
+    expect(await page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
+    await expect
+      .poll(() => shareOfColor(map, STYLE_BACKGROUND), { timeout: 3000 })
+      .toBeGreaterThan(0.5);
+  }).toPass({ timeout: 90_000 });
+  await page.close();
+  host.close();
 });

@@ -8,6 +8,8 @@ import buildWeb from '../browser/support/build-web';
 import { COLORS, drawnMap, shareOfColor } from '../browser/support/map';
 import { SAMPLE_DATA, samplePath } from './sample-data';
 
+/** Thin letters blend into the ground. Nothing else on the map is nearly this dark. */
+const TEXT_TOLERANCE = 50;
 const HERDSMAN_LAKE = { latitude: -31.918, longitude: 115.805 };
 
 const importTiles = (name: string, data: string) =>
@@ -30,9 +32,9 @@ test.runIf(SAMPLE_DATA)(
     const page = await context.newPage();
 
     await page.goto(`${server.url}/map`);
-    await page.getByRole('button', { name: 'You are here' }).waitFor();
+    await page.getByRole('img', { name: 'You are here' }).waitFor();
     const bare = await drawnMap(page);
-    const labelsBefore = await shareOfColor(bare, COLORS.label);
+    const labelsBefore = await shareOfColor(bare, COLORS.label, TEXT_TOLERANCE);
     const whiteBefore = await shareOfColor(bare, COLORS.road);
 
     expect(await importTiles('perth-protomaps-v4', server.settings.data)).toMatchObject({
@@ -43,7 +45,7 @@ test.runIf(SAMPLE_DATA)(
     await expect.poll(() => shareOfColor(map, COLORS.road)).toBeGreaterThan(whiteBefore + 0.01);
     await expect.poll(() => shareOfColor(map, COLORS.water)).toBeGreaterThan(0.01);
     await expect
-      .poll(() => shareOfColor(map, COLORS.label))
+      .poll(() => shareOfColor(map, COLORS.label, TEXT_TOLERANCE))
       .toBeGreaterThan(2 * labelsBefore + 0.0002);
     expect([...origins]).toEqual([server.url]);
   },

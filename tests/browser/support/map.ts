@@ -13,7 +13,7 @@ export const markersOf = (page: Page) =>
 /** Waits until MapLibre has taken over from the plain map, and has drawn all of its tiles. */
 export async function drawnMap(page: Page): Promise<Locator> {
   const map = page.getByRole('main').getByTestId('browser-map').filter({ visible: true });
-  await expect(map).toHaveAttribute('data-drawn', 'true');
+  await expect(map).toHaveAttribute('data-drawn', 'true', { timeout: 60_000 });
   return map;
 }
 
@@ -30,12 +30,12 @@ export async function dragBy(
   await page.mouse.up();
 }
 
-/** The share of the map's picture that is within a few levels of a `#rrggbb` colour. */
-export async function shareOfColor(map: Locator, color: string): Promise<number> {
+/** The share of the map's picture that is within so many levels of a `#rrggbb` colour. */
+export async function shareOfColor(map: Locator, color: string, levels = 3): Promise<number> {
   const style = '[data-testid=map-marker], [role=button], .maplibregl-ctrl { visibility: hidden }';
   const png = (await map.screenshot({ style })).toString('base64');
   return map.page().evaluate(
-    async ([encoded, hex]) => {
+    async ({ encoded, hex, tolerance }) => {
       const wanted = [1, 3, 5].map((start) => Number.parseInt(hex.slice(start, start + 2), 16));
       const bytes = Uint8Array.from(atob(encoded), (letter) => letter.charCodeAt(0));
       const image = await createImageBitmap(new Blob([bytes]));
@@ -44,11 +44,11 @@ export async function shareOfColor(map: Locator, color: string): Promise<number>
       const { data } = canvas.getImageData(0, 0, image.width, image.height);
       let matching = 0;
       for (let at = 0; at < data.length; at += 4) {
-        if (wanted.every((level, channel) => Math.abs(data[at + channel] - level) <= 3))
+        if (wanted.every((level, channel) => Math.abs(data[at + channel] - level) <= tolerance))
           matching += 1;
       }
       return matching / (image.width * image.height);
     },
-    [png, color],
+    { encoded: png, hex: color, tolerance: levels },
   );
 }

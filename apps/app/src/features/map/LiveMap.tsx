@@ -12,7 +12,7 @@ import type { MapArea, MapFocus, MapViewport } from '../../ui/map/mapItem';
 import { MapView, type MapHandle, type MapViewProps } from '../../ui/map/MapView';
 import { useDisasters } from '../disasters';
 import { useDevicePosition, useLastRegion } from '../location';
-import { toMapItem } from './describeMarker';
+import { mapItemMaker } from './describeMarker';
 import { Legend } from './Legend';
 import { SpotList } from './SpotList';
 import type { LiveMapData } from './useMarkerList';
@@ -60,7 +60,8 @@ export function LiveMap(props: LiveMapProps) {
     const missing = selected && !live.markers.some(({ id }) => id === selected.id);
     return missing ? [...live.markers, selected] : live.markers;
   }, [live.markers, selected]);
-  const items = useMemo(() => markers.map((marker) => toMapItem(marker, t)), [markers, t]);
+  const toItem = useMemo(() => mapItemMaker(t), [t]);
+  const items = useMemo(() => markers.map(toItem), [markers, toItem]);
   const areas = useMemo(() => {
     const shown = disasters?.events.filter(({ id, active }) =>
       filter.eventId ? id === filter.eventId : active,

@@ -41,10 +41,20 @@ export function distanceTo(marker: Marker, position: Point | null): number | und
   return position ? distanceKm(position, marker) : undefined;
 }
 
-export function toMapItem(marker: Marker, t: Translate): MapItem {
+function toMapItem(marker: Marker, t: Translate): MapItem {
   const { id, lat, lng, type, urgency } = marker;
   const facts = type === 'request' && urgency ? [t(`urgency.${urgency}`), stateOf(marker, t)] : [];
   return { id, lat, lng, look: lookOf(marker), label: joinFacts(titleOf(marker, t), ...facts) };
+}
+
+/** Remembers each marker's item, so that one change does not word 500 labels again. */
+export function mapItemMaker(t: Translate): (marker: Marker) => MapItem {
+  const items = new WeakMap<Marker, MapItem>();
+  return (marker) => {
+    const item = items.get(marker) ?? toMapItem(marker, t);
+    items.set(marker, item);
+    return item;
+  };
 }
 
 const DETAIL_SCREENS = {

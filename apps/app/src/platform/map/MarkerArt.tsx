@@ -33,6 +33,11 @@ export function anchorOf({ shape }: MarkerFace): Pixel {
   return { x: MIDDLE, y: shape === 'pin' ? PIN_TIP_Y : MIDDLE };
 }
 
+/** The dot of the device's position opens nothing. */
+export function isPressable({ shape }: MarkerFace): boolean {
+  return shape !== 'dot';
+}
+
 /** Equal for faces that look the same. */
 export function faceKey({ shape, fill, outline, ink, icon, count, alert, halo }: MarkerFace) {
   return [shape, fill, outline, ink, icon?.displayName, count, alert, halo].join('|');

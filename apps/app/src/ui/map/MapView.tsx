@@ -85,6 +85,13 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const reportView = useEffectEvent((view: MapViewport) => props.onViewChange?.(view));
   useEffect(() => reportView(viewport), [viewport]);
 
+  // A pane that opens beside the map must not push the selected marker out of it.
+  const keepSelected = useEffectEvent(() => {
+    const selected = items.find(({ id }) => id === props.selectedId);
+    if (selected && !still) reveal(selected);
+  });
+  useEffect(() => keepSelected(), [size.width]);
+
   function zoomBy(steps: number) {
     const center = pins.length === 1 && pins[0] ? pins[0] : viewport.center;
     move({ center, zoom: clampZoom(Math.round(viewport.zoom) + steps) });

@@ -1,6 +1,7 @@
 import type { MapLibreMap } from 'maplibre-gl';
 import { useState, type KeyboardEvent } from 'react';
 
+import { isPressable } from '../MarkerArt';
 import { ARROW_DIRECTIONS, stepPin } from '../pinSteps';
 import type { MapCanvasProps } from '../types';
 import { BrowserMarker } from './BrowserMarker';
@@ -11,7 +12,7 @@ function focusNeighbour(map: MapLibreMap, press: KeyboardEvent<HTMLButtonElement
   if (!direction) return;
   press.preventDefault();
   press.stopPropagation();
-  const all = [...map.getContainer().querySelectorAll<HTMLElement>('[data-testid=map-marker]')];
+  const all = [...map.getContainer().querySelectorAll<HTMLElement>('button.map-marker')];
   const next = all.indexOf(press.currentTarget) + direction.x + direction.y;
   all.at(next % all.length)?.focus({ preventScroll: true });
 }
@@ -30,7 +31,7 @@ export function BrowserMarkers({ map, ...props }: MapCanvasProps & { map: MapLib
           map={map}
           marker={marker}
           button={
-            still
+            still || !isPressable(marker.face)
               ? undefined
               : {
                   tabIndex: marker === tabStop ? 0 : -1,

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { GROUND_COLORS } from '../groundColors';
+import { isPressable } from '../MarkerArt';
 import { ARROW_DIRECTIONS, type KeyPress } from '../pinSteps';
 import { clampZoom, shiftPoint, toPixel, toPoint } from '../projection';
 import type { Camera, MapCanvasProps } from '../types';
@@ -46,7 +47,7 @@ export function PlainMap(props: MapCanvasProps) {
           key={marker.id}
           marker={marker}
           at={toPixel(marker, camera, size)}
-          onPress={still ? undefined : props.onMarkerPress}
+          onPress={still || !isPressable(marker.face) ? undefined : props.onMarkerPress}
         />
       ))}
       {props.pins.map((pin) => (
@@ -57,6 +58,13 @@ export function PlainMap(props: MapCanvasProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, overflow: 'hidden', alignItems: 'flex-start' },
+  // West stays on the left in every language.
+  map: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    alignItems: 'flex-start',
+    ...Platform.select({ web: { writingDirection: 'ltr' }, default: { direction: 'ltr' } }),
+  },
   ground: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
 });
