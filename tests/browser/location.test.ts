@@ -89,7 +89,7 @@ test('an exact address is taken, and a town must be confirmed on the map', async
     .click();
   await expect(screenOf(page)).toContainText('This is not an exact address');
   await button(page, /Safe$/).click();
-  await expect(screenOf(page)).toContainText('Give an address, or place the pin');
+  await expect(screenOf(page)).toContainText('The place is not known yet');
   await saveScreenshots(page, 'town');
   await (await drawnMap(page)).click({ position: { x: 350, y: 80 } });
   const placed = await shownPoint(page);

@@ -99,7 +99,11 @@ test('a page saved for offline use can load a style that was chosen afterwards',
 }) => {
   const { host, styleUrl } = await startStyleHost();
   // Not through `open`, which fails a test at the first refusal by the old security policy.
-  const page = await browser.newPage({ baseURL: server.url, viewport: SIZES.phone });
+  const page = await browser.newPage({
+    baseURL: server.url,
+    viewport: SIZES.phone,
+    serviceWorkers: 'allow',
+  });
   await page.goto('/map');
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
   await (await server.user('admin')).must('PUT', '/api/admin/tiles/style', { styleUrl });
