@@ -6,6 +6,7 @@ import { dashboard } from './dashboard';
 import { disasters } from './disasters';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
+import { family } from './family';
 import { followUps } from './follow-ups';
 import { format } from './format';
 import { history } from './history';
@@ -16,6 +17,7 @@ import { lite } from './lite';
 import { location } from './location';
 import { map } from './map';
 import { menu } from './menu';
+import { moderation } from './moderation';
 import { navigation } from './navigation';
 import { outbox } from './outbox';
 import { places } from './places';
@@ -54,6 +56,8 @@ export const english = {
   ...disasters,
   ...tiles,
   ...places,
+  ...moderation,
+  ...family,
   ...supplies,
   ...terms,
   ...responders,
