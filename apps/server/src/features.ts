@@ -16,6 +16,7 @@ import { history } from './features/history/index';
 import { imports } from './features/imports/index';
 import { inbox } from './features/inbox/index';
 import { intake } from './features/intake/index';
+import { lite } from './features/lite/index';
 import { map } from './features/map/index';
 import { nearby } from './features/nearby/index';
 import { openData } from './features/open-data/index';
@@ -53,6 +54,7 @@ export const FEATURES: readonly Feature[] = [
   geocoding,
   intake,
   imports,
+  lite,
   inbox,
 ];
 

@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 
 import { SPOKEN_ALPHABET } from '@relief/domain/requests/reference';
 
@@ -17,4 +17,9 @@ export function createSpokenSecret(groups: number): string {
   const pick = () => SPOKEN_ALPHABET.charAt(randomInt(SPOKEN_ALPHABET.length));
   const group = () => Array.from({ length: 4 }, pick).join('');
   return Array.from({ length: groups }, group).join('-');
+}
+
+/** Takes the same time wherever the two differ. */
+export function isSameSecret(given: string, expected: string): boolean {
+  return timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', expected, 'buffer'));
 }

@@ -44,14 +44,25 @@ export function explainError(error: unknown, t: Translate): Explanation {
 
 const DEFAULT_RETRY_SECONDS = 5;
 
-export function replyWithError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const explanation = explainError(error, translatorFor(request));
-  const status = ERROR_STATUS[explanation.code];
+/** Sets the status and `Retry-After` of a failed call, and logs it if it was not expected. */
+export function markFailure(
+  error: unknown,
+  code: ErrorCode,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const status = ERROR_STATUS[code];
   if (status >= 500 && !(error instanceof Refusal))
     request.log.error({ err: error }, 'call failed');
 
   const asked = error instanceof Refusal ? error.details.retryAfterSeconds : undefined;
   const retryAfter = asked ?? (status === 503 ? DEFAULT_RETRY_SECONDS : undefined);
   if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
-  void reply.code(status).type('application/json').send({ error: explanation });
+  reply.code(status);
+}
+
+export function replyWithError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const explanation = explainError(error, translatorFor(request));
+  markFailure(error, explanation.code, request, reply);
+  void reply.type('application/json').send({ error: explanation });
 }

@@ -21,6 +21,7 @@ import { selectNearestPlaces } from './nearest';
 import { presentPlace } from './view';
 
 export { changePlace, readPlace, savePlaces, selectPlaces } from './commands';
+export { selectNearestPlaces } from './nearest';
 export { isEditable, placeMarker, presentPlace } from './view';
 
 const NEAREST_SHOWN = 100;

@@ -5,10 +5,10 @@ import { registerRequestReads, registerRequestWrites } from './routes';
 import { fireRequestTimers } from './timers';
 
 export { changeRequest, renewed } from './change';
-export { claimRequest } from './claim';
+export { claimRequest, selectHeldRequests } from './claim';
 export { readContact } from './contact';
 export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
-export { repost } from './repost';
+export { reportOutcome, repost, repostRequest } from './repost';
 export { createRequest, createRequests, type Submission } from './create';
 export {
   isTakenCall,
@@ -17,9 +17,17 @@ export {
   readRequests,
   requestMarker,
   requireAction,
+  selectOwnRequests,
   standingOf,
 } from './rows';
-export { cancelRequest, confirmRequest, fulfilRequest, markEnRoute, releaseRequest } from './steps';
+export {
+  cancelRequest,
+  checkIn,
+  confirmRequest,
+  fulfilRequest,
+  markEnRoute,
+  releaseRequest,
+} from './steps';
 export { loadRequestViewer, needsOf, requireVisible, viewRequest, viewRequests } from './view';
 
 export const requests: Feature = {

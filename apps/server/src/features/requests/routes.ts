@@ -16,7 +16,6 @@ import {
   reportOutcomeRoute,
   repostRequestRoute,
 } from '@relief/domain/requests/routes';
-import { sql } from 'kysely';
 
 import type { Actor } from '../../auth/actor';
 import { People } from '../../auth/people';
@@ -30,7 +29,7 @@ import { claimRequest, selectHeldRequests } from './claim';
 import { listContactReadings, readContact } from './contact';
 import { createRequests, type Submission } from './create';
 import { reportOutcome, repostRequest } from './repost';
-import { readRequest } from './rows';
+import { readRequest, selectOwnRequests } from './rows';
 import {
   cancelRequest,
   checkIn,
@@ -101,13 +100,7 @@ export function registerRequestReads(router: Router, { database }: Services): vo
     readings: await listContactReadings(database.read, user, params.id),
   }));
   router.handle(listMyRequestsRoute, async ({ user, query }) => {
-    const own = database.read
-      .selectFrom('requests')
-      .selectAll()
-      .where('user_id', '=', user.id)
-      .orderBy(sql`closed_at is not null`)
-      .orderBy('created_at', 'desc')
-      .orderBy('id');
+    const own = selectOwnRequests(database.read, user.id);
     const { rows, more } = await readPage(own, query.page);
     return { requests: await viewRequests(database.read, rows, user), more };
   });

@@ -4,6 +4,7 @@ import { REMOVED, type Marker } from '@relief/domain/live/change';
 import { refusalOf, type RequestAction, type Standing } from '@relief/domain/requests/actions';
 import { nextTimer, type RequestTimer } from '@relief/domain/requests/timers';
 import { isHeld } from '@relief/domain/requests/vocabulary';
+import { sql } from 'kysely';
 
 import type { Actor } from '../../auth/actor';
 import { toIso } from '../../clock';
@@ -27,6 +28,17 @@ export async function readRequests(db: Queries, ids: readonly string[]): Promise
   const rows = await db.selectFrom('requests').selectAll().where('id', 'in', ids).execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** Live ones first, then newest first. */
+export function selectOwnRequests(db: Queries, userId: string) {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .orderBy(sql`closed_at is not null`)
+    .orderBy('created_at', 'desc')
+    .orderBy('id');
 }
 
 export function lockRequest(tx: Transaction, id: string): Promise<RequestRow> {

@@ -1,0 +1,39 @@
+import fastifyCookie from '@fastify/cookie';
+import fastifyFormBody from '@fastify/formbody';
+import { Refusal } from '@relief/domain/errors';
+
+import type { Feature } from '../../feature';
+import { signInScreen, signOutScreen, signUpScreen } from './pages/accounts';
+import { askScreen } from './pages/ask';
+import { homeScreen } from './pages/home';
+import { messagesScreen } from './pages/messages';
+import { mineScreen } from './pages/mine';
+import { requestScreen } from './pages/request';
+import { statusScreen } from './pages/status';
+import { PATHS } from './paths';
+import { serveScreens, type Screen } from './site';
+
+const SCREENS: Screen[] = [
+  homeScreen,
+  signUpScreen,
+  signInScreen,
+  signOutScreen,
+  askScreen,
+  statusScreen,
+  mineScreen,
+  requestScreen,
+  messagesScreen,
+  { path: `${PATHS.home}/`, show: () => PATHS.home },
+  { path: `${PATHS.home}/*`, show: () => Promise.reject(new Refusal('not_found')) },
+];
+
+export const lite: Feature = {
+  routes(router, services) {
+    // In a scope of their own, so that the API takes neither cookies nor forms.
+    void router.app.register(async (pages) => {
+      await pages.register(fastifyCookie);
+      await pages.register(fastifyFormBody);
+      serveScreens(pages, services, SCREENS);
+    });
+  },
+};
