@@ -50,7 +50,8 @@ module.exports = {
     withoutPushEntitlement,
     // Android cannot allow plain HTTP for address ranges, only for named hosts or for all.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
-    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'es', 'fr', 'ar'] }],
+    // With `supportsRTL`, this plugin would undo the direction of a chosen language at each start.
+    ['expo-localization', { supportedLocales: ['en', 'es', 'fr', 'ar'] }],
     [
       'expo-location',
       {

@@ -33,7 +33,16 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     // The map library is one large chunk, loaded after the first screen.
     chunkSizeWarningLimit: 1500,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      output: {
+        // The service worker finds languages by their folder.
+        chunkFileNames: ({ facadeModuleId }) =>
+          facadeModuleId?.includes('/messages/locales/')
+            ? 'assets/languages/[name].[hash].js'
+            : 'assets/[name]-[hash].js',
+      },
+    },
   },
   server: {
     proxy: { '^/(api|geocode|health|lite|tiles)': { target: DEVELOPMENT_SERVER, ws: true } },

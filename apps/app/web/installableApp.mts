@@ -25,6 +25,7 @@ export function installableApp() {
     includeManifestIcons: false,
     workbox: {
       globPatterns: ['index.html', 'icon.svg', 'assets/**/*.{js,mjs,css,svg,png}'],
+      globIgnores: ['assets/languages/*'],
       maximumFileSizeToCacheInBytes: 4_000_000,
       inlineWorkboxRuntime: true,
       // An installed app may never close all its windows, which a new version would wait for.
@@ -32,6 +33,21 @@ export function installableApp() {
       clientsClaim: true,
       navigateFallbackDenylist: [SERVER_PATHS],
       runtimeCaching: [
+        {
+          urlPattern: /\/assets\/languages\//,
+          handler: 'NetworkFirst',
+          options: {
+            cacheName: 'languages',
+            networkTimeoutSeconds: 3,
+            // Kept without its hash, so that a new version that first runs offline has words too.
+            plugins: [
+              {
+                cacheKeyWillBeUsed: ({ request }) =>
+                  Promise.resolve(request.url.replace(/\.[\w-]+\.js$/, '.js')),
+              },
+            ],
+          },
+        },
         {
           urlPattern: /\/basemap\//,
           handler: 'CacheFirst',

@@ -13,6 +13,12 @@ export function keepForOffline(): void {
     if (firstController && serviceWorker.controller !== firstController) location.reload();
   });
 
+  // A language that was fetched before the worker began has to pass through it to be kept.
+  serviceWorker.addEventListener('controllerchange', () => {
+    for (const { name } of performance.getEntriesByType('resource'))
+      if (name.includes('/assets/languages/')) fetch(name).catch(() => undefined);
+  });
+
   // Each script that finishes loading restarts the wait.
   const downloads = new PerformanceObserver((list) => {
     if (list.getEntries().some(({ name }) => name.includes('/assets/'))) wait();

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useLayoutDirection } from '../platform/LayoutDirection';
 import type { ColorName } from './palette';
 import { radius, useTheme } from './theme';
 
@@ -17,8 +18,9 @@ interface IconProps {
 /** Decoration: the control or text beside it carries the meaning for screen readers. */
 export function Icon({ icon: Shape, size = 20, color = 'text', directional }: IconProps) {
   const { colors } = useTheme();
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   return (
-    <View aria-hidden style={directional && I18nManager.isRTL && styles.mirrored}>
+    <View aria-hidden style={directional && isRightToLeft && styles.mirrored}>
       <Shape size={size} color={colors[color]} />
     </View>
   );

@@ -1,4 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode, Ref } from 'react';
@@ -26,6 +28,8 @@ export interface ListRowProps {
   selected?: boolean;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  /** With `checked`, makes it a radio button instead. */
+  radio?: boolean;
   danger?: boolean;
   /** For a row inside something that already has a margin. */
   flush?: boolean;
@@ -33,10 +37,14 @@ export interface ListRowProps {
   ref?: Ref<View>;
 }
 
+const CHECKBOX = { role: 'checkbox', on: SquareCheck, off: Square } as const;
+const RADIO = { role: 'radio', on: CircleDot, off: Circle } as const;
+
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, detail, flag, onPress, selected, checked } = props;
   const styles = useStyles();
   const color = props.danger ? 'danger' : 'text';
+  const control = props.radio ? RADIO : CHECKBOX;
   const mainStyle = [styles.main, !props.flush && styles.inset];
   const content = (
     <>
@@ -61,7 +69,7 @@ export function ListRow(props: ListRowProps) {
           {flag ? <Text variant="label">{flag}</Text> : null}
         </View>
       )}
-      {checked !== undefined && <Icon icon={checked ? SquareCheck : Square} size={24} />}
+      {checked !== undefined && <Icon icon={checked ? control.on : control.off} size={24} />}
       {props.chevron && <Icon icon={ChevronRight} directional color="textMuted" />}
     </>
   );
@@ -71,7 +79,7 @@ export function ListRow(props: ListRowProps) {
         <Touchable
           ref={props.ref}
           label={[title, subtitle, detail, flag].filter(Boolean).join(', ')}
-          role={checked === undefined ? 'button' : 'checkbox'}
+          role={checked === undefined ? 'button' : control.role}
           aria-checked={checked}
           aria-current={selected}
           onPress={onPress}

@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { ALIGN_START } from '../platform/LayoutDirection';
 import type { ColorName } from './palette';
 import { typography, useTheme } from './theme';
 
@@ -39,7 +40,7 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
 const styles = StyleSheet.create({
   ...typography,
   // Lets a browser break a long word, where it would otherwise widen its row.
-  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%', ...ALIGN_START },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

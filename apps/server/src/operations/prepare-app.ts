@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../db/database';
 import { readStyleUrl } from '../features/tiles/index';
+import { followAcceptLanguage } from '../http/language';
 import { packagePath } from '../package-path';
 import type { Settings } from '../settings';
 import { addCacheHeaders } from './cache-headers';
@@ -29,6 +30,7 @@ export async function prepareApp(
   const services = [OPEN_FREE_MAP_STYLE, ...(settings.posthogKey ? [settings.posthogHost] : [])];
   // The page must load while the database is away, since it keeps posts until it is back.
   addSecurityHeaders(app, services, () => readStyleUrl(database.read).catch(() => null));
+  followAcceptLanguage(app);
   shedLoad(app, pressure);
   if (settings.rateLimits === 'on') await addRateLimits(app);
   addCacheHeaders(app);

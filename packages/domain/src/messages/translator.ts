@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 
+import { asRightToLeft, isolate, type Direction } from './direction';
 import { english } from './en/index';
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
@@ -11,7 +12,12 @@ export type Catalogue = Record<string, string>;
 /** A `count` value picks the plural form. The result is plain text, never markup. */
 export type Translate = (key: MessageKey, values?: MessageValues) => string;
 
-export function createTranslator(language: string, catalogue: Catalogue): Translate {
+export function createTranslator(
+  language: string,
+  catalogue: Catalogue,
+  direction: Direction = 'ltr',
+): Translate {
+  const isRightToLeft = direction === 'rtl';
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -20,11 +26,12 @@ export function createTranslator(language: string, catalogue: Catalogue): Transl
     initAsync: false,
     keySeparator: false,
     nsSeparator: false,
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: isRightToLeft, escape: isolate },
   });
   // Values go under `replace`, so that one named like an i18next option stays a value.
-  return (key, values) =>
+  const translate: Translate = (key, values) =>
     instance.t(key, { replace: values, count: values?.count as number | undefined });
+  return isRightToLeft ? (key, values) => asRightToLeft(translate(key, values)) : translate;
 }
 
 export const translateEnglish = createTranslator('en', english);

@@ -9,10 +9,11 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { CAN_CHOOSE_SERVER } from '../../platform/defaultServer';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { Stack } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
+import { LanguageButton } from '../languages';
 import { DemoRoles } from './DemoRoles';
 
 // The buttons work before the map's code has arrived, and also if it never does.
@@ -39,9 +40,12 @@ export default function WelcomeScreen() {
         {!isWide && preview}
         <Stack padded gap={isWide ? 'xl' : 'lg'} style={isWide && styles.roomy}>
           <Stack gap="xs">
-            <Heading level={1} variant="display">
-              {t('app.name')}
-            </Heading>
+            <Row wrap style={styles.name}>
+              <Heading level={1} variant="display">
+                {t('app.name')}
+              </Heading>
+              <LanguageButton />
+            </Row>
             <Text muted>{t('welcome.about')}</Text>
           </Stack>
           {isWide && notice}
@@ -87,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
   sideBySide: { flexDirection: 'row' },
   column: { flexGrow: 0, width: 460, borderEndWidth: 1, borderColor: colors.divider },
   content: { flexGrow: 1, justifyContent: 'center' },
+  name: { justifyContent: 'space-between' },
   roomy: { padding: space.xxl + space.sm },
   preview: { flex: 1, minHeight: 160, backgroundColor: colors.surface },
 }));

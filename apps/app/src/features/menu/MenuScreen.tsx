@@ -22,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { Section, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { DemoRoles, PendingNotice, useSignOut } from '../accounts';
+import { LanguageRow } from '../languages';
 
 export default function MenuScreen() {
   const t = useT();
@@ -40,6 +41,7 @@ export default function MenuScreen() {
           onPress={() => open(...([name] as Destination))}
         />
       ))}
+      <LanguageRow />
       <ListRow
         icon={Lightbulb}
         title={t('feedback.title')}

@@ -13,6 +13,7 @@ import { history } from './history';
 import { imports } from './imports';
 import { inbox } from './inbox';
 import { intake } from './intake';
+import { languages } from './languages';
 import { lite } from './lite';
 import { location } from './location';
 import { map } from './map';
@@ -38,6 +39,7 @@ export const english = {
   ...errors,
   ...history,
   ...menu,
+  ...languages,
   ...inbox,
   ...accounts,
   ...imports,

@@ -2,5 +2,4 @@
   <string name="app_name">Relief Map</string>
   <string name="expo_system_ui_user_interface_style" translatable="false">automatic</string>
   <string name="expo_splash_screen_resize_mode" translatable="false">contain</string>
-  <string name="ExpoLocalization_supportsRTL" translatable="false">true</string>
 </resources>

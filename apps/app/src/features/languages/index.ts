@@ -1,0 +1,2 @@
+export { LanguageButton, LanguageRow } from './LanguageControls';
+export { LanguageProvider } from './LanguageProvider';
