@@ -25,6 +25,7 @@ import { requests } from './features/requests/index';
 import { responders } from './features/responders/index';
 import { statuses } from './features/statuses/index';
 import { supplies } from './features/supplies/index';
+import { textMessages } from './features/text-messages/index';
 import { threads } from './features/threads/index';
 import { tiles } from './features/tiles/index';
 
@@ -53,6 +54,7 @@ export const FEATURES: readonly Feature[] = [
   tiles,
   geocoding,
   intake,
+  textMessages,
   imports,
   lite,
   inbox,

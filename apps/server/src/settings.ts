@@ -36,6 +36,15 @@ export const settingsSchema = z.object({
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   posthogKey: z.string().min(1).optional(),
   posthogHost: z.url().default('https://us.i.posthog.com'),
+  twilioAuthToken: z.string().min(1).optional(),
+  smsGatewayKey: z.string().min(1).optional(),
+  smsGatewaySendUrl: z
+    .url({ protocol: /^https?$/, error: 'must start with https:// or http://' })
+    .optional(),
+  smsGatewayLogin: z
+    .string()
+    .regex(/^[^:]+:.+$/, 'must be USER:PASSWORD')
+    .optional(),
   /** Set by the `demo` command alone. */
   demo: z.boolean().default(false),
 });

@@ -27,6 +27,10 @@ const SERVER_OPTIONS = {
   '--web-folder <dir>': 'serve another build of the web app',
   '--posthog-key <key>': 'send screen views and counts to PostHog',
   '--posthog-host <url>': 'address of PostHog',
+  '--twilio-auth-token <token>': 'take text messages from Twilio, signed with this token',
+  '--sms-gateway-key <key>': 'take text messages from SMS Gateway for Android, signed with this key',
+  '--sms-gateway-send-url <url>': "reply to them through this address of the gateway's API",
+  '--sms-gateway-login <user:password>': 'the credentials for that address',
 };
 
 export function addServerOptions(command: Command): Command {

@@ -19,6 +19,7 @@ import type {
 import type { ResponderRow } from './rows/responders';
 import type { StatusRow } from './rows/statuses';
 import type { ShipmentRequestRow, ShipmentRow } from './rows/supplies';
+import type { TextReceiptRow } from './rows/text-messages';
 import type { MessageRow, OfferRow, ThreadMemberRow } from './rows/threads';
 
 export interface Tables {
@@ -51,6 +52,7 @@ export interface Tables {
   street_spellings: StreetSpellingRow;
   houses: HouseRow;
   intake_entries: IntakeEntryRow;
+  text_receipts: TextReceiptRow;
   audit_log: AuditRow;
   feedback: FeedbackRow;
 }

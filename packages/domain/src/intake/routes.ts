@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idParams, timestamp } from '../fields';
 import { geocodeMatchSchema } from '../geocoding/routes';
+import { TEXT_LENGTHS } from '../limits';
 import { pageQuery } from '../paging';
 import { requestSchema } from '../requests/request';
 import { requestContent } from '../requests/routes';
@@ -15,6 +16,10 @@ export type IntakeSource = (typeof INTAKE_SOURCES)[number];
 export const intakeEntrySchema = z.object({
   id: z.string(),
   source: z.enum(INTAKE_SOURCES),
+  /** What someone who texted was told. Their request will carry it. */
+  reference: z.string().nullable(),
+  /** A live request with the same number to call back. */
+  liveRequest: z.object({ id: z.string(), reference: z.string() }).optional(),
   name: z.string().nullable(),
   phone: z.string().nullable(),
   /** Oldest first. */
@@ -29,6 +34,12 @@ export const intakeEntrySchema = z.object({
   writtenAt: timestamp,
 });
 export type IntakeEntry = z.output<typeof intakeEntrySchema>;
+
+/** As much of what they said as fits in a request's private details. */
+export function detailsFrom({ texts }: IntakeEntry): string {
+  const said = Array.from(texts.map(({ body }) => body).join('\n'));
+  return said.slice(0, TEXT_LENGTHS.privateDetails).join('').trim();
+}
 
 /** The public description is generated, so that nothing a caller said becomes public. */
 export const placementSchema = requestContent.omit({ description: true });

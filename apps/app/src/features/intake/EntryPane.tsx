@@ -41,7 +41,7 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
   return (
     <Frame
       title={requestTitle(entry, t)}
-      subtitle={joinFacts(t(`intake.source.${entry.source}`), format.ago(entry.writtenAt))}
+      subtitle={joinFacts(t(`intake.source.${entry.source}`), entry.reference, format.ago(entry.writtenAt))}
       {...(inPlaceOf ? { onBack: onClose } : { onClose })}
       footer={
         <>

@@ -6,13 +6,16 @@ import User from 'lucide-react-native/icons/user';
 
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
 import { callNumber } from '../../platform/links';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 
 /** Who asked and what they said: all that a coordinator has to find the place from. */
-export function EntrySummary({ entry: { name, phone, texts } }: { entry: IntakeEntry }) {
+export function EntrySummary({ entry }: { entry: IntakeEntry }) {
+  const { name, phone, texts, liveRequest } = entry;
+  const navigator = useNavigator();
   const t = useT();
   const format = useFormat();
   return (
@@ -30,6 +33,13 @@ export function EntrySummary({ entry: { name, phone, texts } }: { entry: IntakeE
           onPress={() => void callNumber((phone.startsWith('+') ? '+' : '') + phoneDigits(phone))}
         />
       ) : null}
+      {liveRequest && (
+        <Button
+          variant="secondary"
+          label={t('textMessages.liveRequest', { reference: liveRequest.reference })}
+          onPress={() => navigator.open('Request', { id: liveRequest.id })}
+        />
+      )}
     </Card>
   );
 }

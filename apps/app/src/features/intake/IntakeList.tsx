@@ -1,4 +1,5 @@
 import type { IntakeEntry } from '@relief/domain/intake/routes';
+import type { Translate } from '@relief/domain/messages/translator';
 import { excerpt } from '@relief/domain/text';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
@@ -19,8 +20,9 @@ interface IntakeListProps {
   onSelect: (entry: IntakeEntry) => void;
 }
 
-function excerptOf({ name, address, texts }: IntakeEntry): string {
-  return excerpt(joinFacts(name, address ?? texts.at(-1)?.body));
+function excerptOf({ reference, name, address, texts }: IntakeEntry, t: Translate): string {
+  const count = texts.length > 1 && t('textMessages.count', { count: texts.length });
+  return excerpt(joinFacts(reference, name, count, address ?? texts[0]?.body));
 }
 
 export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
@@ -52,7 +54,7 @@ export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
         <RequestRow
           key={entry.id}
           request={entry}
-          note={excerptOf(entry)}
+          note={excerptOf(entry, t)}
           detail={format.age(entry.writtenAt)}
           selected={entry.id === selectedId}
           onPress={() => onSelect(entry)}

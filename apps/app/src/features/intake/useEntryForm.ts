@@ -2,8 +2,10 @@ import {
   dismissIntakeRoute,
   placeIntakeRoute,
   placementSchema,
+  detailsFrom,
   type IntakeEntry,
 } from '@relief/domain/intake/routes';
+import { useState } from 'react';
 import * as z from 'zod';
 
 import { useRouteAction } from '../../data/useRouteAction';
@@ -22,13 +24,16 @@ export function useEntryForm(entry: IntakeEntry, onDone: () => void) {
   const confirm = useConfirm();
   const placing = useRouteAction(placeIntakeRoute);
   const dismissing = useRouteAction(dismissIntakeRoute);
-  const { category, urgency, headcount, texts } = entry;
-  const privateDetails = texts.map((text) => text.body).join('\n');
+  const { category, urgency, headcount } = entry;
+  const [privateDetails] = useState(() => detailsFrom(entry));
   const form = useZodForm(formSchema, { category, urgency, headcount, privateDetails });
   const params = { id: entry.id };
 
   const place = form.handleSubmit(async ({ location: point, ...content }) => {
-    const result = await placing.run({ params, body: { ...content, ...point } });
+    // Left as it was, the server fills it in, with any text that came while the form was open.
+    const edited = content.privateDetails === privateDetails ? undefined : content.privateDetails;
+    const body = { ...content, ...point, privateDetails: edited };
+    const result = await placing.run({ params, body });
     if (!result.ok) return;
     showToast(t('intake.placed', { reference: result.value.reference }));
     onDone();

@@ -15,6 +15,7 @@ import { createRequests } from './requests';
 import { createResponders } from './responders';
 import { createStatuses } from './statuses';
 import { createSupplies } from './supplies';
+import { createTextMessages } from './text-messages';
 import { createThreads } from './threads';
 
 /** Applied in this order and recorded by name. A released one never changes: add another. */
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   duplicates: createDuplicates,
   geocoding: createAddresses,
   intake: createIntake,
+  'text-messages': createTextMessages,
 };

@@ -8,6 +8,8 @@ export interface IntakeEntryRow {
   state: 'waiting' | 'placed' | 'dismissed';
   /** Texts with the same sender are kept together while the entry waits. */
   sender: string | null;
+  /** Given to someone who texted, and kept for their request. */
+  reference: string | null;
   name: string | null;
   phone: string | null;
   /** JSON: `{ body, at }[]`. */

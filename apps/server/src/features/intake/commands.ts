@@ -1,6 +1,5 @@
 import { Refusal } from '@relief/domain/errors';
-import type { Placement } from '@relief/domain/intake/routes';
-import { TEXT_LENGTHS } from '@relief/domain/limits';
+import { detailsFrom, type Placement } from '@relief/domain/intake/routes';
 
 import { lockActor, type Actor } from '../../auth/actor';
 import type { IntakeEntryRow } from '../../db/rows/intake';
@@ -32,8 +31,7 @@ export async function placeEntry(
     return own.where('id', '=', id).executeTakeFirstOrThrow(() => new Refusal('already_handled'));
   }
   const entry = presentEntry(row);
-  const said = Array.from(entry.texts.map(({ body }) => body).join('\n'));
-  const text = placement.privateDetails ?? said.slice(0, TEXT_LENGTHS.privateDetails).join('');
+  const text = placement.privateDetails ?? detailsFrom(entry);
   const call = {
     ...entry,
     ...placement,
@@ -41,7 +39,7 @@ export async function placeEntry(
     text: text || null,
   };
   const input = { ...asRequest(call, placement), needs: placement.needs };
-  const { record } = await createRequest(tx, { author: actor, input });
+  const { record } = await createRequest(tx, { author: actor, input, reference: row.reference });
   await closeEntries(tx, [id], 'placed');
   return record;
 }

@@ -35,6 +35,7 @@ export function newEntry(call: Call, now: number): IntakeEntryRow {
     source: call.source,
     state: 'waiting',
     sender: null,
+    reference: null,
     name: call.name ?? null,
     phone: call.phone ?? null,
     texts: JSON.stringify(call.text ? [{ body: call.text, at: toIso(writtenAt) }] : []),
@@ -51,6 +52,7 @@ export function presentEntry(row: IntakeEntryRow): IntakeEntry {
   return {
     id: row.id,
     source: row.source,
+    reference: row.reference,
     name: row.name,
     phone: row.phone,
     texts: JSON.parse(row.texts) as IntakeEntry['texts'],

@@ -9,6 +9,7 @@ import type { Feature } from '../../feature';
 import { viewRequest } from '../requests/index';
 import { dismissEntry, placeEntry } from './commands';
 import { presentEntry } from './entries';
+import { withLiveRequests } from './live-requests';
 
 export { asRequest } from './as-request';
 export type { Call } from './entries';
@@ -25,7 +26,7 @@ export const intake: Feature = {
       const { total } = await waiting
         .select(({ fn }) => fn.countAll<number>().as('total'))
         .executeTakeFirstOrThrow();
-      return { entries: rows.map(presentEntry), total, more };
+      return { entries: await withLiveRequests(database.read, rows.map(presentEntry)), total, more };
     });
     router.handle(placeIntakeRoute, async ({ user, params, body }) => {
       const request = await database.write((tx) => placeEntry(tx, user, params.id, body));

@@ -1,21 +1,43 @@
+import { PRECISIONS, type GeocodeMatch } from '@relief/domain/geocoding/routes';
+import type { IntakeEntry } from '@relief/domain/intake/routes';
 import { phoneDigits } from '@relief/domain/phone';
 import { urgencyRank } from '@relief/domain/requests/vocabulary';
 
-import type { Created, Transaction } from '../../db/transaction';
+import type { IntakeEntryRow } from '../../db/rows/intake';
+import type { Transaction } from '../../db/transaction';
+import { unusedReferences } from '../requests/index';
 import { newEntry, presentEntry, signalCoordinators, type Call } from './entries';
 
 /** One number cannot make an entry grow without end: the first text and the latest ones stay. */
 const MOST_TEXTS = 30;
 
-/**
- * Queues a message. While an entry from the same number waits, the text joins it: a newer place
- * replaces the old one, and urgency and headcount only rise. Returns the entry's id.
- */
+const coarseness = (match: GeocodeMatch | null) =>
+  match ? PRECISIONS.indexOf(match.precision) : PRECISIONS.length;
+
+/** A newer place replaces the old one unless it is coarser, and urgency and headcount only rise. */
+function joined(row: IntakeEntryRow, fresh: IntakeEntryRow) {
+  const [before, added] = [presentEntry(row), presentEntry(fresh)];
+  // A gateway that was offline delivers them in any order.
+  const texts = [...before.texts, ...added.texts].sort((a, b) => a.at.localeCompare(b.at));
+  texts.splice(1, Math.max(0, texts.length - MOST_TEXTS));
+  const isCoarser = coarseness(added.suggestion) > coarseness(before.suggestion);
+  return {
+    texts: JSON.stringify(texts),
+    address: fresh.address ?? row.address,
+    suggestion: isCoarser ? row.suggestion : fresh.suggestion,
+    category: row.category === 'other' ? added.category : row.category,
+    urgency_rank: Math.max(row.urgency_rank, urgencyRank(added.urgency)),
+    headcount: Math.max(row.headcount, added.headcount),
+  };
+}
+
+/** Queues a message. While an entry from the same number waits, the text joins it. */
 export async function queueMessage(
   tx: Transaction,
   call: Call & { phone: string },
-): Promise<Created<string>> {
-  const fresh = { ...newEntry(call, tx.now), sender: phoneDigits(call.phone) };
+): Promise<IntakeEntry> {
+  const [reference = null] = await unusedReferences(tx, 1);
+  const fresh = { ...newEntry(call, tx.now), sender: phoneDigits(call.phone), reference };
   // The update changes nothing, and locks the entry that is waiting.
   const row = await tx.db
     .insertInto('intake_entries')
@@ -23,23 +45,10 @@ export async function queueMessage(
     .onConflict((same) => same.column('sender').doUpdateSet({ sender: fresh.sender }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  const created = row.id === fresh.id;
-  if (!created) {
-    const texts = [...presentEntry(row).texts, ...presentEntry(fresh).texts];
-    texts.splice(1, Math.max(0, texts.length - MOST_TEXTS));
-    await tx.db
-      .updateTable('intake_entries')
-      .set({
-        texts: JSON.stringify(texts),
-        address: fresh.address ?? row.address,
-        suggestion: fresh.suggestion ?? row.suggestion,
-        category: row.category === 'other' ? call.category : row.category,
-        urgency_rank: Math.max(row.urgency_rank, urgencyRank(call.urgency)),
-        headcount: Math.max(row.headcount, call.headcount),
-      })
-      .where('id', '=', row.id)
-      .execute();
-  }
-  signalCoordinators(tx);
-  return { record: row.id, created };
+  await signalCoordinators(tx);
+  if (row.id === fresh.id) return presentEntry(row);
+
+  const patch = joined(row, fresh);
+  await tx.db.updateTable('intake_entries').set(patch).where('id', '=', row.id).execute();
+  return presentEntry({ ...row, ...patch });
 }

@@ -1,7 +1,7 @@
 import { textField } from '@relief/domain/fields';
 import { formatCoordinates, parseCoordinates } from '@relief/domain/geo/coordinates';
 import type { Point } from '@relief/domain/geo/point';
-import type { GeocodeMatch } from '@relief/domain/geocoding/routes';
+import type { GeocodeMatch, Precision } from '@relief/domain/geocoding/routes';
 import { TEXT_LENGTHS } from '@relief/domain/limits';
 import { excerpt } from '@relief/domain/text';
 
@@ -16,7 +16,7 @@ export const placeText = textField(TEXT_LENGTHS.address);
 
 /** Either the place is settled, or the person has to choose among `matches`, which may be none. */
 export interface Placing {
-  place?: Point & { address: string | null };
+  place?: Point & { address: string | null; precision?: Precision };
   matches: GeocodeMatch[];
 }
 
@@ -32,7 +32,7 @@ export async function findPlace({ services, typed }: Visit, address: string): Pr
   const matches = (await services.geocoder.search(address)).slice(0, MOST_MATCHES);
   // A choice that was made for another address matches none of these.
   const chosen = matches.find((one) => formatCoordinates(one) === typed.match);
-  return { place: chosen && { lat: chosen.lat, lng: chosen.lng, address }, matches };
+  return { place: chosen && { ...chosen, address }, matches };
 }
 
 export function placeField(visit: Visit): Html {

@@ -20,6 +20,8 @@ export interface Submission {
   repostOf?: RequestRow;
   /** For "help did not arrive", which must never be refused. */
   uncapped?: boolean;
+  /** One that the person was given before the request existed. */
+  reference?: string | null;
 }
 
 export type CreateResult = Created<RequestRow> | Refusal;
@@ -107,13 +109,15 @@ async function countOpen(tx: Transaction, authorIds: string[]): Promise<Map<stri
   return new Map(rows.map((row) => [row.user_id, row.count]));
 }
 
-async function unusedReferences(tx: Transaction, count: number): Promise<string[]> {
+/** Neither a request nor a text that waits to become one has any of these. */
+export async function unusedReferences(tx: Transaction, count: number): Promise<string[]> {
   const references = new Set<string>();
   while (references.size < count) {
     while (references.size < count) references.add(createReference(Math.random));
-    const query = tx.db.selectFrom('requests').select('reference');
-    const taken = await query.where('reference', 'in', [...references]).execute();
-    for (const { reference } of taken) references.delete(reference);
+    const takenIn = (table: 'requests' | 'intake_entries') =>
+      tx.db.selectFrom(table).select('reference').where('reference', 'in', [...references]);
+    const taken = await takenIn('requests').unionAll(takenIn('intake_entries')).execute();
+    for (const { reference } of taken) references.delete(reference ?? '');
   }
   return [...references];
 }
@@ -158,7 +162,7 @@ export async function createRequests(
       if (open >= limit) return new Refusal('too_many_open_requests', { values: { limit } });
       openCounts.set(author.id, open + 1);
     }
-    const row = newRow(submission, references[index] ?? '', eventId, tx.now);
+    const row = newRow(submission, submission.reference ?? references[index] ?? '', eventId, tx.now);
     existing.set(row.id, row);
     fresh.push(row);
     tx.publish.marker(requestMarker(row));

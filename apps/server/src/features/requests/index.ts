@@ -9,7 +9,7 @@ export { claimRequest, selectHeldRequests } from './claim';
 export { readContact } from './contact';
 export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
 export { reportOutcome, repost, repostRequest } from './repost';
-export { createRequest, createRequests, type Submission } from './create';
+export { createRequest, createRequests, unusedReferences, type Submission } from './create';
 export {
   isTakenCall,
   lockRequest,

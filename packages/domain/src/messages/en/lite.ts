@@ -40,6 +40,7 @@ export const lite = {
   'lite.confirmPlace': 'Which of these is the place?',
   'lite.confirmPlaceHint':
     'The address could not be pinned down. The map will show the one you choose, and what you typed is kept with your post. If none is right, change the address below.',
+  'lite.roughPin': 'The pin is not exact ({{precision}}). Go by the address.',
   'lite.done.request': 'Sent. Your request is on the public map.',
   'lite.done.status': 'Sent. Your status is on the public map.',
   'lite.done.repeat': 'You had already sent that form, so nothing new was posted.',

@@ -6,6 +6,7 @@ export const textMessages = {
     'Added to Relief Map ref {{reference}}. Nobody may read this in time. {{notice}}',
   'textMessages.callNumber': 'Not monitored by emergency services; call {{number}}.',
   'textMessages.callLocal': 'Not monitored by emergency services; call them if in danger.',
+  'textMessages.noWords': '(A picture, or an empty text.)',
   'textMessages.count_one': '{{count}} text',
   'textMessages.count_other': '{{count}} texts',
   'textMessages.liveRequest': 'This number already has request {{reference}}',

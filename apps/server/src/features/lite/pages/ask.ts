@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Precision } from '@relief/domain/geocoding/routes';
+import { TEXT_LENGTHS } from '@relief/domain/limits';
+import { countCodePoints } from '@relief/domain/text';
 import { toAsciiDigits } from '@relief/domain/phone';
 import { newRequestSchema } from '@relief/domain/requests/routes';
 import { CATEGORIES, NEEDS, URGENCIES } from '@relief/domain/requests/vocabulary';
@@ -63,6 +66,13 @@ function emergencyWarning(visit: Visit): Content {
   ]);
 }
 
+/** Otherwise a responder would take directions to the middle of a town. It never costs their words. */
+function withPinWarning({ t }: Visit, details: string, precision: Precision = 'address'): string {
+  if (precision === 'address') return details;
+  const warned = `${details}\n${t('lite.roughPin', { precision: t(`location.precision.${precision}`) })}`;
+  return countCodePoints(warned) <= TEXT_LENGTHS.privateDetails ? warned : details;
+}
+
 export const askScreen: Screen = {
   path: PATHS.ask,
   show: withAccount(askPage),
@@ -82,13 +92,12 @@ export const askScreen: Screen = {
     if ('questions' in result) return askPage(visit, result.questions);
 
     const { place, removedPhone } = result;
+    const details = [content.privateDetails, removedPhone].filter(Boolean).join('\n');
     const input = newRequestSchema.parse({
       ...content,
       ...place,
-      ...(removedPhone && {
-        description: content.description.replaceAll(removedPhone, ''),
-        privateDetails: `${content.privateDetails ?? ''}\n${removedPhone}`,
-      }),
+      description: removedPhone ? content.description.replaceAll(removedPhone, '') : content.description,
+      privateDetails: withPinWarning(visit, details, place.precision),
       needs: NEEDS.filter((need) => need in typed),
     });
     const { created } = await services.database.write((tx) => createRequest(tx, { author, input }));

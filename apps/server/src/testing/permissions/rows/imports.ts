@@ -21,10 +21,10 @@ const onUpload: PermissionRow = {
 async function queuedEntry({ server }: Scene) {
   const id = randomUUID();
   const said = { text: 'Some secret details', address: '1 Secret Street', phone: '555 0199' };
-  const { record } = await server.services.database.write((tx) =>
+  const entry = await server.services.database.write((tx) =>
     queueMessage(tx, { id, source: 'text_message', ...NEED, ...said }),
   );
-  return { id: record };
+  return { id: entry.id };
 }
 const onEntry: PermissionRow = { allowed: ['coordinator'], on: queuedEntry, harmless: true };
 
