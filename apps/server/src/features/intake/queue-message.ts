@@ -45,7 +45,7 @@ export async function queueMessage(
     .onConflict((same) => same.column('sender').doUpdateSet({ sender: fresh.sender }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await signalCoordinators(tx);
+  signalCoordinators(tx);
   if (row.id === fresh.id) return presentEntry(row);
 
   const patch = joined(row, fresh);

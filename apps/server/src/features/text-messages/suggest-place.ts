@@ -1,5 +1,6 @@
 import { formatCoordinates, parseCoordinates } from '@relief/domain/geo/coordinates';
 import { PRECISIONS, type GeocodeMatch } from '@relief/domain/geocoding/routes';
+import { foldForSearch } from '@relief/domain/text';
 
 import type { Geocoder } from '../geocoding/index';
 
@@ -21,13 +22,22 @@ function likelyAddresses(text: string): string[] {
   return [...new Set(parts)].slice(0, MOST_LOOKUPS);
 }
 
+const spacedWords = (text: string) =>
+  ` ${foldForSearch(text).replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')} `;
+
+/** The geocoder completes half-typed names, which would make a town of "help". */
+function isNamedIn(text: string, { precision, matchedAddress }: GeocodeMatch): boolean {
+  const [town = ''] = matchedAddress.split(',');
+  return precision !== 'town' || spacedWords(text).includes(spacedWords(town));
+}
+
 /** The finest place that a text seems to name. It is only ever shown to a coordinator to confirm. */
 export async function suggestPlace(geocoder: Geocoder, text: string): Promise<GeocodeMatch | null> {
   const point = text.match(POSITIONS)?.map(parseCoordinates).find(Boolean);
   if (point) return { ...point, matchedAddress: formatCoordinates(point), precision: 'address' };
 
   const located = await Promise.all(likelyAddresses(text).map((part) => geocoder.locate(part)));
-  const matches = located.flatMap(({ match }) => match ?? []);
+  const matches = located.flatMap(({ match }) => (match && isNamedIn(text, match) ? match : []));
   const rank = ({ precision }: GeocodeMatch) => PRECISIONS.indexOf(precision);
   return matches.toSorted((one, other) => rank(one) - rank(other))[0] ?? null;
 }
