@@ -44,13 +44,16 @@ async function unprivilegedUser(): Promise<{ uid: number; gid: number } | undefi
   return { uid: await id('-u'), gid: await id('-g') };
 }
 
-/** Returns the address of a new, empty database in the cluster at `clusterUrl`. */
-export async function createPostgresDatabase(clusterUrl: string): Promise<string> {
+/** Returns the address of a new database in the cluster at `clusterUrl`: empty, or a copy. */
+export async function createPostgresDatabase(
+  clusterUrl: string,
+  template = 'template1',
+): Promise<string> {
   const name = `relief_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();
   try {
-    await client.query(`create database ${name}`);
+    await client.query(`create database ${name} template ${template}`);
   } finally {
     await client.end();
   }

@@ -28,9 +28,10 @@ export const boxParameter = z
   .transform((numbers) => numbers as Box)
   .pipe(boxSchema);
 
-export function boxContains([west, south, east, north]: Box, { lat, lng }: Point): boolean {
-  if (lat < south || lat > north) return false;
-  return west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
+export function boxContains(box: Box, { lat, lng }: Point): boolean {
+  // By index: this runs for every point near a view, and destructuring an array is slow.
+  if (lat < box[1] || lat > box[3]) return false;
+  return box[0] <= box[2] ? lng >= box[0] && lng <= box[2] : lng >= box[0] || lng <= box[2];
 }
 
 export function boxWidth([west, , east]: Box): number {

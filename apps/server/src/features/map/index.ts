@@ -31,7 +31,13 @@ export const map: Feature = {
       if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => list.add(entry));
       const { markers, total } = list.read(mapIndex.select(query), mapIndex.now());
       const more = page < LAST_MAP_PAGE && total > (page + 1) * PAGE_SIZE;
-      return sendJson(reply, markerReply(markers, { total, more }));
+      return sendJson(
+        reply,
+        markerReply(
+          markers.map(({ json }) => json),
+          { total, more },
+        ),
+      );
     });
   },
   timers: [pruneChanges],

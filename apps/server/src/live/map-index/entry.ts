@@ -1,7 +1,13 @@
 import { MINUTE } from '@relief/domain/limits';
 import { MARKER_TYPES, type Marker } from '@relief/domain/live/change';
 import type { FilteredFields } from '@relief/domain/map/filter';
-import { CATEGORIES, isLive, REQUEST_STATES, URGENCIES, urgencyRank } from '@relief/domain/requests/vocabulary';
+import {
+  CATEGORIES,
+  isLive,
+  REQUEST_STATES,
+  URGENCIES,
+  urgencyRank,
+} from '@relief/domain/requests/vocabulary';
 
 export const CRITICAL_RANK = urgencyRank('life_threatening');
 
@@ -44,7 +50,7 @@ export class Entry implements FilteredFields {
   readonly headcount: number;
   readonly id: string;
   /** ASCII, so that a reply made of these can be copied to the socket without encoding. */
-  readonly json: string;
+  json: string;
   /** Differs between any two entries. */
   readonly serial = (lastSerial += 1);
 

@@ -125,7 +125,9 @@ describe('the map index, against a plain scan', () => {
     holdsInEveryScene((scene) => {
       const { index, box, zoom, filter, now } = scene;
       const expected = matching(scene);
-      const { markers, clusters } = new MapView(box, zoom, most).draw(index.select(filter), now);
+      const drawn = new MapView(box, zoom, most).draw(index.select(filter), now);
+      const { clusters } = drawn;
+      const markers: Marker[] = JSON.parse(`[${drawn.markers.join()}]`);
       if (expected.length <= most) expect(names(markers)).toEqual(names(expected));
       expect(markers.length + clusters.length).toBeLessThanOrEqual(most);
       expect(markers.length + sum(clusters.map(({ count }) => count))).toBe(expected.length);

@@ -37,11 +37,12 @@ export class MapView {
     cell.add(entry);
   }
 
-  draw(selection: Selection<Tally>, now: number): { markers: Entry[]; clusters: Cluster[] } {
+  /** Each of `markers` is the JSON of one marker, or of several with commas between. */
+  draw(selection: Selection<Tally>, now: number): { markers: string[]; clusters: Cluster[] } {
     const region = boxRegion(this.box);
     const room = this.mostItems - this.added.length;
     const all = room < 0 ? undefined : selection.list(region, now, room);
-    if (all) return { markers: all.concat(this.added), clusters: [] };
+    if (all) return { markers: all.concat(this.added.map(({ json }) => json)), clusters: [] };
 
     const cells = selection.cells(region, now, this.level);
     for (const [key, added] of this.addedCells) {
@@ -49,10 +50,10 @@ export class MapView {
       if (cell) cell.merge(added);
       else cells.set(key, added);
     }
-    const markers: Entry[] = [];
+    const markers: string[] = [];
     const clusters: Cluster[] = [];
     for (const cell of cells.values()) {
-      if (cell.count === 1 && cell.first) markers.push(cell.first);
+      if (cell.count === 1 && cell.first) markers.push(cell.first.json);
       else clusters.push(toCluster(cell));
     }
     return { markers, clusters };

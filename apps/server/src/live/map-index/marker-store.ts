@@ -2,9 +2,10 @@ import type { Marker, MarkerType } from '@relief/domain/live/change';
 import { shownUntil, type MapFilter } from '@relief/domain/map/filter';
 import { LRUCache } from 'lru-cache';
 
+import type { ShownUntil } from './bucket';
 import { Entry } from './entry';
 import { QuadNode } from './quadtree';
-import { Selection, type ShownUntil } from './selection';
+import { Selection } from './selection';
 import type { Tally } from './tally';
 
 /** Each holds a tally for about one marker in forty. */

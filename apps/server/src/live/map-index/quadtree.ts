@@ -1,13 +1,13 @@
 import { Bounds } from './bounds';
+import { Bucket, BUCKET_SIZE } from './bucket';
 import type { Entry } from './entry';
 import { columnOf, FINEST_LEVEL, rowOf } from './grid';
 
-const BUCKET_SIZE = 32;
+type Children = (QuadNode | undefined)[];
 
 /** Holds everything in one grid cell: in a bucket while that is little, else in four children. */
 export class QuadNode extends Bounds {
-  bucket: Entry[] = [];
-  children: (QuadNode | undefined)[] | undefined = undefined;
+  content: Bucket | Children = new Bucket();
   size = 0;
   /** Rises whenever something below changes, which is how a cached tally knows it is out of date. */
   revision = 0;
@@ -20,13 +20,14 @@ export class QuadNode extends Bounds {
     this.size += 1;
     this.revision += 1;
     this.includePoint(entry);
-    if (this.children) {
-      this.insertBelow(this.children, entry);
-    } else if (this.bucket.push(entry) > BUCKET_SIZE) {
-      const children = Array.from<QuadNode | undefined>({ length: 4 });
-      for (const each of this.bucket) this.insertBelow(children, each);
-      this.children = children;
-      this.bucket = [];
+    const { content } = this;
+    if (!(content instanceof Bucket)) {
+      this.insertBelow(content, entry);
+    } else if (content.entries.length < BUCKET_SIZE) {
+      content.add(entry);
+    } else {
+      this.content = Array.from<QuadNode | undefined>({ length: 4 });
+      for (const each of [...content.entries, entry]) this.insertBelow(this.content, each);
     }
   }
 
@@ -34,17 +35,15 @@ export class QuadNode extends Bounds {
   remove(entry: Entry): void {
     this.size -= 1;
     this.revision += 1;
-    if (!this.children) {
-      this.bucket.splice(this.bucket.indexOf(entry), 1);
-      return;
-    }
+    const { content } = this;
+    if (content instanceof Bucket) return content.remove(entry);
     const quadrant = this.quadrantOf(entry);
-    const child = this.children[quadrant];
+    const child = content[quadrant];
     child?.remove(entry);
-    if (child?.size === 0) this.children[quadrant] = undefined;
+    if (child?.size === 0) content[quadrant] = undefined;
   }
 
-  private insertBelow(children: (QuadNode | undefined)[], entry: Entry): void {
+  private insertBelow(children: Children, entry: Entry): void {
     (children[this.quadrantOf(entry)] ??= new QuadNode(this.level + 1)).insert(entry);
   }
 

@@ -1,5 +1,5 @@
 import { boxAround, boxContains, type Box } from '@relief/domain/geo/box';
-import { distanceKm, type Point } from '@relief/domain/geo/point';
+import { distanceKm, KM_PER_DEGREE, type Point } from '@relief/domain/geo/point';
 
 import type { Bounds } from './bounds';
 
@@ -53,18 +53,16 @@ export function leastDistanceKm(from: Point, { west, south, east, north }: Bound
 
 export function circleRegion(center: Point, radiusKm: number): Region {
   const around = boxRegion(boxAround(center, radiusKm + MARGIN_KM));
-  const holds = (lat: number, lng: number) =>
-    degreesApart(center.lng, lng) < 90 && distanceKm(center, { lat, lng }) < radiusKm - MARGIN_KM;
   return {
     contains: (point) => distanceKm(center, point) <= radiusKm,
     covers(bounds) {
       if (around.covers(bounds) === 'not') return 'not';
       const { west, south, east, north } = bounds;
-      // Within a quarter turn of the centre, the farthest point of a box is one of its corners.
-      const cornersInside =
-        holds(south, west) && holds(north, east) && holds(south, east) && holds(north, west);
-      if (cornersInside && east - west < 180) return 'wholly';
-      return leastDistanceKm(center, bounds) > radiusKm ? 'not' : 'partly';
+      const toMiddle = distanceKm(center, { lat: (south + north) / 2, lng: (west + east) / 2 });
+      // No degree is longer than one of latitude, so no point is farther than this from the middle.
+      const reach = (Math.sqrt((north - south) ** 2 + (east - west) ** 2) / 2) * KM_PER_DEGREE;
+      if (toMiddle + reach < radiusKm - MARGIN_KM) return 'wholly';
+      return toMiddle - reach > radiusKm + MARGIN_KM ? 'not' : 'partly';
     },
   };
 }

@@ -7,6 +7,7 @@ import {
   type Urgency,
 } from '@relief/domain/requests/vocabulary';
 
+import { firstPlace, withoutFirst, type Bucket, type Choice } from './bucket';
 import type { Entry } from './entry';
 import { Tally } from './tally';
 
@@ -40,6 +41,12 @@ export class RequestTally extends Tally {
     this.raise(HEADCOUNTS + category, entry.headcount);
     this.raise(placeOf(entry.urgency), 1);
     this.raise(placeOf(entry.state), 1);
+  }
+
+  override addChosen(bucket: Bucket, choice: Choice): void {
+    for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) {
+      this.add(bucket.entryAt(firstPlace(rest)));
+    }
   }
 
   override merge(other: this): void {

@@ -1,14 +1,13 @@
+import type { Point } from '@relief/domain/geo/point';
 import TinyQueue from 'tinyqueue';
 
 import type { Bounds } from './bounds';
+import { Bucket, firstPlace, sizeOf, withoutFirst, type Choice, type ShownUntil } from './bucket';
 import { byPriority, type Entry } from './entry';
 import { cellOf } from './grid';
 import type { QuadNode } from './quadtree';
 import type { Region } from './region';
 import type { Tally } from './tally';
-
-/** The last moment at which a filter shows an entry: -Infinity for never, Infinity for always. */
-export type ShownUntil = (entry: Entry) => number;
 
 /** Orders a search before priority does. */
 export interface Measure {
@@ -40,34 +39,37 @@ export class Selection<T extends Tally> {
     private readonly newTally: () => T,
   ) {}
 
-  /** Every entry in the region, or nothing if there are more than `most`. */
-  list(region: Region, now: number, most: number): Entry[] | undefined {
-    const found: Entry[] = [];
+  /** The JSON of every entry in the region, in pieces, or nothing if there are more than `most`. */
+  list(region: Region, now: number, most: number): string[] | undefined {
+    const found: [Bucket, Choice][] = [];
+    let total = 0;
     const visit = (node: QuadNode, inside: boolean): boolean => {
       const cover = inside ? 'wholly' : region.covers(node);
       if (cover === 'not') return true;
       const wholly = cover === 'wholly';
-      if (!node.children) {
-        for (const entry of node.bucket) {
-          if ((wholly || region.contains(entry)) && this.shownUntil(entry) >= now)
-            found.push(entry);
-        }
-        return found.length <= most;
+      const { content } = node;
+      if (content instanceof Bucket) {
+        const choice = this.choose(content, now, wholly ? undefined : region);
+        if (choice !== 0) found.push([content, choice]);
+        return (total += sizeOf(choice)) <= most;
       }
       if (wholly && node.size > most) {
         const { count } = this.tallyOf(node, now);
         if (count === 0 || count > most) return count === 0;
       }
-      return node.children.every((child) => !child || visit(child, wholly));
+      return content.every((child) => !child || visit(child, wholly));
     };
-    return visit(this.root, false) ? found : undefined;
+    if (!visit(this.root, false)) return undefined;
+    const pieces: string[] = [];
+    for (const [bucket, choice] of found) bucket.collectJson(choice, pieces);
+    return pieces;
   }
 
   /** A tally for each cell of the level that holds something in the region, by `cellOf`. */
   cells(region: Region, now: number, level: number): Map<number, T> {
     const cells = new Map<number, T>();
-    const cellAround = (entry: Entry) => {
-      const key = cellOf(entry, level);
+    const cellAround = (point: Point) => {
+      const key = cellOf(point, level);
       let cell = cells.get(key);
       if (!cell) cells.set(key, (cell = this.newTally()));
       return cell;
@@ -76,18 +78,21 @@ export class Selection<T extends Tally> {
       const cover = inside ? 'wholly' : region.covers(node);
       if (cover === 'not') return;
       const wholly = cover === 'wholly';
-      if (!node.children) {
-        let cell: T | undefined;
-        for (const entry of node.bucket) {
-          if (!(wholly || region.contains(entry)) || this.shownUntil(entry) < now) continue;
-          if (!cell || node.level < level) cell = cellAround(entry);
-          cell.add(entry);
+      const { content } = node;
+      if (content instanceof Bucket) {
+        let rest = this.choose(content, now, wholly ? undefined : region);
+        while (rest !== 0) {
+          const place = firstPlace(rest);
+          // A bucket that spans several cells is shared out one entry at a time.
+          const sameCell = node.level >= level ? rest : 1 << place;
+          cellAround(content.pointAt(place)).addChosen(content, sameCell);
+          rest &= ~sameCell;
         }
       } else if (wholly && node.level >= level) {
         const tally = this.tallyOf(node, now);
         if (tally.first) cellAround(tally.first).merge(tally);
       } else {
-        for (const child of node.children) if (child) visit(child, wholly);
+        for (const child of content) if (child) visit(child, wholly);
       }
     };
     visit(this.root, false);
@@ -115,34 +120,44 @@ export class Selection<T extends Tally> {
         yield next.entry;
         continue;
       }
-      next.node.children?.forEach(offer);
-      for (const entry of next.node.bucket) {
-        if (this.shownUntil(entry) < now || !region.contains(entry)) continue;
+      const { content } = next.node;
+      if (!(content instanceof Bucket)) {
+        content.forEach(offer);
+        continue;
+      }
+      for (let rest = this.choose(content, now, region); rest !== 0; rest = withoutFirst(rest)) {
+        const entry = content.entryAt(firstPlace(rest));
         queue.push({ measure: measure.ofEntry(entry), entry, node: undefined });
       }
     }
   }
 
+  private choose(bucket: Bucket, now: number, region?: Region): Choice {
+    const shown = bucket.shown(this.shownUntil, now);
+    return region ? bucket.within(region, shown) : shown;
+  }
+
   private tallyOf(node: QuadNode, now: number): T {
-    const known = node.children && this.tallies.get(node);
+    const isBranch = !(node.content instanceof Bucket);
+    const known = isBranch ? this.tallies.get(node) : undefined;
     if (known?.revision === node.revision && known.validUntil >= now) return known;
     const tally = this.newTally();
     tally.revision = node.revision;
     this.addBelow(node, now, tally);
-    if (node.children) this.tallies.set(node, tally);
+    if (isBranch) this.tallies.set(node, tally);
     return tally;
   }
 
-  private addBelow(node: QuadNode, now: number, tally: T): void {
-    for (const entry of node.bucket) {
-      const until = this.shownUntil(entry);
-      if (until < now) continue;
-      tally.add(entry);
-      if (until < tally.validUntil) tally.validUntil = until;
+  private addBelow({ content }: QuadNode, now: number, tally: T): void {
+    if (content instanceof Bucket) {
+      const shown = this.choose(content, now);
+      if (shown !== 0) tally.addChosen(content, shown);
+      tally.validUntil = Math.min(tally.validUntil, content.lastShownUntil);
+      return;
     }
-    for (const child of node.children ?? []) {
-      if (child?.children) tally.merge(this.tallyOf(child, now));
-      else if (child) this.addBelow(child, now, tally);
+    for (const child of content) {
+      if (child?.content instanceof Bucket) this.addBelow(child, now, tally);
+      else if (child) tally.merge(this.tallyOf(child, now));
     }
   }
 }

@@ -1,6 +1,7 @@
 import { publicPoint, type Point } from '@relief/domain/geo/point';
 
 import { Bounds } from './bounds';
+import { firstPlace, withoutFirst, type Bucket, type Choice } from './bucket';
 import { byPriority, type Entry } from './entry';
 
 /** What a cluster needs to know of its entries. The bounds are exact. */
@@ -15,11 +16,16 @@ export class Tally extends Bounds {
   private lngSum = 0;
 
   add(entry: Entry): void {
-    this.count += 1;
-    this.latSum += entry.lat;
-    this.lngSum += entry.lng;
-    this.includePoint(entry);
+    this.addPoint(entry);
     this.consider(entry);
+  }
+
+  /** The same as adding each of them. There must be at least one. */
+  addChosen(bucket: Bucket, choice: Choice): void {
+    for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) {
+      this.addPoint(bucket.pointAt(firstPlace(rest)));
+    }
+    this.consider(bucket.entryAt(firstPlace(choice)));
   }
 
   merge(other: this): void {
@@ -34,6 +40,13 @@ export class Tally extends Bounds {
 
   center(): Point {
     return publicPoint({ lat: this.latSum / this.count, lng: this.lngSum / this.count });
+  }
+
+  private addPoint(point: Point): void {
+    this.count += 1;
+    this.latSum += point.lat;
+    this.lngSum += point.lng;
+    this.includePoint(point);
   }
 
   private consider(entry: Entry): void {
