@@ -3,6 +3,7 @@ import { openDatabase, type Database, type Storage } from './db/database';
 import type { Feature } from './feature';
 import { accounts } from './features/accounts/index';
 import { admin } from './features/admin/index';
+import { alerts } from './features/alerts/index';
 import { assignments } from './features/assignments/index';
 import { audit } from './features/audit/index';
 import { config } from './features/config/index';
@@ -52,6 +53,7 @@ export const FEATURES: readonly Feature[] = [
   duplicates,
   followUps,
   tiles,
+  alerts,
   geocoding,
   intake,
   textMessages,

@@ -4,6 +4,7 @@ import { createAuthenticator } from './auth/tokens';
 import type { Clock } from './clock';
 import { readMeta } from './db/meta';
 import { FEATURES, openFeatureDatabase } from './features';
+import { FeedPoller, systemResolver, type Resolver } from './features/alerts/index';
 import { createGeocoder } from './features/geocoding/index';
 import { replyWithError } from './http/error-replies';
 import { acceptFileBodies } from './http/file-bodies';
@@ -27,7 +28,11 @@ export interface Server {
 }
 
 /** Builds the server without listening. `app.close()` stops all of it. */
-export async function buildServer(settings: Settings, clock: Clock = Date.now): Promise<Server> {
+export async function buildServer(
+  settings: Settings,
+  clock: Clock = Date.now,
+  resolve: Resolver = systemResolver,
+): Promise<Server> {
   const app = Fastify({ ...httpOptions(settings), frameworkErrors: replyWithError });
   const database = await openFeatureDatabase(settings, clock);
   // Hooks run in reverse order at closing, so the database outlives everything that uses it.
@@ -40,6 +45,7 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
     log: app.log,
     database,
     geocoder: createGeocoder(database.read),
+    alertFeeds: new FeedPoller(database, clock, app.log, resolve),
     authenticate,
     feed: new Feed(database),
     mapIndex: new MapIndex(clock),
@@ -73,6 +79,7 @@ export async function buildServer(settings: Settings, clock: Clock = Date.now): 
     FEATURES.flatMap((feature) => feature.timers ?? []),
     services,
   );
+  app.addHook('onClose', () => services.alertFeeds.stop());
   app.addHook('onClose', () => timers.stop());
   return { app, router, services, timers };
 }

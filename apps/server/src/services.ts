@@ -4,6 +4,7 @@ import type { Authenticate } from './auth/tokens';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { MarkerSource } from './db/marker-scan';
+import type { FeedPoller } from './features/alerts/index';
 import type { Geocoder } from './features/geocoding/index';
 import type { Feed } from './live/feed';
 import type { MapIndex } from './live/map-index/map-index';
@@ -16,6 +17,7 @@ export interface Services {
   log: FastifyBaseLogger;
   database: Database;
   geocoder: Geocoder;
+  alertFeeds: FeedPoller;
   authenticate: Authenticate;
   feed: Feed;
   mapIndex: MapIndex;

@@ -46,6 +46,7 @@ export const ERROR_STATUS = {
   last_administrator: 409,
   already_handled: 409,
   too_many_uploads: 409,
+  too_many_feeds: 409,
   about_yourself: 409,
   too_many_reports: 409,
   coordinator_block: 409,

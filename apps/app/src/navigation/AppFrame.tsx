@@ -1,5 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,7 +12,9 @@ import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 
-/** What surrounds every screen: the system's bars, the side bar, and the two standing banners. */
+const AlertBanner = lazy(() => import('../features/alerts/AlertBanner'));
+
+/** What surrounds every screen: the system's bars, the side bar, and the standing banners. */
 export function AppFrame({ sideBar, children }: { sideBar: ReactNode; children: ReactNode }) {
   const styles = useStyles();
   return (
@@ -21,6 +24,11 @@ export function AppFrame({ sideBar, children }: { sideBar: ReactNode; children: 
         <View role="banner">
           {useConfig()?.demo && <DemoLabel />}
           <OfflineBanner />
+          <ErrorBoundary fallback={null}>
+            <Suspense>
+              <AlertBanner />
+            </Suspense>
+          </ErrorBoundary>
         </View>
         {children}
       </View>

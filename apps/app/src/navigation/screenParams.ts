@@ -33,6 +33,8 @@ export type ScreenParams = {
   NewPlace: undefined;
   EditPlace: { id: string };
   Places: undefined;
+  Alerts: undefined;
+  Alert: { id: string };
   History: undefined;
   Events: undefined;
   NewEvent: undefined;

@@ -17,6 +17,7 @@ import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
+import Siren from 'lucide-react-native/icons/siren';
 
 import type { ScreenTable } from './screenEntry';
 
@@ -94,6 +95,17 @@ export const screenTable: ScreenTable = {
     load: () => import('../features/intake/NeedsLocationScreen'),
     access: ['coordinator'],
     link: { icon: MapPinned, label: 'intake.title', side: true },
+  },
+  Alerts: {
+    path: 'alerts',
+    load: () => import('../features/alerts/AlertsScreen'),
+    link: { icon: Siren, label: 'alerts.title', side: true },
+    preload: true,
+  },
+  Alert: {
+    path: 'alerts/:id',
+    load: () => import('../features/alerts/AlertScreen'),
+    preload: true,
   },
   Events: {
     path: 'events',

@@ -77,3 +77,11 @@ export const RESPONDER_COLORS = {
   busy: '#bd5500',
   offline: '#667080',
 } as const;
+
+export const ALERT_COLORS = {
+  extreme: '#cc2430',
+  severe: '#cc2430',
+  moderate: '#bd5500',
+  minor: '#667080',
+  unknown: '#667080',
+} as const;

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { addAdminCommands } from './admin';
 import { addBackupCommands } from './backup';
 import { addDemoCommand } from './demo';
+import { addImportAlertsCommand } from './import-alerts';
 import { addTableImportCommands } from './import-tables';
 import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
@@ -17,6 +18,7 @@ export function createProgram(): Command {
   addBackupCommands(program);
   const imports = program.command('import').description('load files');
   addTableImportCommands(imports);
+  addImportAlertsCommand(imports);
   addImportTilesCommand(imports);
   return program;
 }

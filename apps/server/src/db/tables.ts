@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 
 import type { AuditRow, FeedbackRow } from './rows/admin';
+import type { AlertEndingRow, AlertFeedRow, AlertRow } from './rows/alerts';
 import type { AssignmentRow } from './rows/assignments';
 import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
 import type { DisasterRow } from './rows/disasters';
@@ -48,6 +49,9 @@ export interface Tables {
   /** Those that a coordinator found to be no duplicates. */
   kept_requests: { request_id: string };
   notifications: NotificationRow;
+  alerts: AlertRow;
+  alert_endings: AlertEndingRow;
+  alert_feeds: AlertFeedRow;
   streets: StreetRow;
   street_spellings: StreetSpellingRow;
   houses: HouseRow;

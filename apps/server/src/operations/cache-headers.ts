@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=1';
 
 /** The query of these is an address or a position that someone entered. */
-const NEVER_CACHED = /^\/(geocode|api\/nearby)/;
+const NEVER_CACHED = /^\/(geocode|api\/nearby|api\/alerts$)/;
 
 function isPublicRead({ method, headers, routeOptions }: FastifyRequest): boolean {
   const { route } = routeOptions.config;

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import type { Resolver } from '../features/alerts/index';
 import { buildServer, type Server } from '../server';
 import { settingsSchema, type SettingsInput } from '../settings';
 import { createPostgresDatabase } from './postgres-cluster';
@@ -29,7 +30,13 @@ export async function startTestServer(overrides: SettingsInput = {}) {
   let offset = 0;
   const clock = () => Date.now() + offset;
 
-  let server: Server = await buildServer(settings, clock);
+  const hosts = new Set<string>();
+  const resolve: Resolver = async (host) => {
+    if (!hosts.has(host)) throw new Error('unknown host');
+    return [{ address: '127.0.0.1', family: 4 }];
+  };
+
+  let server: Server = await buildServer(settings, clock, resolve);
   const url = await server.app.listen({ host: '127.0.0.1', port: settings.port });
 
   async function stop() {
@@ -38,7 +45,7 @@ export async function startTestServer(overrides: SettingsInput = {}) {
     await closing;
   }
   async function start() {
-    server = await buildServer(settings, clock);
+    server = await buildServer(settings, clock, resolve);
     await server.app.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
   }
 
@@ -46,6 +53,8 @@ export async function startTestServer(overrides: SettingsInput = {}) {
     url,
     settings,
     now: clock,
+    /** The only hosts that the server can reach, all of them on loopback. */
+    hosts,
     viewer: new TestCaller(url),
     get app() {
       return server.app;

@@ -16,6 +16,8 @@ export const AUDIT_ACTIONS = [
   'unverified',
   'feedback_read',
   'settings_changed',
+  'alert_feed_added',
+  'alert_feed_removed',
   'event_created',
   'event_closed',
   'post_hidden',

@@ -49,6 +49,7 @@ export const signalSchema = z.object({
     'follow_up',
     'duplicate',
     'shipment',
+    'alert',
   ]),
   id: z.string(),
   /** An assignment's or offer's state, or a notification's kind. */

@@ -5,6 +5,9 @@ export function mapChannel(eventId: string | null): string {
   return `map:${eventId ?? 'none'}`;
 }
 
+/** Says to anyone that the official alerts in force have changed. */
+export const ALERTS_CHANNEL = 'alerts';
+
 /** The request's messages and its own changes, for the members of its thread. */
 export function requestChannel(requestId: string): string {
   return `request:${requestId}`;

@@ -3,12 +3,13 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { AlertFeeds } from './AlertFeeds';
 import { AuditLog } from './AuditLog';
 import { FeedbackInbox } from './FeedbackInbox';
 import { SetupList } from './SetupList';
 import { UserList } from './UserList';
 
-const TABS = ['setup', 'pending', 'all', 'feedback', 'audit'] as const;
+const TABS = ['setup', 'pending', 'all', 'alerts', 'feedback', 'audit'] as const;
 
 export default function AdminScreen({ tab }: { tab?: string }) {
   const t = useT();
@@ -27,6 +28,7 @@ export default function AdminScreen({ tab }: { tab?: string }) {
       </Stack>
       {shown === 'setup' && <SetupList />}
       {(shown === 'pending' || shown === 'all') && <UserList key={shown} show={shown} />}
+      {shown === 'alerts' && <AlertFeeds />}
       {shown === 'feedback' && <FeedbackInbox />}
       {shown === 'audit' && <AuditLog />}
     </Screen>

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/Icon';
 import type { MarkerLook } from '../../ui/map/mapItem';
 import { ClusterSample, MarkerSample } from '../../ui/map/MarkerSample';
 import { CATEGORY_ICONS, PLACE_ICONS } from '../../ui/meanings';
+import { ALERT_COLORS } from '../../ui/palette';
 import { Row, Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -75,6 +76,13 @@ export function Legend({ onClose }: { onClose: () => void }) {
         entries={PLACE_KINDS.map((kind) => entry(t(`placeKind.${kind}`), { type: 'place', kind }))}
       />
       <Entries
+        title={t('alerts.title')}
+        entries={(['severe', 'moderate', 'minor'] as const).map((severity) => [
+          t(`alerts.severity.${severity}`),
+          <View key={severity} style={[styles.area, { borderColor: ALERT_COLORS[severity] }]} />,
+        ])}
+      />
+      <Entries
         title={t('map.legend.groups')}
         entries={[
           [
@@ -96,5 +104,6 @@ export function Legend({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   entry: { width: '50%', minHeight: SAMPLE_SIZE },
+  area: { width: 28, height: 20, borderWidth: 2 },
   sample: { width: SAMPLE_SIZE, alignItems: 'center' },
 });

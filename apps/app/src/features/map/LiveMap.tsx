@@ -1,3 +1,4 @@
+import type { Box } from '@relief/domain/geo/box';
 import type { Marker } from '@relief/domain/live/change';
 import type { MapFilter } from '@relief/domain/map/filter';
 import Info from 'lucide-react-native/icons/info';
@@ -10,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import type { Group } from '../../ui/map/clustering';
 import type { MapArea, MapFocus, MapViewport } from '../../ui/map/mapItem';
 import { MapView, type MapHandle, type MapViewProps } from '../../ui/map/MapView';
+import { useAlertAreas } from '../alerts';
 import { useDisasters } from '../disasters';
 import { useDevicePosition, useLastRegion } from '../location';
 import { mapItemMaker } from './describeMarker';
@@ -32,7 +34,7 @@ export interface LiveMapProps extends Pick<MapViewProps, 'inset' | 'still' | 'he
   covered?: number;
   onSelect?: (marker: Marker | null) => void;
   mapRef: RefObject<MapHandle | null>;
-  /** Drawn beside the boxes of the active events. */
+  /** Drawn beside the boxes of the active events and the official alerts. */
   areas?: MapArea[];
 }
 
@@ -53,6 +55,8 @@ export function LiveMap(props: LiveMapProps) {
   const { position, locate } = useDevicePosition();
   const { remember } = useLastRegion();
   const disasters = useDisasters().data;
+  const [viewBox, setViewBox] = useState<Box>();
+  const alertAreas = useAlertAreas(viewBox);
   const [spot, setSpot] = useState<Group>();
   const [legendOpen, setLegendOpen] = useState(false);
 
@@ -68,9 +72,10 @@ export function LiveMap(props: LiveMapProps) {
     );
     return [
       ...(shown ?? []).map(({ id, bbox }) => ({ id, box: bbox, hollow: true })),
+      ...alertAreas,
       ...(extraAreas ?? []),
     ];
-  }, [disasters, filter.eventId, extraAreas]);
+  }, [disasters, filter.eventId, alertAreas, extraAreas]);
 
   const reveal = useEffectEvent(() => {
     if (!selected) return;
@@ -103,6 +108,7 @@ export function LiveMap(props: LiveMapProps) {
         onMove={opening.settle}
         onViewChange={(view) => {
           props.onViewChange(view);
+          setViewBox(view.box);
           if (!opening.isGuess) remember(view);
         }}
         controls={

@@ -1,6 +1,7 @@
 import type { Migration } from '../migration';
 import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
+import { createAlerts } from './alerts';
 import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   geocoding: createAddresses,
   intake: createIntake,
   'text-messages': createTextMessages,
+  alerts: createAlerts,
 };

@@ -1,5 +1,6 @@
 import type { PermissionRows } from '../row';
 import { accountRows } from './accounts';
+import { alertRows } from './alerts';
 import { dashboardRows } from './dashboard';
 import { historyRows } from './history';
 import { importRows } from './imports';
@@ -9,6 +10,7 @@ import { supplyRows } from './supplies';
 
 export const PERMISSION_ROWS: PermissionRows = {
   ...accountRows,
+  ...alertRows,
   ...dashboardRows,
   ...historyRows,
   ...importRows,

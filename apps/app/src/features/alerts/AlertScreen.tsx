@@ -1,0 +1,81 @@
+import type { AlertOutline } from '@relief/domain/alerts/alert';
+import { boxOfPoints } from '@relief/domain/geo/box';
+import { wrapLongitude } from '@relief/domain/geo/point';
+import Siren from 'lucide-react-native/icons/siren';
+import { Fragment, useMemo } from 'react';
+
+import { useNow } from '../../data/useNow';
+import { useT } from '../../i18n/useT';
+import { useNavigator } from '../../navigation/useNavigator';
+import { EmptyState } from '../../ui/EmptyState';
+import { MapView } from '../../ui/map/MapView';
+import { QueryState } from '../../ui/QueryState';
+import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
+import { Screen } from '../../ui/Screen';
+import { Divider } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useDevicePosition } from '../location';
+import { AlertPartView } from './AlertPartView';
+import { lastsAt, toAreas } from './describeAlert';
+import { useAlert } from './queries';
+
+const MAP_HEIGHT = 240;
+
+function AlertMap({ outlines }: { outlines: AlertOutline[] }) {
+  const t = useT();
+  const { position } = useDevicePosition();
+  const areas = useMemo(() => toAreas(outlines), [outlines]);
+  const corners = areas.flatMap(({ outline }) =>
+    outline.map(({ lat, lng }) => ({ lat, lng: wrapLongitude(lng) })),
+  );
+  return (
+    <MapView
+      still
+      height={MAP_HEIGHT}
+      label={t('alerts.mapLabel')}
+      areas={areas}
+      here={position}
+      focus={{ box: boxOfPoints(corners) }}
+    />
+  );
+}
+
+function AlertDetail({ query }: { query: ReturnType<typeof useAlert> }) {
+  const t = useT();
+  const { replace } = useNavigator();
+  const now = useNow();
+  if (!query.data && query.failure?.kind !== 'refused') return <QueryState query={query} />;
+
+  const parts = query.data?.parts.filter(lastsAt(now)) ?? [];
+  if (parts.length === 0) {
+    const action = { label: t('alerts.seeAll'), onPress: () => replace('Alerts') };
+    return <EmptyState icon={Siren} title={t('alerts.ended')} action={action} />;
+  }
+  const outlines = query.data?.outlines ?? [];
+  return (
+    <>
+      {parts.map((part, index) => (
+        <Fragment key={index}>
+          <AlertPartView
+            part={part}
+            map={index === 0 && outlines.length > 0 && <AlertMap outlines={outlines} />}
+          />
+          <Divider />
+        </Fragment>
+      ))}
+      <Text variant="small" muted>
+        {t('alerts.relayed')}
+      </Text>
+    </>
+  );
+}
+
+export default function AlertScreen({ id }: { id: string }) {
+  const t = useT();
+  const query = useAlert(id, { live: true });
+  return (
+    <Screen title={t('alerts.one')} banner={<SavedCopyNotice query={query} />}>
+      <AlertDetail query={query} />
+    </Screen>
+  );
+}

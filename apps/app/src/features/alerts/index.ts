@@ -1,0 +1,1 @@
+export { useAlertAreas } from './useAlertAreas';
