@@ -44,6 +44,7 @@ test('a closed screen asks for sign-in and opens afterwards', async ({ server, o
   const { name } = await server.user('citizen');
   const page = await open('/inbox');
   await press(page, 'Sign in');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
   await server.stop();
   await signIn(page, name);
   await expect(screenOf(page)).toContainText('Sign-in unavailable, try again');

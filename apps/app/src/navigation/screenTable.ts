@@ -210,11 +210,13 @@ export const screenTable: ScreenTable = {
     path: 'sign-in',
     load: () => import('../features/accounts/SignInScreen'),
     entrance: true,
+    preload: true,
   },
   SignUp: {
     path: 'sign-up',
     load: () => import('../features/accounts/SignUpScreen'),
     entrance: true,
+    preload: true,
   },
   Recover: {
     path: 'recover',

@@ -1,5 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsDark } from '../platform/colorScheme';
 import { type Colors, DARK, LIGHT } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -35,7 +36,7 @@ const THEMES = {
 } as const;
 
 export function useTheme(): Theme {
-  return THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return THEMES[useIsDark() ? 'dark' : 'light'];
 }
 
 /** `const useStyles = themedStyles((colors) => ({ … }))`, at the foot of a component's file. */
