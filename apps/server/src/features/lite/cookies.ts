@@ -6,6 +6,7 @@ import { createSecret, hashSecret, isSameSecret } from '../../auth/secrets';
 const SESSION = 'relief_session';
 /** Stands in for the session before sign-in, so that another site cannot sign someone in either. */
 const GUEST = 'relief_guest';
+const LANGUAGE = 'relief_language';
 
 /** `Secure` only over HTTPS, since a shelter laptop serves plain HTTP. The API never reads them. */
 const OPTIONS = { path: '/lite', httpOnly: true, sameSite: 'lax', secure: 'auto' } as const;
@@ -23,6 +24,14 @@ export function keepSession(reply: FastifyReply, token: string, isSharedDevice: 
 
 export function dropSession(reply: FastifyReply): void {
   reply.clearCookie(SESSION, OPTIONS);
+}
+
+export function keptLanguage(request: FastifyRequest): string | undefined {
+  return request.cookies[LANGUAGE];
+}
+
+export function keepLanguage(reply: FastifyReply, code: string): void {
+  reply.setCookie(LANGUAGE, code, { ...OPTIONS, maxAge: KEPT_SECONDS });
 }
 
 function secretOf(request: FastifyRequest): string | undefined {

@@ -3,6 +3,7 @@ import fastifyFormBody from '@fastify/formbody';
 import { Refusal } from '@relief/domain/errors';
 
 import type { Feature } from '../../feature';
+import { followLanguageChoice } from './language-choice';
 import { signInScreen, signOutScreen, signUpScreen } from './pages/accounts';
 import { askScreen } from './pages/ask';
 import { homeScreen } from './pages/home';
@@ -33,6 +34,7 @@ export const lite: Feature = {
     void router.app.register(async (pages) => {
       await pages.register(fastifyCookie);
       await pages.register(fastifyFormBody);
+      followLanguageChoice(pages);
       serveScreens(pages, services, SCREENS);
     });
   },

@@ -3,6 +3,7 @@ import { phoneDigits } from '@relief/domain/phone';
 import { languageFor } from '../../http/language';
 import { postForm } from './controls';
 import { html, type Content, type Html } from './html';
+import { languageLinks } from './language-choice';
 import { notice } from './parts';
 import { PATHS } from './paths';
 import { STYLES } from './styles';
@@ -41,6 +42,7 @@ function footer(visit: Visit): Html {
   const { t, user } = visit;
   const signOut = html`<button class="plain">${t('accounts.signOut')}</button>`;
   return html`<footer>
+    ${languageLinks(visit)}
     <a class="link" href="/">${t('lite.fullApp')}</a>
     ${
       user && [

@@ -17,7 +17,7 @@ export const STYLES = html`<style>
   .brand b{font-size:1.25rem;margin-inline-end:4px}
   nav a,.link,summary{display:inline-block;padding:12px 0;font-weight:600}
   nav a{margin-inline-end:16px}
-  nav a[aria-current]{text-decoration:none;box-shadow:inset 0 -3px}
+  nav a[aria-current]:not([aria-current=false]){text-decoration:none;box-shadow:inset 0 -3px}
   summary{display:list-item;cursor:pointer}
   details{border-bottom:1px solid #dde1e8;padding-bottom:4px}
   .muted,dt{color:#4b5565;font-size:.875rem;font-weight:400}

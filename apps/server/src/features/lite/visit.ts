@@ -1,5 +1,6 @@
 import { Refusal } from '@relief/domain/errors';
 import { createFormat, type Format } from '@relief/domain/messages/format';
+import { formatLocale } from '@relief/domain/messages/languages';
 import type { Translate } from '@relief/domain/messages/translator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -49,7 +50,7 @@ export async function startVisit(
     services,
     user: request.user,
     t,
-    format: createFormat({ locale: languageFor(request).code, t }, services.clock()),
+    format: createFormat({ locale: formatLocale(languageFor(request).code), t }, services.clock()),
     // A form must come back with its text even while the database is away.
     emergencyNumber: await readEmergencyNumber(services.database.read).catch(() => null),
     proof: createFormProof(request, reply),
