@@ -27,14 +27,17 @@ export default function HistoryScreen() {
   const events = [...(disasters.data?.events ?? [])].sort(
     (first, second) => Number(first.active) - Number(second.active),
   );
-  const eventId = chosenId ?? events[0]?.id;
+  const disaster = events.find(({ id }) => id === chosenId) ?? events[0];
+  const eventId = disaster?.id;
   const period = periodOf(firstDay, lastDay);
   const isReversed = Boolean(firstDay && lastDay && lastDay < firstDay);
+  // As it was on the first day, in case the clocks have changed since.
+  const utcOffset = -new Date(firstDay ?? disaster?.startedAt ?? 0).getTimezoneOffset();
   const query = useRouteQuery(
     getHistorySummaryRoute,
     {
       params: { id: eventId ?? '' },
-      query: { ...period, utcOffset: -new Date().getTimezoneOffset() },
+      query: { ...period, utcOffset },
     },
     { enabled: eventId !== undefined && !isReversed, deadline: 2 * MINUTE },
   );
