@@ -1,5 +1,4 @@
 import type { DashboardCounts } from '@relief/domain/dashboard/routes';
-import { areaCenter } from '@relief/domain/geo/area';
 import { REQUEST_STATES } from '@relief/domain/requests/vocabulary';
 
 import type { Services } from '../../services';
@@ -15,14 +14,14 @@ export async function readCounts(
   // The screen asks straight after its own write.
   await feed.catchUp();
   const open = { eventId, states: ['open'] };
-  const { byCategory, byUrgency } = mapIndex.countRequests(open);
+  const { areas, total } = mapIndex.countRequestsByArea(open, AREAS_SHOWN);
   return {
     byState: mapIndex.countRequests({ eventId, states: REQUEST_STATES }).byState,
-    byCategory,
-    byUrgency,
-    byArea: mapIndex.countRequestsByArea(open, AREAS_SHOWN).map(({ area, ...counts }) => ({
+    byCategory: total.byCategory,
+    byUrgency: total.byUrgency,
+    byArea: areas.map(({ area, ...counts }) => ({
       id: area,
-      town: geocoder.nearestTown(areaCenter(area))?.name ?? null,
+      town: geocoder.townOfArea(area),
       count: counts.count,
       headcount: counts.headcount,
       lifeThreatening: counts.byUrgency.life_threatening,

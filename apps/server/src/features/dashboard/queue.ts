@@ -1,5 +1,6 @@
 import type { queueRoute, QueueQuery } from '@relief/domain/dashboard/routes';
-import { areaCenter, areaOf } from '@relief/domain/geo/area';
+import { areaOf } from '@relief/domain/geo/area';
+import { PAGE_SIZE } from '@relief/domain/paging';
 import { parseReference } from '@relief/domain/requests/reference';
 import type { RouteReply } from '@relief/domain/route';
 
@@ -32,11 +33,12 @@ export async function readQueue(
   order: QueueOrder,
   query: QueueQuery,
 ): Promise<RouteReply<typeof queueRoute>> {
-  const matches = order.find(query);
   // A reference read over the radio is found whatever the filters say.
   const named = await findByReference(db, query.search);
-  const found = named ? [named, ...matches.filter(({ id }) => id !== named.id)] : matches;
-  const { rows, more } = slicePage(found, query.page);
+  const pageEnd = (query.page + 1) * PAGE_SIZE;
+  const { leading, count } = order.find(query, pageEnd, named?.id);
+  const total = named ? count + 1 : count;
+  const { rows } = slicePage(named ? [named, ...leading] : leading, query.page);
   const pageIds = rows.map(({ id }) => id);
   const assignments = await latestAssignments(db, pageIds);
 
@@ -45,9 +47,9 @@ export async function readQueue(
     return {
       marker,
       reference: row.reference,
-      town: geocoder.nearestTown(areaCenter(areaOf(marker)))?.name ?? null,
+      town: geocoder.townOfArea(areaOf(marker)),
       assignment: assignments.get(row.id) ?? null,
     };
   });
-  return { entries, total: found.length, more };
+  return { entries, total, more: total > pageEnd };
 }

@@ -1,6 +1,8 @@
+import { areaCenter } from '@relief/domain/geo/area';
 import { boxCenter } from '@relief/domain/geo/box';
 import { distanceKm, roundTo, type Point } from '@relief/domain/geo/point';
 import type { GeocodeMatch, NearestTown } from '@relief/domain/geocoding/routes';
+import { LRUCache } from 'lru-cache';
 
 import type { Queries } from '../../db/engine';
 import { BUNDLED_ADDRESSES } from './addresses/bundled-addresses';
@@ -32,6 +34,8 @@ export interface Geocoder {
   locate(text: string): Promise<Located>;
   /** Null where none is within 100 km. Reads a local file, so it is cheap enough for labels. */
   nearestTown(point: Point): NearestTown | null;
+  /** The name of the town nearest to an area's centre. */
+  townOfArea(areaId: string): string | null;
 }
 
 async function activeEventCentres(db: Queries): Promise<Focus[]> {
@@ -58,6 +62,12 @@ function isRival(other: RankedMatch, best: RankedMatch): boolean {
   );
 }
 
+/** A dashboard names dozens of areas at each read, and mostly the same ones. */
+const areaTowns = new LRUCache<string, { name: string | null }>({
+  max: 10_000,
+  memoMethod: (areaId) => ({ name: townNearest(areaCenter(areaId))?.name ?? null }),
+});
+
 export function createGeocoder(db: Queries): Geocoder {
   const imported = databaseAddressBook(db);
   const books = [imported, memoryAddressBook(BUNDLED_ADDRESSES)];
@@ -74,6 +84,7 @@ export function createGeocoder(db: Queries): Geocoder {
       const isCertain = best.precision === 'address' && !others.some((one) => isRival(one, best));
       return { match: withoutCost(best), isCertain };
     },
+    townOfArea: (areaId) => areaTowns.memo(areaId).name,
     nearestTown(point) {
       const town = townNearest(point);
       if (!town) return null;

@@ -38,15 +38,16 @@ export const supplies: Feature = {
       getSupplyBoardRoute,
       async ({ user, query: { radiusKm, category, ...center } }) => {
         const open = { states: ['open'], category, within: { center, radiusKm } };
-        const areas = mapIndex.countRequestsByArea(open, AREAS_SHOWN).map((counts) => ({
+        const demand = mapIndex.countRequestsByArea(open, AREAS_SHOWN);
+        const areas = demand.areas.map((counts) => ({
           id: counts.area,
           ...areaCenter(counts.area),
-          town: geocoder.nearestTown(areaCenter(counts.area))?.name ?? null,
+          town: geocoder.townOfArea(counts.area),
           count: counts.count,
           headcount: counts.headcount,
           headcountByCategory: counts.headcountByCategory,
         }));
-        const { count, headcount } = mapIndex.countRequests(open);
+        const { count, headcount } = demand.total;
         const inBox = await selectShipments(database.read)
           .where('state', '=', 'planned')
           .where(withinBox(boxAround(center, radiusKm), 'public_lat', 'public_lng'))

@@ -181,7 +181,8 @@ describe('the map index, against a plain scan', () => {
         if (distanceKm(circle.center, marker) > circle.radiusKm) continue;
         people[areaOf(marker)] = (people[areaOf(marker)] ?? 0) + marker.headcount;
       }
-      const areas = index.countRequestsByArea({ eventId: 'storm', within: circle });
+      const { areas, total } = index.countRequestsByArea({ eventId: 'storm', within: circle });
+      expect(total).toEqual(index.countRequests({ eventId: 'storm', within: circle }));
       expect(Object.fromEntries(areas.map((it) => [it.area, it.headcount]))).toEqual(people);
     });
   });

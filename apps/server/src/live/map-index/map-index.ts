@@ -100,14 +100,17 @@ export class MapIndex {
     return this.requests(RequestTally, query).total(regionOf(query.within), this.now()).toCounts();
   }
 
-  /** The areas with the most requests come first. `area` is as from `areaOf`. */
+  /** The areas with the most requests, as from `areaOf`, and the total of all areas. */
   countRequestsByArea(query: RequestQuery = {}, limit = Infinity) {
     const region = regionOf(query.within);
     const cells = this.requests(RequestTally, query).cells(region, this.now(), AREA_LEVEL);
-    return [...cells]
-      .sort(([oneKey, one], [otherKey, other]) => other.count - one.count || oneKey - otherKey)
+    const total = new RequestTally();
+    for (const tally of cells.values()) total.merge(tally);
+    const areas = [...cells]
+      .sort((one, other) => other[1].count - one[1].count || one[0] - other[0])
       .slice(0, limit)
       .map(([, tally]) => ({ area: areaOf(tally.center()), ...tally.toCounts() }));
+    return { areas, total: total.toCounts() };
   }
 
   /** The most urgent first, then the newest. */

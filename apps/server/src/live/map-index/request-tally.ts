@@ -51,7 +51,9 @@ export class RequestTally extends Tally {
 
   override merge(other: this): void {
     super.merge(other);
-    other.counters.forEach((amount, place) => this.raise(place, amount));
+    for (let place = 0; place < NO_COUNTS.length; place++) {
+      this.raise(place, other.counters[place] ?? 0);
+    }
   }
 
   toCounts(): RequestCounts {
