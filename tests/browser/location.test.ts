@@ -4,6 +4,7 @@ import type { TestUser } from '@relief/server/testing/test-users';
 
 import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
 import { button, dragBy, drawnMap } from './support/map';
+import { fillRequest } from './support/request-form';
 
 const addressOf = (page: Page) => page.getByRole('textbox', { name: 'Address', exact: true });
 const pinOf = (page: Page) => page.getByTestId('map-pin');
@@ -69,6 +70,25 @@ test('with no network and no position, the pin is placed by keyboard and the pos
 
   await page.context().setOffline(false);
   await expectStatusAt(citizen, placed, 'behind the old mill');
+});
+
+test('with no network and no position, a request is pinned by hand and waits too', async ({
+  server,
+  open,
+}) => {
+  const citizen = await server.user();
+  const page = await open('/requests/new', { as: citizen, position: null });
+  await fillRequest(page, 'No drinking water since Tuesday.');
+  await page.context().setOffline(true);
+  await addressOf(page).fill('behind the old mill');
+  await pinOf(page).press('ArrowUp');
+  await button(page, /^(Send request|Save and send|Save on this)/).click();
+  await expect(page.getByText('Offline – 1 item waiting')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await citizen.get('/api/me/requests')).body.requests)
+    .toMatchObject([{ address: 'behind the old mill' }]);
 });
 
 test('an exact address is taken, and a town must be confirmed on the map', async ({

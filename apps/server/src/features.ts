@@ -10,6 +10,7 @@ import { config } from './features/config/index';
 import { dashboard } from './features/dashboard/index';
 import { disasters } from './features/disasters/index';
 import { duplicates } from './features/duplicates/index';
+import { family } from './features/family/index';
 import { feedback } from './features/feedback/index';
 import { followUps } from './features/follow-ups/index';
 import { geocoding } from './features/geocoding/index';
@@ -19,6 +20,7 @@ import { inbox } from './features/inbox/index';
 import { intake } from './features/intake/index';
 import { lite } from './features/lite/index';
 import { map } from './features/map/index';
+import { moderation } from './features/moderation/index';
 import { nearby } from './features/nearby/index';
 import { openData } from './features/open-data/index';
 import { places } from './features/places/index';
@@ -59,6 +61,8 @@ export const FEATURES: readonly Feature[] = [
   textMessages,
   imports,
   lite,
+  moderation,
+  family,
   inbox,
 ];
 

@@ -11,6 +11,8 @@ export interface Announcements {
   requestChanged: { before: RequestRow; after: RequestRow; actor: Actor | null };
   /** The status became its author's current one. */
   statusPosted: { status: StatusRow };
+  /** Both users are locked. Whatever joins the two must end. */
+  userBlocked: { blocker: Actor; blockedId: string };
 }
 
 /** A reaction that throws refuses the whole command. */

@@ -41,6 +41,12 @@ export type ScreenParams = {
   Admin: { tab?: string } | undefined;
   StreetMap: undefined;
 
+  Family: { tab?: string } | undefined;
+  SharedStatus: undefined;
+  Report: { type: string; id: string };
+  Reports: { tab?: string } | undefined;
+  Blocked: undefined;
+
   Inbox: undefined;
   Menu: undefined;
   MyPosts: undefined;

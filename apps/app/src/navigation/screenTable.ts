@@ -1,3 +1,4 @@
+import { MODERATORS } from '@relief/domain/moderation/subject';
 import { PLACE_KEEPERS } from '@relief/domain/places/place';
 import { SUPPLIERS } from '@relief/domain/supplies/shipment';
 import Building2 from 'lucide-react-native/icons/building-2';
@@ -6,6 +7,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -18,6 +20,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
 import Siren from 'lucide-react-native/icons/siren';
+import Users from 'lucide-react-native/icons/users';
 
 import type { ScreenTable } from './screenEntry';
 
@@ -106,6 +109,18 @@ export const screenTable: ScreenTable = {
     path: 'alerts/:id',
     load: () => import('../features/alerts/AlertScreen'),
     preload: true,
+  },
+  Family: {
+    path: 'family',
+    load: () => import('../features/family/FamilyScreen'),
+    access: 'signed_in',
+    link: { icon: Users, label: 'family.title' },
+  },
+  Reports: {
+    path: 'reports',
+    load: () => import('../features/moderation/ReportsScreen'),
+    access: MODERATORS,
+    link: { icon: Flag, label: 'reports.title', side: true },
   },
   Events: {
     path: 'events',
@@ -198,6 +213,20 @@ export const screenTable: ScreenTable = {
     load: () => import('../features/tiles/StreetMapScreen'),
     access: ['admin'],
     link: { icon: Route, label: 'tiles.title' },
+  },
+  SharedStatus: {
+    path: 'family/status',
+    load: () => import('../features/family/SharedStatusScreen'),
+  },
+  Report: {
+    path: 'report/:type/:id',
+    load: () => import('../features/moderation/ReportScreen'),
+    access: 'signed_in',
+  },
+  Blocked: {
+    path: 'blocked',
+    load: () => import('../features/moderation/BlockedScreen'),
+    access: 'signed_in',
   },
   Feedback: { path: 'feedback', load: () => import('../features/menu/FeedbackScreen') },
 

@@ -5,10 +5,18 @@ import type { AlertEndingRow, AlertFeedRow, AlertRow } from './rows/alerts';
 import type { AssignmentRow } from './rows/assignments';
 import type { ChangeColumns, MetaRow, TokenRow, UserRow } from './rows/core';
 import type { DisasterRow } from './rows/disasters';
+import type {
+  FollowRow,
+  ListingRow,
+  NameKeyRow,
+  NameSpellingRow,
+  StatusLinkRow,
+} from './rows/family';
 import type { FollowUpRow } from './rows/follow-ups';
 import type { HouseRow, StreetRow, StreetSpellingRow } from './rows/geocoding';
 import type { NotificationRow } from './rows/inbox';
 import type { IntakeEntryRow } from './rows/intake';
+import type { BlockRow, HiddenPostRow, ReportCaseRow, ReportRow } from './rows/moderation';
 import type { PlaceRow } from './rows/places';
 import type {
   ClaimRow,
@@ -57,6 +65,15 @@ export interface Tables {
   houses: HouseRow;
   intake_entries: IntakeEntryRow;
   text_receipts: TextReceiptRow;
+  report_cases: ReportCaseRow;
+  reports: ReportRow;
+  hidden_posts: HiddenPostRow;
+  blocks: BlockRow;
+  listings: ListingRow;
+  name_keys: NameKeyRow;
+  name_spellings: NameSpellingRow;
+  status_links: StatusLinkRow;
+  follows: FollowRow;
   audit_log: AuditRow;
   feedback: FeedbackRow;
 }

@@ -1,5 +1,6 @@
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@relief/domain/errors';
+import { searchPeopleRoute } from '@relief/domain/family/routes';
 import { HOUR, MINUTE, TEXT_LENGTHS } from '@relief/domain/limits';
 import { nameKey } from '@relief/domain/text';
 import { getTileFileRoute } from '@relief/domain/tiles/routes';
@@ -17,6 +18,8 @@ export const RATE_LIMITS = {
   /** Three outboxes of 200. */
   writesByAccount: { max: 600, timeWindow: 5 * MINUTE },
   readsByAccount: { max: 1200, timeWindow: MINUTE },
+  /** Ample for a family, and far too few to collect the list of names. */
+  nameSearchesByAccount: { max: 200, timeWindow: HOUR },
   writesByAddress: { max: 3000, timeWindow: 5 * MINUTE },
   readsByAddress: { max: 60_000, timeWindow: MINUTE },
   signUpsByAddress: { max: 1500, timeWindow: HOUR },
@@ -42,6 +45,7 @@ const SIGN_UP_PATHS = /^\/api\/accounts$|\/sign-up$/;
 function limitsFor(request: FastifyRequest): LimitName[] {
   const { method, body, user } = request;
   if (method === 'GET' || method === 'HEAD') return [user ? 'readsByAccount' : 'readsByAddress'];
+  if (routeName(request) === searchPeopleRoute.path) return ['nameSearchesByAccount'];
   if (SIGN_UP_PATHS.test(routeName(request))) return ['signUpsByAddress'];
   if (!passwordForm.safeParse(body).success) return [user ? 'writesByAccount' : 'writesByAddress'];
   return ['wrongPasswordsByName', user ? 'writesByAccount' : 'wrongPasswordsByAddress'];

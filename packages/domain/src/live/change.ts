@@ -50,6 +50,8 @@ export const signalSchema = z.object({
     'duplicate',
     'shipment',
     'alert',
+    'report',
+    'follow',
   ]),
   id: z.string(),
   /** An assignment's or offer's state, or a notification's kind. */

@@ -32,6 +32,11 @@ function destinationOf({ kind, subjectId: id }: Notification): Destination {
     case 'message':
     case 'offer_admitted':
       return ['Messages', { id }];
+    case 'status_hidden':
+    case 'status_unhidden':
+      return ['Status', { id }];
+    case 'followed_status':
+      return ['Family', { tab: 'find' }];
     case 'account_approved':
       return ['Profile'];
     default:

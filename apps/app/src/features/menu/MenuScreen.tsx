@@ -1,5 +1,6 @@
 import { actingType } from '@relief/domain/accounts/roles';
 import type { User } from '@relief/domain/accounts/user';
+import Ban from 'lucide-react-native/icons/ban';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
@@ -59,6 +60,7 @@ export default function MenuScreen() {
       )}
       {user && (
         <Section title={t('menu.account')} inset>
+          <ListRow icon={Ban} title={t('blocks.title')} chevron onPress={() => open('Blocked')} />
           <ListRow icon={LogOut} title={t('accounts.signOut')} onPress={signOut} />
           <ListRow
             icon={Trash}

@@ -12,9 +12,10 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { useLingering } from '../../ui/useLingering';
+import { ReportIcon } from '../moderation';
 
 export function MessageBubble({
-  message: { sender, mine, body, writtenAt },
+  message: { id, sender, mine, body, writtenAt },
 }: {
   message: Message;
 }) {
@@ -26,11 +27,14 @@ export function MessageBubble({
     : joinFacts(personName(sender, t), t(`userType.${sender.userType}`));
   return (
     <View style={[styles.entry, mine && styles.own]}>
-      <View style={[styles.bubble, mine && styles.sent]}>
-        <Text selectable color={mine ? 'onPrimary' : 'text'}>
-          {body}
-        </Text>
-      </View>
+      <Row gap="none" style={styles.line}>
+        <View style={[styles.bubble, mine && styles.sent]}>
+          <Text selectable color={mine ? 'onPrimary' : 'text'}>
+            {body}
+          </Text>
+        </View>
+        {!mine && <ReportIcon subject={{ type: 'message', id }} person={sender} />}
+      </Row>
       <Text variant="small" muted>
         {joinFacts(who, format.ago(writtenAt))}
       </Text>
@@ -75,7 +79,9 @@ export function UnsentBubble({ item: { id, input, refusal } }: { item: OutboxIte
 const useStyles = themedStyles((colors) => ({
   entry: { maxWidth: '86%', alignSelf: 'flex-start', alignItems: 'flex-start', gap: 2 },
   own: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  line: { maxWidth: '100%' },
   bubble: {
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -14,6 +14,7 @@ import { joinFacts } from '../../ui/joinFacts';
 import { personName } from '../../ui/personName';
 import { Row, Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ReportLink } from '../moderation';
 
 /** Every offer for the request's owner; for anyone else, their own. */
 export function useOffers({ id }: HelpRequest): Offer[] {
@@ -93,6 +94,7 @@ function OfferCard({ offer: { id, helper, note, state } }: { offer: Offer }) {
           />
         )}
       </ButtonRow>
+      <ReportLink subject={{ type: 'offer', id }} person={helper} />
     </Card>
   );
 }

@@ -28,6 +28,7 @@ import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ReportLink, VerifyButton } from '../moderation';
 import { describeEquipment } from './describeEquipment';
 import { SendRequest } from './SendRequest';
 
@@ -66,6 +67,9 @@ function ResponderDetail({ id, ...frame }: Embedding & { id: string }) {
         <QueryState query={query} />
       )}
       {responder && user && user.id !== id && <SendRequest key={id} responder={responder} />}
+      {responder && user?.id !== id && (
+        <ReportLink subject={{ type: 'responder', id }} person={responder} />
+      )}
     </DetailFrame>
   );
 }
@@ -95,6 +99,7 @@ function ResponderFacts({ responder, showsMap }: { responder: Responder; showsMa
           text={t(verified ? 'requests.volunteerVerified' : 'requests.volunteerUnverified')}
         />
         {equipment ? <Fact icon={Toolbox} text={equipment} /> : null}
+        <VerifyButton responder={responder} />
       </Card>
       {status !== 'offline' && isStale(Date.parse(updatedAt), now) && (
         <Notice tone="warning" message={t('responders.stale', { ago })} />

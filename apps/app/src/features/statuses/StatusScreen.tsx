@@ -26,6 +26,7 @@ import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { HidePostButton, ReportLink } from '../moderation';
 
 const WATCHED_RADIUS_KM = 1;
 
@@ -40,6 +41,7 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
   const navigator = useNavigator();
   const query = useRouteQuery(getStatusRoute, { params: { id } }, { persist: true });
   const status = query.data;
+  const post = { type: 'status', id } as const;
   useChanges(
     status?.current ? ALL_MAPS_CHANNEL : null,
     (changes) => changes.some((change) => change.id === id) && void query.refetch(),
@@ -62,6 +64,8 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
         <QueryState query={query} />
       )}
       {children}
+      {status && !status.mine && <ReportLink subject={post} person={status.author} />}
+      {status && <HidePostButton quiet post={post} hidden={status.hidden} />}
     </DetailFrame>
   );
 }

@@ -6,11 +6,13 @@ import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
 import { createDuplicates } from './duplicates';
+import { createFamily } from './family';
 import { createFollowUps } from './follow-ups';
 import { createAddresses } from './geocoding';
 import { indexHistory } from './history';
 import { createInbox } from './inbox';
 import { createIntake } from './intake';
+import { createModeration } from './moderation';
 import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
@@ -40,4 +42,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   intake: createIntake,
   'text-messages': createTextMessages,
   alerts: createAlerts,
+  moderation: createModeration,
+  family: createFamily,
 };

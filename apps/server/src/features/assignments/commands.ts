@@ -5,6 +5,7 @@ import { DISTANCES_KM, PERIODS } from '@relief/domain/limits';
 import { COORDINATORS_CHANNEL, userChannel } from '@relief/domain/live/channels';
 
 import { lockActor, lockUser, type Actor } from '../../auth/actor';
+import { keptApartFrom } from '../../auth/blocks';
 import type { Queries } from '../../db/engine';
 import { repeatOf } from '../../db/repeat';
 import type { AssignmentRow } from '../../db/rows/assignments';
@@ -53,7 +54,8 @@ export async function endAssignment(
 async function requireInReach(tx: Transaction, actor: Actor, request: RequestRow, id: string) {
   const { status, lat, lng } = await viewResponder(tx.db, id, actor);
   if (id === request.user_id) throw new Refusal('own_request');
-  if (status !== 'available' || lat === null || lng === null) {
+  const isBlocked = (await keptApartFrom(tx.db, request.user_id, [id])).has(id);
+  if (isBlocked || status !== 'available' || lat === null || lng === null) {
     throw new Refusal('responder_unavailable');
   }
   const limit = DISTANCES_KM.assignment;

@@ -24,9 +24,14 @@ export const expireAssignments: Timer = async ({ database, clock }) => {
   return due.length > 0;
 };
 
-async function withdrawFrom(tx: Transaction, responderId: string): Promise<void> {
-  const pending = await selectPending(tx.db).where('responder_id', '=', responderId).execute();
-  await endAll(tx, pending, 'withdrawn');
+/** All of a responder's assignments, or only those to one owner's requests. */
+async function withdrawFrom(tx: Transaction, responderId: string, ownerId?: string): Promise<void> {
+  let pending = selectPending(tx.db).where('responder_id', '=', responderId);
+  if (ownerId) {
+    const owned = tx.db.selectFrom('requests').select('id').where('user_id', '=', ownerId);
+    pending = pending.where('request_id', 'in', owned);
+  }
+  await endAll(tx, await pending.execute(), 'withdrawn');
 }
 
 /** A pending assignment ends when its request or its responder is no longer there for it. */
@@ -42,6 +47,10 @@ export const assignmentReactions: Reactions<Transaction> = {
   },
   async accountChanged(tx, { after }) {
     if (after.suspended || !hasRole(toActor(after), 'responder')) await withdrawFrom(tx, after.id);
+  },
+  async userBlocked(tx, { blocker, blockedId }) {
+    await withdrawFrom(tx, blockedId, blocker.id);
+    await withdrawFrom(tx, blocker.id, blockedId);
   },
   accountDeleted: (tx, { user }) => withdrawFrom(tx, user.id),
 };

@@ -7,6 +7,7 @@ import { HELD_STATES } from '@relief/domain/requests/vocabulary';
 import { isStale } from '@relief/domain/responders/responder';
 
 import type { Actor } from '../../auth/actor';
+import { keptApartFrom } from '../../auth/blocks';
 import type { Queries } from '../../db/engine';
 import type { Services } from '../../services';
 import { needsOf, readRequests } from '../requests/index';
@@ -69,9 +70,10 @@ export async function suggestResponders(
 
   const jobs = requests.map((request) => ({ ...request, needs: needsOf(request) }));
   const passed = await whoPassed(db, requestIds);
+  const blocked = await Promise.all(requests.map((row) => keptApartFrom(db, row.user_id, nearIds)));
   const candidates = (await readAvailable(db, nearIds)).flatMap((row) => {
     const { lat, lng } = row;
-    if (lat === null || lng === null) return [];
+    if (lat === null || lng === null || blocked.some((ids) => ids.has(row.user_id))) return [];
     const responder = presentResponder(row, row, coordinator);
     return {
       responder,

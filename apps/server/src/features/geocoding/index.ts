@@ -4,6 +4,7 @@ import type { Feature } from '../../feature';
 
 export { addressPreparer, saveAddresses, type AddressEntry } from './addresses/save-addresses';
 export { createGeocoder, type Geocoder } from './geocoder';
+export { isOneTypoApart, withLetterDropped } from './language/typos';
 
 export const geocoding: Feature = {
   routes(router, { geocoder }) {

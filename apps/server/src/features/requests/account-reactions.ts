@@ -10,6 +10,7 @@ import type { Announcements } from '../../reactions';
 import { changeRequest, type RequestPatch } from './change';
 import { selectHeldRequests } from './claim';
 import { isTakenCall } from './rows';
+import { releaseRequest } from './steps';
 
 function erased(row: RequestRow): RequestPatch {
   const { lat, lng } = coarsePoint(row);
@@ -80,4 +81,23 @@ export async function reopenClaims(tx: Transaction, change: Announcements['accou
   if (after.suspended && !before.suspended) {
     await reopen(tx, await tx.lock(selectUnconfirmedFulfilments(tx, after.id)).execute(), actor);
   }
+}
+
+/** Owners who are waiting for this responder learn at once whether they are verified. */
+export async function showVerification(tx: Transaction, change: Announcements['accountChanged']) {
+  const { before, after, actor } = change;
+  if (before.verified === after.verified) return;
+  for (const row of await tx.lock(selectHeldRequests(tx.db, after.id)).execute()) {
+    await changeRequest(tx, row, { actor, patch: {} });
+  }
+}
+
+/** It is an ordinary release by the one who blocks, so the other learns nothing more from it. */
+export async function releaseClaimsBetween(tx: Transaction, block: Announcements['userBlocked']) {
+  const { blocker, blockedId } = block;
+  const held = [
+    ...(await selectHeldRequests(tx.db, blockedId).where('user_id', '=', blocker.id).execute()),
+    ...(await selectHeldRequests(tx.db, blocker.id).where('user_id', '=', blockedId).execute()),
+  ];
+  for (const { id } of held) await releaseRequest(tx, blocker, id, {});
 }

@@ -5,6 +5,7 @@ import { CAPS, DAY, HOUR } from '@relief/domain/limits';
 import { HELD_STATES } from '@relief/domain/requests/vocabulary';
 
 import { lockActor, toActor, type Actor } from '../../auth/actor';
+import { requireNoBlock } from '../../auth/blocks';
 import type { Queries } from '../../db/engine';
 import type { RequestRow } from '../../db/rows/requests';
 import type { Transaction } from '../../db/transaction';
@@ -53,6 +54,7 @@ export async function claimRequest(
   // The winner asks again when the reply was lost.
   if (standingOf(row, actor).activeResponder) return row;
   requireAction('claim', row, actor);
+  await requireNoBlock(tx.db, actor.id, row.user_id, 'wrong_state');
 
   const claimId = randomUUID();
   if (!assignedBy) {

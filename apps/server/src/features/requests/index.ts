@@ -1,5 +1,10 @@
 import type { Feature } from '../../feature';
-import { eraseRequests, reopenClaims } from './account-reactions';
+import {
+  eraseRequests,
+  releaseClaimsBetween,
+  reopenClaims,
+  showVerification,
+} from './account-reactions';
 import { requestMarkers } from './markers';
 import { registerRequestReads, registerRequestWrites } from './routes';
 import { fireRequestTimers } from './timers';
@@ -36,6 +41,13 @@ export const requests: Feature = {
     registerRequestReads(router, services);
   },
   timers: [fireRequestTimers],
-  reactions: { accountDeleted: eraseRequests, accountChanged: reopenClaims },
+  reactions: {
+    accountDeleted: eraseRequests,
+    async accountChanged(tx, change) {
+      await reopenClaims(tx, change);
+      await showVerification(tx, change);
+    },
+    userBlocked: releaseClaimsBetween,
+  },
   markers: requestMarkers,
 };

@@ -11,10 +11,12 @@ import {
 import { People } from '../../auth/people';
 import type { Feature } from '../../feature';
 import { lockRequest } from '../requests/index';
+import { endOffersBetween } from './blocking';
 import { addMember, readableAfter } from './members';
 import { presentMessage, readThread, sendMessage } from './messages';
 import { answerOffer, listOffers, offerHelp, presentOffer, sendToResponder } from './offers';
 
+export { readableAfter } from './members';
 export { readThread, sendMessage } from './messages';
 export { offerHelp } from './offers';
 
@@ -60,6 +62,7 @@ export const threads: Feature = {
   },
 
   reactions: {
+    userBlocked: endOffersBetween,
     async accountDeleted({ db }, { user }) {
       await db.updateTable('messages').set({ body: '' }).where('sender_id', '=', user.id).execute();
       await db.deleteFrom('offers').where('helper_id', '=', user.id).execute();

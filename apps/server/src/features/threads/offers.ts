@@ -3,6 +3,7 @@ import { userChannel } from '@relief/domain/live/channels';
 import type { Offer } from '@relief/domain/threads/routes';
 
 import { lockActor, type Actor } from '../../auth/actor';
+import { requireNoBlock } from '../../auth/blocks';
 import { People } from '../../auth/people';
 import { toIso } from '../../clock';
 import type { Queries } from '../../db/engine';
@@ -47,6 +48,7 @@ export async function offerHelp(
     .executeTakeFirst();
   if (earlier) return repeatOf(earlier, earlier.helper_id, actor.id);
   requireAction('offer_help', request, actor);
+  await requireNoBlock(tx.db, actor.id, request.user_id, 'wrong_state');
 
   const row: OfferRow = {
     id,
@@ -74,18 +76,28 @@ export async function answerOffer(
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   const request = await lockRequest(tx, offer.request_id);
   if (request.user_id !== actor.id) throw new Refusal('forbidden');
-  if (offer.state === state) return offer;
+  if (state === 'admitted') await requireNoBlock(tx.db, actor.id, offer.helper_id, 'wrong_state');
+  return setOfferState(tx, offer, request, state);
+}
 
-  await tx.db.updateTable('offers').set({ state }).where('id', '=', offerId).execute();
+export async function setOfferState(
+  tx: Transaction,
+  offer: OfferRow,
+  request: { id: string; reference: string },
+  state: 'admitted' | 'blocked',
+): Promise<OfferRow> {
+  if (offer.state === state) return offer;
+  const { id } = offer;
+  await tx.db.updateTable('offers').set({ state }).where('id', '=', id).execute();
   if (state === 'admitted') {
     await addMember(tx, request.id, offer.helper_id, 'helper');
-    const signal = { type: 'offer', id: offerId, state, requestId: request.id } as const;
+    const signal = { type: 'offer', id, state, requestId: request.id } as const;
     tx.publish.signal(userChannel(offer.helper_id), signal, 2);
     await notify(tx, offer.helper_id, 'offer_admitted', request);
   } else if (offer.state === 'admitted') {
     await removeHelper(tx, request.id, offer.helper_id);
     // A helper is not told of a block: to them the offer is unanswered again.
-    const signal = { type: 'offer', id: offerId, state: 'pending', requestId: request.id } as const;
+    const signal = { type: 'offer', id, state: 'pending', requestId: request.id } as const;
     tx.publish.signal(userChannel(offer.helper_id), signal, 3);
   }
   return { ...offer, state };
@@ -116,6 +128,7 @@ export async function sendToResponder(
   if (responderId === actor.id) throw new Refusal('own_request');
   const { status } = await viewResponder(tx.db, responderId, actor);
   if (status === 'offline') throw new Refusal('responder_unavailable');
+  await requireNoBlock(tx.db, actor.id, responderId, 'responder_unavailable');
 
   const kind = 'request_sent_to_you';
   const sentBefore = await tx.db

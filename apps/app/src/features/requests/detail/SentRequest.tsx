@@ -18,6 +18,7 @@ import { type QueuedStep, withWaitingSteps } from '../waitingSteps';
 import { ActionButtons, MoreActions } from './ActionButtons';
 import { CancelDialog } from './CancelDialog';
 import { History } from './History';
+import { Moderation } from './Moderation';
 import { OutcomeCard } from './OutcomeCard';
 import { PhoneContact } from './PhoneContact';
 import { PhonePrivacy } from './PhonePrivacy';
@@ -121,6 +122,7 @@ export function SentRequest({
         />
       ) : null}
       <MoreActions plan={plan} actions={actions} />
+      <Moderation request={received} />
       <OfferDialog
         requestId={id}
         visible={actions.dialog === 'offer_help'}

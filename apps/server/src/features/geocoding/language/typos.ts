@@ -10,21 +10,26 @@ function digitsOf(text: string): string {
 }
 
 /** One letter added, left out, replaced or swapped. 23rd Street is never a typo of 24th Street. */
-export function isOneTypoApart(typed: string, known: string): boolean {
+export function isOneTypoApart(
+  typed: string,
+  known: string,
+  shortest = SHORTEST_MISTYPED_NAME,
+): boolean {
   return (
     Math.abs(typed.length - known.length) <= 1 &&
-    Math.max(typed.length, known.length) >= SHORTEST_MISTYPED_NAME &&
+    Math.max(typed.length, known.length) >= shortest &&
     digitsOf(typed) === digitsOf(known) &&
     editDistance(typed, known).steps === 1
   );
 }
 
 /** The key, and the key without each of its letters. Keys one typo apart share one of these. */
-export function withLetterDropped(key: string): string[] {
-  if (key.length < SHORTEST_MISTYPED_NAME) return [key];
-  const dropped = key
-    .split('')
-    .flatMap((letter, at) => (/\d/.test(letter) ? [] : key.slice(0, at) + key.slice(at + 1)));
+export function withLetterDropped(key: string, shortest = SHORTEST_MISTYPED_NAME): string[] {
+  if (key.length < shortest) return [key];
+  const dropped = Array.from(
+    key.matchAll(/\D/gu),
+    ({ 0: letter, index }) => key.slice(0, index) + key.slice(index + letter.length),
+  );
   return [key, ...dropped];
 }
 

@@ -2,9 +2,11 @@ import type { PermissionRows } from '../row';
 import { accountRows } from './accounts';
 import { alertRows } from './alerts';
 import { dashboardRows } from './dashboard';
+import { familyRows } from './family';
 import { historyRows } from './history';
 import { importRows } from './imports';
 import { mapRows } from './map';
+import { moderationRows } from './moderation';
 import { requestRows } from './requests';
 import { supplyRows } from './supplies';
 
@@ -14,7 +16,9 @@ export const PERMISSION_ROWS: PermissionRows = {
   ...dashboardRows,
   ...historyRows,
   ...importRows,
+  ...familyRows,
   ...mapRows,
+  ...moderationRows,
   ...requestRows,
   ...supplyRows,
 };
