@@ -1,4 +1,3 @@
-import type { IntakeEntry } from '@relief/domain/intake/routes';
 import { CAPS } from '@relief/domain/limits';
 import { CATEGORIES, URGENCIES } from '@relief/domain/requests/vocabulary';
 import { useController } from 'react-hook-form';
@@ -16,9 +15,10 @@ import { Screen } from '../../ui/Screen';
 import { LocationField } from '../location';
 import { EntrySummary } from './EntrySummary';
 import { useEntryForm } from './useEntryForm';
+import { useLatestEntry, type ChosenEntry } from './useIntakeQueue';
 
 interface EntryPaneProps {
-  entry: IntakeEntry;
+  entry: ChosenEntry;
   /** Also called once the entry is placed or dismissed. */
   onClose: () => void;
   /** It takes the list's place, with a back arrow, and does not stand beside it. */
@@ -29,6 +29,7 @@ interface EntryPaneProps {
 export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
   const t = useT();
   const format = useFormat();
+  const latest = useLatestEntry(entry);
   const { control, failure, ...form } = useEntryForm(entry, onClose);
   const {
     field: { ref: locationRef, value: location, onChange: setLocation },
@@ -41,7 +42,11 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
   return (
     <Frame
       title={requestTitle(entry, t)}
-      subtitle={joinFacts(t(`intake.source.${entry.source}`), entry.reference, format.ago(entry.writtenAt))}
+      subtitle={joinFacts(
+        t(`intake.source.${entry.source}`),
+        entry.reference,
+        format.ago(entry.writtenAt),
+      )}
       {...(inPlaceOf ? { onBack: onClose } : { onClose })}
       footer={
         <>
@@ -63,7 +68,7 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
         </>
       }
     >
-      <EntrySummary entry={entry} />
+      <EntrySummary entry={latest} />
       <LocationField
         forSomeoneElse
         ref={locationRef}

@@ -13,11 +13,11 @@ import { Notice } from '../../ui/Notice';
 import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { RequestRow } from '../../ui/RequestRow';
-import { useIntakeQueue } from './useIntakeQueue';
+import { useIntakeQueue, type ChosenEntry } from './useIntakeQueue';
 
 interface IntakeListProps {
   selectedId?: string;
-  onSelect: (entry: IntakeEntry) => void;
+  onSelect: (entry: ChosenEntry) => void;
 }
 
 function excerptOf({ reference, name, address, texts }: IntakeEntry, t: Translate): string {
@@ -57,7 +57,7 @@ export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
           note={excerptOf(entry, t)}
           detail={format.age(entry.writtenAt)}
           selected={entry.id === selectedId}
-          onPress={() => onSelect(entry)}
+          onPress={() => onSelect({ ...entry, page })}
         />
       ))}
       <Pager paging={{ page, more, turnTo: setPage }} />

@@ -1,4 +1,3 @@
-import type { IntakeEntry } from '@relief/domain/intake/routes';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
 
@@ -9,14 +8,14 @@ import { SplitView } from '../../ui/SplitView';
 import { useIsWide } from '../../ui/useIsWide';
 import { EntryPane } from './EntryPane';
 import { IntakeList } from './IntakeList';
-import { useIntakeQueue } from './useIntakeQueue';
+import { useIntakeQueue, type ChosenEntry } from './useIntakeQueue';
 
 export default function NeedsLocationScreen() {
   const t = useT();
   const isWide = useIsWide();
   const total = useIntakeQueue().data?.total;
   // The entry itself is kept, so that a half-filled form outlives changes to the queue.
-  const [entry, setEntry] = useState<IntakeEntry>();
+  const [entry, setEntry] = useState<ChosenEntry>();
   const close = () => setEntry(undefined);
 
   const list = (

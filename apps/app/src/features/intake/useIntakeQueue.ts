@@ -1,4 +1,4 @@
-import { listIntakeRoute } from '@relief/domain/intake/routes';
+import { listIntakeRoute, type IntakeEntry } from '@relief/domain/intake/routes';
 import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
 
 import { useRouteQuery } from '../../data/useRouteQuery';
@@ -13,4 +13,12 @@ export function useIntakeQueue(page = 0) {
       live: { channel: COORDINATORS_CHANNEL, when: ({ type }) => type === 'intake' },
     },
   );
+}
+
+/** An entry as it was when it was chosen, and the page of the queue that it was on. */
+export type ChosenEntry = IntakeEntry & { page: number };
+
+/** With the texts that have come since. */
+export function useLatestEntry(chosen: ChosenEntry): IntakeEntry {
+  return useIntakeQueue(chosen.page).data?.entries.find(({ id }) => id === chosen.id) ?? chosen;
 }

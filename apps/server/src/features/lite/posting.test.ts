@@ -36,14 +36,20 @@ test('a town is used only once the person chooses it, and the typed address is k
   const asked = await form.submit('Send request', need);
   const [radio, match] = /name="match" value="([^"]+)"[^>]*>/.exec(asked.markup);
   expect(radio).not.toContain('checked');
-  await asked.submit('Send request', need);
+  expect((await asked.submit('Send request', need)).markup).toContain('This is required.');
   await asked.submit('Send request', { ...need, match, address: 'the old mill, Boone NC' });
   const unknown = await asked.submit('Send request', { ...need, match, address: 'zzqx qqzx' });
   expect(unknown.markup).toContain('That place was not found');
   expect(await stored()).toEqual([]);
 
   await asked.submit('Send request', { ...need, match });
-  expect(await stored()).toMatchObject([{ address: need.address, lat: expect.closeTo(35.6, 0), privateDetails: expect.stringContaining('not exact') }]);
+  expect(await stored()).toMatchObject([
+    {
+      address: need.address,
+      lat: expect.closeTo(35.6, 0),
+      privateDetails: expect.stringContaining('not exact'),
+    },
+  ]);
 });
 
 test('the emergency notice and a public phone number are raised before anything is posted', async () => {
@@ -56,7 +62,12 @@ test('the emergency notice and a public phone number are raised before anything 
 
   await asked.submit('I understand, post it', { ...need, removePhone: 'removePhone' });
   expect(await stored()).toMatchObject([
-    { lat: 9.98, lng: 76.28, description: 'Trapped by water, ring', privateDetails: '217 555 0142' },
+    {
+      lat: 9.98,
+      lng: 76.28,
+      description: 'Trapped by water, ring',
+      privateDetails: '217 555 0142',
+    },
   ]);
 });
 

@@ -33,6 +33,7 @@ export async function review(visit: Visit, draft: Draft): Promise<Review> {
     return { place, removedPhone: removesPhone ? phone : undefined };
   }
 
+  if (!place && typed.reviewed === draft.address) problems.set('match', t('invalid.required'));
   const isUnknown = !place && matches.length === 0;
   if (isUnknown) {
     problems.set('address', t('lite.placeNotFound'));
@@ -42,7 +43,7 @@ export async function review(visit: Visit, draft: Draft): Promise<Review> {
     questions: html`<div class="card">
       <h2>${t('lite.review')}</h2>
       ${isUnknown && html`<p class="error"><a href="#address">${t('lite.placeNotFound')}</a></p>`}
-      ${placeChoice(visit, matches)}
+      ${placeChoice(visit, matches)} ${hidden('reviewed', draft.address)}
       ${
         phone && [
           html`<p>${t('requests.phoneFound', { phone })}</p>`,

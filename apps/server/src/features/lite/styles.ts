@@ -38,12 +38,12 @@ export const STYLES = html`<style>
   .high{background:#7b2d9e}
   .life_threatening{background:#b3121d}
   .field,fieldset{margin:16px 0;padding:0;border:0;min-width:0}
-  .field label,legend{display:block;padding:0;font-weight:600}
+  .field label,legend{display:block;padding:0 0 2px;font-weight:600}
   .field p,fieldset p{margin:0 0 4px}
   .field input,textarea{width:100%;min-height:48px;padding:10px 12px;border:1px solid #7b8494;border-radius:12px;background:#fff;color:inherit;font:inherit}
   .field [aria-invalid]{border:2px solid #b3121d}
   .choices{display:flex;flex-wrap:wrap;margin:0 -4px}
-  .choice{display:flex;align-items:center;flex:1 1 9em;margin:4px;min-height:48px;padding:8px 10px;border:1px solid #7b8494;border-radius:12px}
+  .choice{display:flex;align-items:center;flex:1 1 8.5em;margin:4px;min-height:48px;padding:8px 10px;border:1px solid #7b8494;border-radius:12px}
   .wide .choice{flex-basis:100%}
   .choice input{flex:none;width:20px;height:20px;margin:0;margin-inline-end:8px;accent-color:#14181f}
   .choice .muted{display:block}
