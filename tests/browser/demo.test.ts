@@ -1,5 +1,4 @@
-import { buildDemoServer } from '@relief/server/demo/demo';
-
+import { startDemo } from './support/demo';
 import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
 
 const WORKPLACES = {
@@ -16,9 +15,7 @@ test("the demo is labelled throughout, and one tap opens a role's own screen", a
   server,
   open,
 }) => {
-  await server.stop();
-  const { app } = await buildDemoServer(server.settings);
-  await app.listen({ host: '127.0.0.1', port: Number(new URL(server.url).port) });
+  const app = await startDemo(server);
   const page = await open('/', { size: 'desktop', position: null });
   const label = page.getByText('Demo: every person and request here is made up');
   await expect(label).toBeVisible();

@@ -23,12 +23,15 @@ export function AppFrame({ sideBar, children }: { sideBar: ReactNode; children: 
       <View style={styles.content}>
         <View role="banner">
           {useConfig()?.demo && <DemoLabel />}
-          <OfflineBanner />
-          <ErrorBoundary fallback={null}>
-            <Suspense>
-              <AlertBanner />
-            </Suspense>
-          </ErrorBoundary>
+          {/* A live region is read out only if it was there before its text. */}
+          <View aria-live="polite">
+            <OfflineBanner />
+            <ErrorBoundary fallback={null}>
+              <Suspense>
+                <AlertBanner />
+              </Suspense>
+            </ErrorBoundary>
+          </View>
         </View>
         {children}
       </View>
@@ -42,7 +45,7 @@ function DemoLabel() {
   return (
     <Row gap="xs" style={styles.demo}>
       <Icon icon={FlaskConical} size={14} color="info" />
-      <Text variant="caption" color="info">
+      <Text variant="caption" color="info" maxFontSizeMultiplier={1.3}>
         {t('nav.demo')}
       </Text>
     </Row>

@@ -32,7 +32,9 @@ export function DateTimeInput({ label, mode, value, onChange, scheme, color }: D
         background: 'none',
         color,
         colorScheme: scheme,
-        font: '16px system-ui, sans-serif',
+        font: '1rem system-ui, sans-serif',
+        // The field's box draws the focus ring.
+        outline: 'none',
       }}
     />
   );

@@ -7,10 +7,13 @@ const STYLE = { flex: 1, flexDirection: 'column', minHeight: 0, outline: 'none' 
 /** Does for a screen what loading a page would: hides the last one, takes the focus, names the tab. */
 export function Page({ isFocused, appName, children }: PageProps) {
   const ref = useRef<HTMLElement>(null);
+  const lastControl = useRef<HTMLElement>(null);
 
   useEffect(() => {
     const page = ref.current;
     if (!isFocused || !page) return undefined;
+    // On the way back, a keyboard carries on from the row or button that led away.
+    lastControl.current?.focus({ preventScroll: true });
     if (!page.contains(document.activeElement)) page.focus({ preventScroll: true });
 
     const nameTab = () => {
@@ -25,7 +28,14 @@ export function Page({ isFocused, appName, children }: PageProps) {
   }, [isFocused, appName]);
 
   return (
-    <main ref={ref} tabIndex={-1} style={{ ...STYLE, display: isFocused ? 'flex' : 'none' }}>
+    <main
+      ref={ref}
+      tabIndex={-1}
+      onFocus={({ target }) => {
+        lastControl.current = target.matches('[role=button]') ? target : null;
+      }}
+      style={{ ...STYLE, display: isFocused ? 'flex' : 'none' }}
+    >
       {children}
     </main>
   );

@@ -7,9 +7,15 @@ const Toaster = lazy(async () => {
   return { default: web.Toaster };
 });
 
-const BELOW_HEADER = { top: 68 };
+/** Over the screen's title and clear of its Back button, where it hides least. */
+const OVER_TITLE = { top: 6, left: 48, right: 48 };
 /** Taps go through a toast to whatever it covers. */
-const TOAST_STYLE = { pointerEvents: 'none', fontSize: 16, borderRadius: 12 } as const;
+const TOAST_STYLE = {
+  pointerEvents: 'none',
+  fontSize: '0.875rem',
+  padding: '11px 14px',
+  borderRadius: 12,
+} as const;
 
 export function ToastHost() {
   return (
@@ -19,8 +25,9 @@ export function ToastHost() {
           position="top-center"
           theme="system"
           invert
-          offset={BELOW_HEADER}
-          mobileOffset={BELOW_HEADER}
+          visibleToasts={1}
+          offset={OVER_TITLE}
+          mobileOffset={OVER_TITLE}
           toastOptions={{ style: TOAST_STYLE }}
         />
       </Suspense>

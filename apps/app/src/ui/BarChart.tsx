@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
+import { useIsCramped } from './useTextScale';
 
 export interface ChartDatum {
   label: string;
@@ -22,19 +23,20 @@ export interface ChartProps {
 export function BarChart({ label, data, formatValue }: ChartProps) {
   const styles = useStyles();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const largest = Math.max(1, ...data.map(({ value }) => value));
   return (
     <View role="list" aria-label={label} style={styles.chart}>
       {data.map(({ label: name, value, fill }, index) => (
-        <View key={index} role="listitem" accessible style={styles.row}>
-          <Text variant="small" style={styles.name}>
+        <View key={index} role="listitem" accessible style={isCramped ? undefined : styles.row}>
+          <Text variant="small" style={!isCramped && styles.name}>
             {name}
           </Text>
           <View style={styles.track}>
             <View
               style={[
                 styles.bar,
-                { width: `${(value / largest) * 72}%` },
+                { width: `${(value / largest) * (isCramped ? 60 : 72)}%` },
                 fill !== undefined && { backgroundColor: fill },
               ]}
             />
@@ -50,6 +52,6 @@ const useStyles = themedStyles((colors) => ({
   chart: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { width: '36%', maxWidth: 200, flexShrink: 0 },
-  track: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  track: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bar: { minWidth: 1, height: 12, borderRadius: 3, backgroundColor: colors.chart },
 }));

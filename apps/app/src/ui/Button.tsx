@@ -1,11 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  useWindowDimensions,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, type View, type ViewStyle } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import type { ColorName } from './palette';
@@ -13,6 +7,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { radius, space, TARGET, themedStyles, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useTextScale } from './useTextScale';
 
 const TEXT_COLORS = {
   primary: 'onPrimary',
@@ -46,7 +41,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy, disabled, grow } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const color = TEXT_COLORS[variant];
   return (
     <Touchable
@@ -59,7 +54,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         styles[variant],
-        grow && [styles.grow, { flexBasis: NARROWEST_SHARE * fontScale }],
+        grow && [styles.grow, { flexBasis: NARROWEST_SHARE * textScale }],
         props.style,
       ]}
     >

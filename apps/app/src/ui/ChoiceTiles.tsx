@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { type ChoiceProps, describeChoice } from './choice';
 import { Field } from './Field';
@@ -6,16 +6,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
-
-/** Above this text scale a word no longer fits a quarter of a phone. */
-const LARGE_TEXT = 1.2;
+import { useIsTextLarge } from './useTextScale';
 
 /** A grid of options, each an icon above a word. */
 export function ChoiceTiles<Value>(props: ChoiceProps<Value> & { columns?: number }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const { groupRole, role, isChosen, choose } = describeChoice(props);
-  const columns = Math.min(props.columns ?? 4, fontScale > LARGE_TEXT ? 2 : Infinity);
+  const columns = Math.min(props.columns ?? 4, isTextLarge ? 2 : Infinity);
   return (
     <Field {...props}>
       <View role={groupRole} aria-label={props.label} style={styles.grid}>

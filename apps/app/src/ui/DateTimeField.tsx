@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '../i18n/useFormat';
@@ -23,6 +24,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const format = useFormat();
   const styles = useStyles();
   const { scheme, colors } = useTheme();
+  const [focused, setFocused] = useState(false);
   const describe = mode === 'date' ? format.date : format.dateTime;
 
   function choose(moment: Date | null) {
@@ -32,7 +34,11 @@ export function DateTimeField(props: DateTimeFieldProps) {
 
   return (
     <Field {...props}>
-      <View style={[styles.box, Boolean(props.error) && styles.invalid]}>
+      <View
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.box, focused && styles.focused, Boolean(props.error) && styles.invalid]}
+      >
         <DateTimeInput
           label={label}
           text={value ? describe(value) : t('ui.chooseDate')}
@@ -65,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger },
   clear: { marginEnd: -space.md },
 }));

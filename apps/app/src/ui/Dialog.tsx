@@ -67,6 +67,8 @@ export function Dialog({
             <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            // Lets a keyboard scroll content that holds no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={padded && styles.content}
@@ -107,7 +109,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
   },
   header: { paddingStart: space.lg, paddingEnd: space.xs, paddingTop: space.sm },
-  scroll: { flexGrow: 0 },
+  scroll: { flexGrow: 0, outlineOffset: -2 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { paddingHorizontal: space.lg, paddingTop: space.lg },
 }));

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
+import { useSpokenOnIos } from '../platform/useSpokenOnIos';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ export function Field(props: FieldProps & { noteId?: string; children: ReactNode
 }
 
 export function FieldError({ error }: { error?: string }) {
+  useSpokenOnIos(error);
   if (!error) return null;
   return (
     <Row gap="xs" align="flex-start">

@@ -7,6 +7,7 @@ import { useT } from '../i18n/useT';
 import { IconButton } from './IconButton';
 import { Heading, Text } from './Text';
 import { space, themedStyles } from './theme';
+import { useIsCramped } from './useTextScale';
 
 export interface HeaderProps {
   title: string;
@@ -23,9 +24,10 @@ export function Header(props: HeaderProps & { maxWidth?: number }) {
   const { title, subtitle, actions, onBack, onClose, level = 1, maxWidth } = props;
   const t = useT();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.rule}>
-      <View style={[styles.header, { maxWidth }]}>
+      <View style={[styles.header, { maxWidth }, isCramped && styles.wrapping]}>
         {onBack && (
           <IconButton
             icon={ChevronLeft}
@@ -35,7 +37,7 @@ export function Header(props: HeaderProps & { maxWidth?: number }) {
             style={styles.back}
           />
         )}
-        <View style={styles.words}>
+        <View style={[styles.words, isCramped && styles.wordsAlone]}>
           <Heading level={level} variant="title">
             {title}
           </Heading>
@@ -62,11 +64,13 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
   words: { flex: 1, minWidth: '35%', paddingVertical: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  wordsAlone: { minWidth: '80%' },
   back: { marginStart: -space.lg, marginEnd: -space.md },
   close: { marginEnd: -space.md },
 }));

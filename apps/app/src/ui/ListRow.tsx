@@ -10,6 +10,7 @@ import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useTextScale';
 
 export interface ListRowProps {
   title: string;
@@ -43,9 +44,22 @@ const RADIO = { role: 'radio', on: CircleDot, off: Circle } as const;
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, detail, flag, onPress, selected, checked } = props;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const color = props.danger ? 'danger' : 'text';
   const control = props.radio ? RADIO : CHECKBOX;
-  const mainStyle = [styles.main, !props.flush && styles.inset];
+  const mainStyle = [styles.main, !props.flush && styles.inset, isCramped && styles.wholeLine];
+  // With large text on a phone, what would sit at the far end goes under the words.
+  const end = Boolean(detail || flag) && (
+    <View style={!isCramped && styles.end}>
+      {detail ? (
+        <Text variant="small" muted>
+          {detail}
+        </Text>
+      ) : null}
+      {flag ? <Text variant="label">{flag}</Text> : null}
+    </View>
+  );
+  const trailingStyle = props.flush ? styles.flushTrailing : styles.trailing;
   const content = (
     <>
       {icon ? <Icon icon={icon} size={22} color={color} /> : props.leading}
@@ -58,23 +72,18 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {isCramped && end}
       </View>
-      {Boolean(detail || flag) && (
-        <View style={styles.end}>
-          {detail ? (
-            <Text variant="small" muted>
-              {detail}
-            </Text>
-          ) : null}
-          {flag ? <Text variant="label">{flag}</Text> : null}
-        </View>
-      )}
+      {!isCramped && end}
       {checked !== undefined && <Icon icon={checked ? control.on : control.off} size={24} />}
       {props.chevron && <Icon icon={ChevronRight} directional color="textMuted" />}
     </>
   );
   return (
-    <View style={[styles.row, (selected || checked) && styles.selected]} testID={props.testID}>
+    <View
+      style={[styles.row, isCramped && styles.wrapping, (selected || checked) && styles.selected]}
+      testID={props.testID}
+    >
       {onPress ? (
         <Touchable
           ref={props.ref}
@@ -91,7 +100,7 @@ export function ListRow(props: ListRowProps) {
         <View style={mainStyle}>{content}</View>
       )}
       {props.trailing ? (
-        <View style={props.flush ? styles.flushTrailing : styles.trailing}>{props.trailing}</View>
+        <View style={isCramped ? mainStyle : trailingStyle}>{props.trailing}</View>
       ) : null}
       {selected && <View style={styles.mark} />}
     </View>
@@ -105,6 +114,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
+  wrapping: { flexWrap: 'wrap' },
+  wholeLine: { minWidth: '100%' },
   selected: { backgroundColor: colors.selected },
   mark: {
     position: 'absolute',

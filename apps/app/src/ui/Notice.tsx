@@ -5,11 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { useSpokenOnIos } from '../platform/useSpokenOnIos';
 import { type Glyph, Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useTextScale';
 
 const TONES = {
   neutral: { ground: 'surface', glyph: Info, accent: 'text', ink: 'text' },
@@ -34,6 +36,8 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'neutral', icon, banner, action }: NoticeProps) {
   const { colors } = useTheme();
   const { ground, glyph, accent, ink } = TONES[tone];
+  useSpokenOnIos(tone === 'danger' || tone === 'offline' ? message : undefined);
+  const isActionBeside = !useIsCramped() && banner;
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -51,9 +55,9 @@ export function Notice({ message, title, tone = 'neutral', icon, banner, action 
         <Text variant="small" color={ink}>
           {message}
         </Text>
-        {action && !banner && <NoticeAction {...action} ink={ink} />}
+        {action && !isActionBeside && <NoticeAction {...action} ink={ink} />}
       </Stack>
-      {action && banner && <NoticeAction {...action} ink={ink} banner />}
+      {action && isActionBeside && <NoticeAction {...action} ink={ink} banner />}
     </Row>
   );
 }

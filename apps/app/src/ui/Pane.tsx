@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Header, type HeaderProps } from './Header';
 import { contentWidth, space, themedStyles } from './theme';
+import { useIsCramped } from './useTextScale';
 
 export interface PaneProps extends HeaderProps {
   /** Between the header and the body, from edge to edge. It does not scroll. */
@@ -32,10 +33,22 @@ export function Pane(props: PaneProps) {
   } = props;
   const styles = useStyles();
   const column = [styles.column, { maxWidth: contentWidth[width] }];
-  return (
-    <View style={styles.pane}>
+  // Pinned, the header and footer would leave no room for the body, so they scroll with it.
+  const isPinned = !(useIsCramped() && scroll);
+  const top = (
+    <>
       <Header level={2} {...header} maxWidth={contentWidth[width]} />
       {banner}
+    </>
+  );
+  const bottom = footer ? (
+    <View style={styles.footer}>
+      <View style={[column, styles.buttons]}>{footer}</View>
+    </View>
+  ) : null;
+  return (
+    <View style={styles.pane}>
+      {isPinned && top}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -43,18 +56,16 @@ export function Pane(props: PaneProps) {
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroll}
-          contentContainerStyle={[column, styles.scrolling, padded && styles.padded]}
+          contentContainerStyle={styles.scrolling}
         >
-          {children}
+          {!isPinned && top}
+          <View style={[column, styles.scrolling, padded && styles.padded]}>{children}</View>
+          {!isPinned && bottom}
         </ScrollView>
       ) : (
         <View style={[column, styles.fixed, padded && styles.padded]}>{children}</View>
       )}
-      {footer ? (
-        <View style={styles.footer}>
-          <View style={[column, styles.buttons]}>{footer}</View>
-        </View>
-      ) : null}
+      {isPinned && bottom}
     </View>
   );
 }

@@ -4,6 +4,10 @@ import { View } from 'react-native';
 import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
+import { useTextScale } from './useTextScale';
+
+/** In pixels at normal text size. */
+const NARROWEST = 118;
 
 interface StatProps {
   label: string;
@@ -15,8 +19,9 @@ interface StatProps {
 export function Stat({ label, value, danger }: StatProps) {
   const styles = useStyles();
   const format = useFormat();
+  const textScale = useTextScale();
   return (
-    <View accessible style={styles.stat}>
+    <View accessible style={[styles.stat, { flexBasis: NARROWEST * textScale }]}>
       <Text variant="display" color={danger ? 'danger' : 'text'}>
         {typeof value === 'number' ? format.number(value) : value}
       </Text>
@@ -43,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', marginEnd: -1 },
   stat: {
     flexGrow: 1,
-    flexBasis: 118,
+    maxWidth: '100%',
     paddingStart: space.lg,
     paddingEnd: space.xs,
     paddingVertical: 10,

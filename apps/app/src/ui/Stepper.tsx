@@ -1,7 +1,7 @@
 import { toAsciiDigits } from '@relief/domain/phone';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { Ref } from 'react';
+import { type Ref, useId } from 'react';
 import { TextInput } from 'react-native';
 
 import { useT } from '../i18n/useT';
@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { radius, TARGET, themedStyles, typography } from './theme';
+import { useTextScale } from './useTextScale';
 
 export interface StepperProps extends FieldProps {
   /** `null` while the box is empty. */
@@ -25,6 +26,8 @@ export function Stepper(props: StepperProps) {
   const { label, value, onChange, minimum = 0, maximum = Infinity } = props;
   const t = useT();
   const styles = useStyles();
+  const noteId = useId();
+  const textScale = useTextScale();
   const step = (by: number) => onChange(Math.min(maximum, Math.max(minimum, (value ?? 0) + by)));
 
   function readTyped(text: string) {
@@ -33,7 +36,7 @@ export function Stepper(props: StepperProps) {
   }
 
   return (
-    <Field label={label} hideLabel hint={props.hint} error={props.error}>
+    <Field label={label} hideLabel hint={props.hint} error={props.error} noteId={noteId}>
       <Row spread wrap>
         <Text variant="label" muted>
           {label}
@@ -49,13 +52,14 @@ export function Stepper(props: StepperProps) {
             ref={props.ref}
             aria-label={label}
             aria-invalid={Boolean(props.error)}
+            aria-describedby={props.error || props.hint ? noteId : undefined}
             inputMode="numeric"
             maxLength={6}
             maxFontSizeMultiplier={2}
             selectTextOnFocus
             value={value === null ? '' : String(value)}
             onChangeText={readTyped}
-            style={styles.input}
+            style={[styles.input, { width: 68 * textScale }]}
           />
           <IconButton variant="outlined" icon={Plus} label={t('ui.more')} onPress={() => step(1)} />
         </Row>
@@ -66,7 +70,6 @@ export function Stepper(props: StepperProps) {
 
 const useStyles = themedStyles((colors) => ({
   input: {
-    width: 68,
     minHeight: TARGET,
     padding: 0,
     borderRadius: radius.md,

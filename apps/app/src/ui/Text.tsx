@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { ALIGN_START } from '../platform/LayoutDirection';
+import { STYLE_TEXT_SCALE } from '../platform/textScale';
 import type { ColorName } from './palette';
 import { typography, useTheme } from './theme';
 
@@ -23,6 +24,7 @@ export function Text({ variant = 'body', color, muted, center, grow, style, ...r
       style={[
         styles.text,
         styles[variant],
+        heldTo(rest.maxFontSizeMultiplier, variant),
         { color: colors[color ?? (muted ? 'textMuted' : 'text')] },
         center && styles.center,
         grow && styles.grow,
@@ -30,6 +32,14 @@ export function Text({ variant = 'body', color, muted, center, grow, style, ...r
       ]}
     />
   );
+}
+
+/** A browser knows nothing of `maxFontSizeMultiplier`. */
+function heldTo(largest: number | null | undefined, variant: keyof typeof typography) {
+  if (!largest || largest >= STYLE_TEXT_SCALE) return undefined;
+  const { fontSize, lineHeight } = typography[variant];
+  const share = largest / STYLE_TEXT_SCALE;
+  return { fontSize: fontSize * share, lineHeight: lineHeight * share };
 }
 
 /** Text that screen readers can jump to. Level 1 is the screen's title. */

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useId } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -18,11 +19,13 @@ export interface ToggleProps {
 /** The whole row is the switch, since the platform's own is smaller than a thumb. */
 export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps) {
   const styles = useStyles();
+  const hintId = useId();
   return (
     <Touchable
       role="switch"
       label={label}
       accessibilityHint={hint}
+      aria-describedby={hint ? hintId : undefined}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
@@ -31,7 +34,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps) 
       <Stack grow gap="none">
         <Text>{label}</Text>
         {hint ? (
-          <Text variant="small" muted>
+          <Text id={hintId} variant="small" muted>
             {hint}
           </Text>
         ) : null}

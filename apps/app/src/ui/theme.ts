@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useIsDark } from '../platform/colorScheme';
+import { STYLE_TEXT_SCALE } from '../platform/textScale';
 import { type Colors, DARK, LIGHT } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -12,15 +13,19 @@ export const TARGET = 48;
 /** How wide a screen's content may grow, in pixels. */
 export const contentWidth = { form: 640, wide: 1040, full: undefined } as const;
 
+function textStyle(size: number, line: number, fontWeight: '400' | '600' | '700') {
+  return { fontSize: size * STYLE_TEXT_SCALE, lineHeight: line * STYLE_TEXT_SCALE, fontWeight };
+}
+
 export const typography = {
-  display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
-  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-  heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
-  body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
-  caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  display: textStyle(28, 34, '700'),
+  title: textStyle(20, 26, '700'),
+  heading: textStyle(18, 24, '700'),
+  strong: textStyle(16, 22, '700'),
+  body: textStyle(16, 23, '400'),
+  label: textStyle(14, 20, '600'),
+  small: textStyle(14, 20, '400'),
+  caption: textStyle(12, 16, '600'),
 } as const;
 
 export const floatingShadow = '0 2px 10px rgba(10, 13, 18, 0.22)';

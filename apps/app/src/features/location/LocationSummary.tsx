@@ -8,6 +8,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsCramped } from '../../ui/useTextScale';
 import { useNearestTown } from './useNearestTown';
 
 function Whereabouts({ point }: { point: Point }) {
@@ -35,6 +36,7 @@ interface LocationSummaryProps {
 }
 
 export function LocationSummary({ title, detail, point, action }: LocationSummaryProps) {
+  const isCramped = useIsCramped();
   return (
     <Card>
       <Row>
@@ -48,8 +50,9 @@ export function LocationSummary({ title, detail, point, action }: LocationSummar
           ) : null}
           {point && <Whereabouts point={point} />}
         </Stack>
-        {action}
+        {!isCramped && action}
       </Row>
+      {isCramped && action}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useT } from '../../i18n/useT';
 import { joinFacts } from '../../ui/joinFacts';
@@ -12,12 +12,12 @@ import { FilterDialog, type FilterName } from './FilterDialog';
 import { useMapState } from './MapProvider';
 
 interface FilterBarProps {
-  /** Wraps onto further lines. Without it the chips stay on one line, which scrolls. */
-  wrap?: boolean;
+  /** Floats on a phone's map, where it has one line. The list has every filter. */
+  brief?: boolean;
   children?: ReactNode;
 }
 
-export function FilterBar({ wrap, children }: FilterBarProps) {
+export function FilterBar({ brief, children }: FilterBarProps) {
   const t = useT();
   const { filter } = useMapState();
   const disasters = useDisasters().data?.events ?? [];
@@ -30,13 +30,7 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
 
   const age = filter.age ? ageLabel(filter.age, t) : t('map.filter.defaultAge');
   const chips = (
-    <Row
-      wrap={wrap}
-      gap="none"
-      role="group"
-      aria-label={t('map.filters')}
-      style={[styles.chips, { columnGap: 6 }]}
-    >
+    <Row wrap gap="none" role="group" aria-label={t('map.filters')} style={styles.chips}>
       {LIST_FILTERS.map((name) => {
         const values: string[] = filter[name] ?? [];
         const chosen = optionsOf(name, t).filter(({ value }) => values.includes(value));
@@ -47,6 +41,7 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
       })}
       {chip('age', [joinFacts(age, filter.closed && t('map.filter.withClosed'))])}
       {disasters.length > 0 &&
+        (!brief || Boolean(filter.eventId)) &&
         chip(
           'event',
           disasters.filter(({ id }) => id === filter.eventId).map(({ name }) => name),
@@ -56,13 +51,7 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
   );
   return (
     <>
-      {wrap ? (
-        chips
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
-          {chips}
-        </ScrollView>
-      )}
+      {chips}
       {open && (
         <FilterDialog name={open} disasters={disasters} onClose={() => setOpen(undefined)} />
       )}
@@ -71,6 +60,10 @@ export function FilterBar({ wrap, children }: FilterBarProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexShrink: 0, paddingHorizontal: space.md, paddingVertical: space.xs },
+  chips: {
+    columnGap: 6,
+    pointerEvents: 'box-none',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
 });

@@ -13,6 +13,7 @@ import { CATEGORY_ICONS, PLACE_ICONS } from '../../ui/meanings';
 import { ALERT_COLORS } from '../../ui/palette';
 import { Row, Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsTextLarge } from '../../ui/useTextScale';
 
 const SAMPLE_SIZE = 40;
 const PLACE_KINDS = Object.keys(PLACE_ICONS) as (keyof typeof PLACE_ICONS)[];
@@ -20,11 +21,12 @@ const PLACE_KINDS = Object.keys(PLACE_ICONS) as (keyof typeof PLACE_ICONS)[];
 type Entry = [label: string, sample: ReactNode];
 
 function Entries({ title, entries }: { title: string; entries: Entry[] }) {
+  const width = useIsTextLarge() ? '100%' : '50%';
   return (
     <Section title={title}>
       <Row wrap gap="none">
         {entries.map(([label, sample]) => (
-          <Row key={label} gap="xs" style={styles.entry}>
+          <Row key={label} gap="xs" style={[styles.entry, { width }]}>
             <View style={styles.sample}>{sample}</View>
             <Text variant="small" grow>
               {label}
@@ -103,7 +105,7 @@ export function Legend({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  entry: { width: '50%', minHeight: SAMPLE_SIZE },
+  entry: { minHeight: SAMPLE_SIZE },
   area: { width: 28, height: 20, borderWidth: 2 },
   sample: { width: SAMPLE_SIZE, alignItems: 'center' },
 });

@@ -29,7 +29,7 @@ export default function ListScreen() {
       width="wide"
       banner={list.isReady && <Freshness banner live={live} />}
     >
-      <FilterBar wrap>
+      <FilterBar>
         {viewport && (
           <Chip
             role="checkbox"

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { useT } from '../../i18n/useT';
+import { Heading } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useIsCramped } from '../../ui/useTextScale';
 import { FilterBar } from './FilterBar';
+import { FoldedFilters } from './FoldedFilters';
 import { Freshness } from './Freshness';
 import { InfoWindow } from './InfoWindow';
 import { LiveMap } from './LiveMap';
@@ -14,6 +18,8 @@ const BAR_HEIGHT = 56;
 const INFO_WINDOW_HEIGHT = 150;
 
 export function NarrowMap() {
+  const t = useT();
+  const isCramped = useIsCramped();
   const { map } = useMainMap();
   const [top, setTop] = useState(BAR_HEIGHT);
   const [bottom, setBottom] = useState(BAR_HEIGHT);
@@ -22,8 +28,11 @@ export function NarrowMap() {
   };
   return (
     <View style={styles.screen}>
+      <Heading level={1} variant="title" style={styles.spokenOnly}>
+        {t('map.title')}
+      </Heading>
       <View style={styles.top} onLayout={heightTo(setTop)}>
-        <FilterBar />
+        {isCramped ? <FoldedFilters /> : <FilterBar brief />}
         <View style={styles.inset}>
           <Freshness live={map.live} />
         </View>
@@ -45,6 +54,7 @@ export function NarrowMap() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   top: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'box-none' },
   bottom: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   inset: { paddingHorizontal: space.md },

@@ -28,7 +28,7 @@ export function WideMap() {
           {t('map.title')}
         </Heading>
         <View style={styles.filters}>
-          <FilterBar wrap />
+          <FilterBar />
         </View>
         <View style={styles.buttons}>
           <PostButtons />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useT } from '../../i18n/useT';
 import { IconButton } from '../IconButton';
 import { floatingShadow, radius, space, themedStyles } from '../theme';
+import { useIsCramped } from '../useTextScale';
 
 interface MapControlsProps {
   /** Pixels that other things cover above the buttons. */
@@ -17,10 +18,12 @@ interface MapControlsProps {
 export function MapControls({ top, onZoom, children }: MapControlsProps) {
   const t = useT();
   const styles = useStyles();
+  // Large text leaves a phone's map too low for a column of buttons.
+  const flow = { flexDirection: useIsCramped() ? 'row' : 'column' } as const;
   return (
-    <View style={[styles.controls, { top: top + space.sm }]}>
-      {children ? <View style={styles.group}>{children}</View> : null}
-      <View style={styles.group}>
+    <View style={[styles.controls, flow, { top: top + space.sm }]}>
+      {children ? <View style={[styles.group, flow]}>{children}</View> : null}
+      <View style={[styles.group, flow]}>
         <IconButton icon={Plus} label={t('map.zoomIn')} onPress={() => onZoom(1)} />
         <IconButton icon={Minus} label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
       </View>
