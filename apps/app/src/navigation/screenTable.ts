@@ -14,12 +14,12 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import List from 'lucide-react-native/icons/list';
 import Map from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Menu from 'lucide-react-native/icons/menu';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
-import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
 
 import type { ScreenTable } from './screenEntry';
@@ -102,7 +102,7 @@ export const screenTable: ScreenTable = {
   Alerts: {
     path: 'alerts',
     load: () => import('../features/alerts/AlertsScreen'),
-    link: { icon: Siren, label: 'alerts.title', side: true },
+    link: { icon: Megaphone, label: 'alerts.title', side: true },
     preload: true,
   },
   Alert: {

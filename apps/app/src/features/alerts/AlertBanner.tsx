@@ -1,4 +1,4 @@
-import Siren from 'lucide-react-native/icons/siren';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
@@ -31,7 +31,7 @@ export default function AlertBanner() {
       <Notice
         banner
         tone={isGrave ? 'danger' : 'warning'}
-        icon={Siren}
+        icon={Megaphone}
         title={titleOf(first)}
         message={joinFacts(first.issuer, !isAlone && t('alerts.inside', { count: alerts.length }))}
         action={{

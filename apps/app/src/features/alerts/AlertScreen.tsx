@@ -1,7 +1,7 @@
 import type { AlertOutline } from '@relief/domain/alerts/alert';
 import { boxOfPoints } from '@relief/domain/geo/box';
 import { wrapLongitude } from '@relief/domain/geo/point';
-import Siren from 'lucide-react-native/icons/siren';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { Fragment, useMemo } from 'react';
 
 import { useNow } from '../../data/useNow';
@@ -49,7 +49,7 @@ function AlertDetail({ query }: { query: ReturnType<typeof useAlert> }) {
   const parts = query.data?.parts.filter(lastsAt(now)) ?? [];
   if (parts.length === 0) {
     const action = { label: t('alerts.seeAll'), onPress: () => replace('Alerts') };
-    return <EmptyState icon={Siren} title={t('alerts.ended')} action={action} />;
+    return <EmptyState icon={Megaphone} title={t('alerts.ended')} action={action} />;
   }
   const outlines = query.data?.outlines ?? [];
   return (

@@ -1,6 +1,6 @@
 import type { Alert } from '@relief/domain/alerts/alert';
 import { listAlertsRoute } from '@relief/domain/alerts/routes';
-import Siren from 'lucide-react-native/icons/siren';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 
 import { useNow } from '../../data/useNow';
@@ -37,7 +37,9 @@ function AlertRows({ title, alerts }: { title: string; alerts: Alert[] }) {
           <ListRow
             key={id}
             chevron
-            leading={<IconTile icon={Siren} fill={allClear ? undefined : ALERT_COLORS[severity]} />}
+            leading={
+              <IconTile icon={Megaphone} fill={allClear ? undefined : ALERT_COLORS[severity]} />
+            }
             title={titleOf(alert) || t('alerts.one')}
             subtitle={`${joinFacts(rating, issuer)}\n${where}`.trim()}
             onPress={() => open('Alert', { id })}
@@ -67,7 +69,7 @@ export default function AlertsScreen() {
       {!query.data && <QueryState query={query} />}
       {query.data && here.length + others.length === 0 && (
         <EmptyState
-          icon={Siren}
+          icon={Megaphone}
           title={t('alerts.emptyTitle')}
           message={t('alerts.emptyMessage')}
         />
