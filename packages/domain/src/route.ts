@@ -15,6 +15,8 @@ export interface Route {
   readonly path: string;
   readonly summary: string;
   readonly access: Access;
+  /** It gives out a token, so one that is sent along is not looked at. */
+  readonly startsSession?: true;
   readonly params?: z.ZodType;
   readonly query?: z.ZodType;
   readonly body?: z.ZodType;

@@ -1,4 +1,5 @@
 import { errorReply } from '@relief/domain/errors';
+import { SOCKET_PATH } from '@relief/domain/live/frames';
 import type { Route } from '@relief/domain/route';
 import * as z from 'zod';
 
@@ -53,6 +54,17 @@ function operation(route: Route, creates: boolean) {
   };
 }
 
+function plainGet(summary: string, status: number, description: string) {
+  return { get: { summary, security: [], responses: { [status]: { description } } } };
+}
+
+/** Served beside the router, since they are not JSON calls on behalf of a user. */
+const OTHER_PATHS = {
+  '/health': plainGet('Whether this server can reach its database', 200, 'Ready'),
+  '/lite': plainGet('The pages that need no JavaScript', 200, 'HTML'),
+  [SOCKET_PATH]: plainGet('The live feed, as a WebSocket of JSON frames', 101, 'Upgraded'),
+};
+
 /** OpenAPI 3.1 for every route that the router serves, from their zod schemas. */
 export function describeApi(router: Router) {
   const paths: Record<string, Record<string, unknown>> = {};
@@ -63,7 +75,7 @@ export function describeApi(router: Router) {
   return {
     openapi: '3.1.0',
     info: { title: 'Relief Map', version: '1' },
-    paths,
+    paths: { ...paths, ...OTHER_PATHS },
     components: {
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
       responses: { error: { description: 'Refused', content: jsonContent(errorReply, 'output') } },

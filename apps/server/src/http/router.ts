@@ -6,6 +6,7 @@ import { requireAccess } from '../auth/access';
 import type { Actor } from '../auth/actor';
 import type { Authenticate } from '../auth/tokens';
 import type { Created } from '../db/transaction';
+import { readInput } from './read-input';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -57,14 +58,12 @@ export class Router {
       url: route.path,
       config: { ...options.config, route },
       onRequest: async (request) => {
-        request.user = await this.identify(request);
+        request.user = route.startsSession ? null : await this.identify(request);
         requireAccess(route.access, request.user);
       },
       handler: async (request, reply) => {
         const result = await handler({
-          params: route.params?.parse(request.params),
-          query: route.query?.parse(request.query),
-          body: route.body?.parse(request.body ?? {}),
+          ...readInput(route, request),
           user: request.user,
           request,
           reply,

@@ -19,6 +19,7 @@ export const signUpRoute = {
   path: '/api/accounts',
   summary: 'Create an account. On `name_taken`, `error.values.suggestion` is a free name.',
   access: 'public',
+  startsSession: true,
   body: z.object({
     name: nameField,
     password: newPasswordField,
@@ -33,6 +34,7 @@ export const signInRoute = {
   path: '/api/sessions',
   summary: 'Sign in',
   access: 'public',
+  startsSession: true,
   body: z.object({ name: nameField, password: passwordField }),
   reply: signedInSchema,
 } as const satisfies Route;
@@ -49,6 +51,7 @@ export const recoverAccountRoute = {
   path: '/api/accounts/recover',
   summary: 'Set a new password with a recovery code, which works once. Ends all other tokens.',
   access: 'public',
+  startsSession: true,
   body: z.object({ name: nameField, recoveryCode: textField(100), password: newPasswordField }),
   reply: signedInSchema,
 } as const satisfies Route;

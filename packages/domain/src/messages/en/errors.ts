@@ -53,5 +53,5 @@ export const errors = {
   'invalid.time': 'Give a time such as 2027-03-01T14:30:00Z.',
   'invalid.phone': 'Enter a phone number, with its digits.',
   'invalid.box': 'Give west, south, east and north in degrees, with south below north.',
-  'invalid.json': 'The body is not valid JSON.',
+  'invalid.json': 'Send the body as valid JSON, labelled application/json.',
 } as const;
