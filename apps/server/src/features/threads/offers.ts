@@ -71,10 +71,13 @@ export async function answerOffer(
   offerId: string,
   state: 'admitted' | 'blocked',
 ): Promise<OfferRow> {
-  const offer = await selectOffers(tx.db)
-    .where('id', '=', offerId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  const request = await lockRequest(tx, offer.request_id);
+  const read = () =>
+    selectOffers(tx.db)
+      .where('id', '=', offerId)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  // The request's lock guards its offers, so the state that counts is read after taking it.
+  const request = await lockRequest(tx, (await read()).request_id);
+  const offer = await read();
   if (request.user_id !== actor.id) throw new Refusal('forbidden');
   if (state === 'admitted') await requireNoBlock(tx.db, actor.id, offer.helper_id, 'wrong_state');
   return setOfferState(tx, offer, request, state);

@@ -70,3 +70,16 @@ test('a request sent to a responder reaches their inbox once', async () => {
     notifications: [{ kind: 'request_sent_to_you' }],
   });
 });
+
+test('a helper who is let in and blocked at once reads only if the offer ends admitted', async () => {
+  const { server, owner, path, read } = await scene();
+  for (let round = 0; round < 10; round += 1) {
+    const helper = await server.user();
+    const { id } = await helper.must('POST', `${path}/offers`, { id: randomUUID(), note: 'Boat' });
+    const answer = (state: string) => owner.must('PUT', `/api/offers/${id}`, { state });
+    await Promise.all([answer('admitted'), answer('blocked')]);
+    const { offers } = await owner.must('GET', `${path}/offers`);
+    const { state } = offers.find((offer) => offer.id === id);
+    expect(await read(helper)).toEqual(state === 'admitted' ? [] : 403);
+  }
+});
