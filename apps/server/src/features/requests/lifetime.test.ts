@@ -96,3 +96,14 @@ test('seven days after closing, the public loses the name, the text and the fine
   expect(JSON.stringify(faded)).not.toContain(owner.user.displayName);
   expect((await owner.must('GET', path)).description).toContain('drinking water');
 });
+
+test('a due time stored under a shorter period is put right, and holds up no other timer', async () => {
+  const { server, request, seen, inbox } = await scene();
+  await server.services.database.write(({ db, now }) =>
+    db.updateTable('requests').set({ due_at: now }).where('id', '=', request.id).execute(),
+  );
+  await server.advance(HOUR);
+  expect([(await seen()).state, await inbox()]).toEqual(['open', []]);
+  await server.advance(47 * HOUR);
+  expect(await inbox()).toEqual(['request_expiring']);
+});

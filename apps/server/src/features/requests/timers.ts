@@ -28,8 +28,12 @@ function effectOf(kind: RequestTimer['kind'], row: RequestRow): Omit<RequestChan
 async function fire(tx: Transaction, requestId: string): Promise<void> {
   const row = await lockRequest(tx, requestId);
   const timer = timerOf(row);
-  if (!timer || timer.dueAt > tx.now) return;
-  await changeRequest(tx, row, { actor: null, ...effectOf(timer.kind, row) });
+  if (timer && timer.dueAt <= tx.now) {
+    await changeRequest(tx, row, { actor: null, ...effectOf(timer.kind, row) });
+  } else if (row.due_at !== (timer?.dueAt ?? null)) {
+    // It was stored under other periods, and would be found due for ever. Any change renews it.
+    await changeRequest(tx, row, { actor: null, patch: {} });
+  }
 }
 
 export const fireRequestTimers: Timer = async ({ database, clock }) => {
