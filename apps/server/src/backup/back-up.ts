@@ -1,11 +1,11 @@
-import { createWriteStream, existsSync, statSync } from 'node:fs';
+import { createWriteStream, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
 import { sql } from 'kysely';
 
-import { describeStorage, sqliteFile, withEngine, type Storage } from '../db/database';
+import { requireExisting, withEngine, type Storage } from '../db/database';
 import type { Engine, Queries } from '../db/engine';
 import { FORMAT, readHeader, toLine, type Row } from './format';
 import { appliedMigrations, NOT_COPIED, tablesOf } from './schema';
@@ -72,9 +72,7 @@ async function* inBlocks(lines: AsyncIterable<string>) {
 
 /** Writes the database as it was at one instant, beside a running server. Returns the row count. */
 export async function backUp(storage: Storage, file: string): Promise<number> {
-  if (!storage.databaseUrl && !existsSync(sqliteFile(storage.data))) {
-    throw new Error(`there is no database in ${describeStorage(storage)}`);
-  }
+  requireExisting(storage);
   if (statSync(file, { throwIfNoEntry: false })?.size && !(await readHeader(file))) {
     throw new Error(`${file} exists and is not a backup, so it was left alone`);
   }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { sql } from 'kysely';
@@ -31,6 +31,12 @@ export function sqliteFile(data: string): string {
 export function describeStorage({ data, databaseUrl }: Storage): string {
   if (!databaseUrl) return `the folder ${resolve(data)}`;
   return `the database at ${databaseUrl.replace(/^.*@|^.*?:\/\//, '').replace(/\?.*/, '')}`;
+}
+
+/** For commands that a new, empty database in a mistyped folder would only mislead. */
+export function requireExisting(storage: Storage): void {
+  if (storage.databaseUrl || existsSync(sqliteFile(storage.data))) return;
+  throw new Error(`there is no database in ${describeStorage(storage)}`);
 }
 
 async function openEngine(
