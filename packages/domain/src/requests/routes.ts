@@ -30,12 +30,16 @@ export const requestContent = z.object({
   address: addressField,
 });
 
+const onBehalfOfField = z
+  .object({ name: textField(TEXT_LENGTHS.name), phone: phoneField })
+  .nullish();
+
 export const newRequestSchema = requestContent.extend({
   id: idField,
   /** Absent: the smallest active event that contains it. Null: none. */
   eventId: idField.nullish(),
   writtenAt: timeField.nullish(),
-  onBehalfOf: z.object({ name: textField(TEXT_LENGTHS.name), phone: phoneField }).nullish(),
+  onBehalfOf: onBehalfOfField,
   phoneWithheld: z.boolean().optional(),
 });
 export type NewRequest = z.output<typeof newRequestSchema>;
@@ -74,7 +78,12 @@ export const editRequestRoute = {
   params: idParams,
   body: requestContent
     .partial()
-    .extend({ operationId: idField.optional(), phoneWithheld: z.boolean().optional() })
+    .extend({
+      operationId: idField.optional(),
+      /** Corrects a request that was made for someone else. With no `phone` the number stays. */
+      onBehalfOf: onBehalfOfField,
+      phoneWithheld: z.boolean().optional(),
+    })
     .refine(({ lat, lng }) => lat === undefined || lng !== undefined, {
       path: ['lng'],
       error: 'invalid.required',

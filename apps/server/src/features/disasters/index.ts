@@ -9,7 +9,7 @@ import type { Feature } from '../../feature';
 import { closeDisaster, createDisaster, presentDisaster } from './commands';
 
 export { closeDisaster, createDisaster, readDisaster } from './commands';
-export { loadTagger } from './tagging';
+export { eventAfterMove, loadTagger } from './tagging';
 
 export const disasters: Feature = {
   routes(router, { database }) {

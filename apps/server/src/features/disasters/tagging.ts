@@ -36,3 +36,16 @@ export async function loadTagger(
     return chosen?.active ? chosen.id : (smallestContaining(active, publicPoint(post))?.id ?? null);
   };
 }
+
+/** A tag that came from the old point follows the pin. One that its author chose stays. */
+export async function eventAfterMove(
+  db: Queries,
+  eventId: string | null,
+  from: Point,
+  to: Point,
+): Promise<string | null> {
+  const tag = await loadTagger(db, []);
+  const next = tag(from) === eventId ? tag(to) : eventId;
+  if (next instanceof Refusal) throw next;
+  return next;
+}

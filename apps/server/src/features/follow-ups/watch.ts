@@ -46,6 +46,15 @@ async function isVouchedFor(tx: Transaction, responderId: string | null): Promis
   return responderId !== null && (await People.load(tx.db, [responderId])).isVerified(responderId);
 }
 
+async function followEvent(tx: Transaction, before: RequestRow, after: RequestRow) {
+  if (before.event_id === after.event_id) return;
+  await tx.db
+    .updateTable('follow_ups')
+    .set({ event_id: after.event_id })
+    .where('record_id', '=', after.id)
+    .execute();
+}
+
 async function followConcern(tx: Transaction, before: RequestRow, after: RequestRow) {
   const [was, is] = [concernWith(before), concernWith(after)];
   if (was?.kind === is?.kind && was?.since === is?.since) return;
@@ -94,6 +103,7 @@ async function doubtFulfilments(tx: Transaction, responderId: string): Promise<v
 /** The queue is kept as things happen, so reading it never searches through history. */
 export const followUpReactions: Reactions<Transaction> = {
   async requestChanged(tx, { before, after }) {
+    await followEvent(tx, before, after);
     await followConcern(tx, before, after);
     await followNoShow(tx, before, after);
     await followSettlement(tx, before, after);

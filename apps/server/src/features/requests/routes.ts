@@ -28,13 +28,13 @@ import type { Services } from '../../services';
 import { claimRequest, selectHeldRequests } from './claim';
 import { listContactReadings, readContact } from './contact';
 import { createRequests, type Submission } from './create';
+import { editRequest } from './edit';
 import { reportOutcome, repostRequest } from './repost';
 import { readRequest, selectOwnRequests } from './rows';
 import {
   cancelRequest,
   checkIn,
   confirmRequest,
-  editRequest,
   fulfilRequest,
   markEnRoute,
   releaseRequest,

@@ -1,15 +1,12 @@
 import { Refusal } from '@relief/domain/errors';
-import { publicPoint } from '@relief/domain/geo/point';
 import type { RequestAction } from '@relief/domain/requests/actions';
-import type { Cancellation, RequestEdit, StepOptions } from '@relief/domain/requests/routes';
+import type { Cancellation, StepOptions } from '@relief/domain/requests/routes';
 import { isLive } from '@relief/domain/requests/vocabulary';
 
 import { lockActor, type Actor } from '../../auth/actor';
-import { definedColumns } from '../../db/defined-columns';
-import { toFlag } from '../../db/rows/core';
 import type { RequestRow } from '../../db/rows/requests';
 import type { Transaction } from '../../db/transaction';
-import { changeRequest, renewed, type RequestPatch } from './change';
+import { changeRequest, renewed } from './change';
 import { lockRequest, requireAction } from './rows';
 
 /** False when this step was applied before, and is being sent again. */
@@ -26,7 +23,7 @@ async function recordOperation(tx: Transaction, id: string, actor: Actor, reques
 }
 
 /** A command that a device may queue: applied once, and never to a later claim. */
-function step<Options extends StepOptions = StepOptions>(
+export function step<Options extends StepOptions = StepOptions>(
   action: RequestAction,
   apply: (tx: Transaction, actor: Actor, row: RequestRow, options: Options) => Promise<RequestRow>,
 ) {
@@ -93,28 +90,4 @@ export const cancelRequest = step<Cancellation>('cancel', async (tx, actor, row,
       duplicate_of: duplicateOf,
     },
   });
-});
-
-function editedColumns(edit: RequestEdit): RequestPatch {
-  const { lat, lng } = edit;
-  const shown = lat === undefined || lng === undefined ? undefined : publicPoint({ lat, lng });
-  return definedColumns<RequestRow>({
-    category: edit.category,
-    urgency: edit.urgency,
-    headcount: edit.headcount,
-    description: edit.description,
-    private_details: edit.privateDetails,
-    address: edit.address,
-    needs: edit.needs && JSON.stringify(edit.needs),
-    phone_withheld: edit.phoneWithheld === undefined ? undefined : toFlag(edit.phoneWithheld),
-    lat,
-    lng,
-    public_lat: shown?.lat,
-    public_lng: shown?.lng,
-  });
-}
-
-export const editRequest = step<RequestEdit>('edit', (tx, actor, row, edit) => {
-  const patch = { ...editedColumns(edit), ...renewed(tx.now) };
-  return changeRequest(tx, row, { actor, action: 'edited', patch });
 });

@@ -11,6 +11,9 @@ import type { Queries } from '../../db/engine';
 import type { RequestHistoryRow, RequestRow } from '../../db/rows/requests';
 import { standingOf } from './rows';
 
+/** Edits and renewals have no end, so a history is shown for this many of the latest changes. */
+const VERSIONS_SHOWN = 500;
+
 export function needsOf(row: Pick<RequestRow, 'needs'>): Need[] {
   return JSON.parse(row.needs) as Need[];
 }
@@ -104,9 +107,13 @@ export async function loadRequestViewer(
       ? []
       : await db
           .selectFrom('request_history')
-          .selectAll()
-          .where('request_id', 'in', changedIds)
-          .orderBy('version')
+          .innerJoin('requests', 'requests.id', 'request_id')
+          .selectAll('request_history')
+          .where('requests.id', 'in', changedIds)
+          .where('request_history.version', '>', (row) =>
+            row('requests.version', '-', VERSIONS_SHOWN),
+          )
+          .orderBy('request_history.version')
           .execute();
   const people = await People.load(db, [
     ...rows.flatMap((row) => [row.user_id, row.responder_id]),
