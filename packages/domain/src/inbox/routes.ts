@@ -29,6 +29,8 @@ export const NOTIFICATION_KINDS = [
   'offer_received',
   'offer_admitted',
   'account_approved',
+  'approval_needed',
+  'report_received',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

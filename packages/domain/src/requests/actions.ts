@@ -40,6 +40,7 @@ export const REQUEST_ACTIONS = {
   repost: { by: ['keeper'], from: ['fulfilled', 'cancelled', 'expired'] },
   report_outcome: { by: ['keeper'], from: ['fulfilled'] },
   assign: { by: ['coordinator'], from: ['open'] },
+  send_crew: { by: ['coordinator'], from: ['open'], to: 'claimed' },
   offer_help: { by: ['signedIn'], from: LIVE_STATES },
   send_to_responder: { by: ['owner'], from: ['open'] },
 } as const satisfies Record<string, ActionRule>;
@@ -57,7 +58,7 @@ export function refusalOf(
   if (action === 'claim' && standing.owner) return 'own_request';
   if (action === 'offer_help' && (standing.owner || standing.activeResponder)) return 'forbidden';
   if (rule.from.includes(state)) return null;
-  const wasTaken = (action === 'claim' || action === 'assign') && isHeld(state);
+  const wasTaken = ['claim', 'assign', 'send_crew'].includes(action) && isHeld(state);
   return wasTaken ? 'already_claimed' : 'wrong_state';
 }
 

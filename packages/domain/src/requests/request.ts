@@ -7,6 +7,7 @@ import {
   CANCEL_REASONS,
   CATEGORIES,
   HISTORY_ACTIONS,
+  isHeld,
   NEEDS,
   OUTCOMES,
   REQUEST_STATES,
@@ -52,7 +53,7 @@ export const requestSchema = z.object({
   eventId: z.string().nullable(),
   author: personSchema,
   forSomeoneElse: z.boolean(),
-  /** Who holds it, or who fulfilled it. */
+  /** Who holds it, or who fulfilled it. Null too for a crew that a coordinator sent. */
   responder: personSchema.extend({ verified: z.boolean() }).nullable(),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
   outcome: z.enum(OUTCOMES).nullable(),
@@ -76,3 +77,8 @@ export const requestSchema = z.object({
   ...privateFields.partial().shape,
 });
 export type HelpRequest = z.infer<typeof requestSchema>;
+
+/** A crew that works by radio or from a printed sheet. Coordinators record its progress. */
+export function isHeldByCrew({ state, responder }: HelpRequest): boolean {
+  return isHeld(state) && responder === null;
+}

@@ -109,6 +109,7 @@ function stepRoute<Body extends z.ZodType>(step: string, summary: string, body: 
 }
 
 export const claimRequestRoute = stepRoute('claim', 'Claim an open request', stepFields);
+export const sendCrewRoute = stepRoute('crew', 'Claim it for a crew with no account', stepFields);
 export const enRouteRequestRoute = stepRoute('en-route', 'Mark it en route', stepFields);
 export const fulfilRequestRoute = stepRoute('fulfil', 'Mark it fulfilled', stepFields);
 export const checkInRequestRoute = stepRoute('check-in', 'Keep a claim for 6 h more', stepFields);

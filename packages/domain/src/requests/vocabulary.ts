@@ -43,6 +43,8 @@ export const HISTORY_ACTIONS = [
   'edited',
   'confirmed',
   'claimed',
+  /** Claimed by a coordinator for a crew that has no account. */
+  'crew_sent',
   'en_route',
   'checked_in',
   'fulfilled',

@@ -5,6 +5,7 @@ import { RequestPane } from '../requests';
 import { ResponderPane } from '../responders';
 import { StatusPane } from '../statuses';
 import { AssignSection } from './assign/AssignSection';
+import { CrewButton } from './assign/CrewButton';
 import { PrintButton } from './assign/PrintButton';
 import type { Selection } from './selection';
 
@@ -20,6 +21,7 @@ function RequestWork({ id }: { id: string }) {
   return (
     <>
       <AssignSection request={request} />
+      {request.state === 'open' && <CrewButton requests={[request]} />}
       <PrintButton requestIds={[id]} />
     </>
   );

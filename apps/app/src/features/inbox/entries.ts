@@ -39,6 +39,10 @@ function destinationOf({ kind, subjectId: id }: Notification): Destination {
       return ['Family', { tab: 'find' }];
     case 'account_approved':
       return ['Profile'];
+    case 'approval_needed':
+      return ['Admin', { tab: 'pending' }];
+    case 'report_received':
+      return ['Reports'];
     default:
       return ['Request', { id }];
   }

@@ -21,7 +21,7 @@ export default function OutboxScreen() {
 
   if (items.length === 0) {
     return (
-      <Screen title={t('outbox.title')}>
+      <Screen title={t('nav.outbox')}>
         <EmptyState
           icon={CircleCheck}
           title={t('outbox.emptyTitle')}
@@ -32,7 +32,7 @@ export default function OutboxScreen() {
   }
   const canSend = items.some(({ state }) => state === 'waiting');
   return (
-    <Screen title={t('outbox.title')} footer={user ? canSend && <SendNow /> : <SignInToSend />}>
+    <Screen title={t('nav.outbox')} footer={user ? canSend && <SendNow /> : <SignInToSend />}>
       <Text muted>{t('outbox.intro')}</Text>
       {items.map((item) => (
         <OutboxCard key={item.id} item={item} />

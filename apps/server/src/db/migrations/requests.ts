@@ -50,7 +50,7 @@ export const createRequests: Migration = async (db) => {
     .addColumn('version', 'integer', required)
     .addCheckConstraint(
       'held_by_someone',
-      sql`state not in ('claimed', 'en_route') or responder_id is not null`,
+      sql`state not in ('claimed', 'en_route') or coalesce(responder_id, assigned_by) is not null`,
     )
     .execute();
   await db.schema

@@ -7,6 +7,7 @@ import { hashPassword, verifyPassword } from '../../auth/passwords';
 import { createSpokenSecret, hashSecret } from '../../auth/secrets';
 import { endTokens } from '../../auth/tokens';
 import type { Database } from '../../db/database';
+import { notifyAdministrators } from '../inbox/index';
 import {
   changeAccount,
   createAccount,
@@ -29,9 +30,11 @@ export async function signUp(
 ): Promise<SignedIn> {
   await requireFreeName(database.read, account.name);
   const passwordHash = await hashPassword(password);
-  return database.write(async (tx) =>
-    startSession(tx, await createAccount(tx, { ...account, passwordHash })),
-  );
+  return database.write(async (tx) => {
+    const user = await createAccount(tx, { ...account, passwordHash });
+    if (!user.approved) await notifyAdministrators(tx, 'approval_needed');
+    return startSession(tx, user);
+  });
 }
 
 export async function signIn(database: Database, credentials: Credentials): Promise<SignedIn> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { TEST_PASSWORD as password } from '../../testing/test-users';
+import { signUp, TEST_PASSWORD as password } from '../../testing/test-users';
 import { testServer } from '../../testing/use-test-server';
 import { createSetupCode } from './index';
 
@@ -80,4 +80,17 @@ test('administrators find pending accounts, and reading feedback is logged', asy
   expect((await admin.must('GET', '/api/admin/audit')).entries).toMatchObject([
     { action: 'feedback_read' },
   ]);
+});
+
+test('administrators are told once that accounts wait for approval, until they have read it', async () => {
+  const server = await testServer();
+  const admin = await server.user('admin');
+  const kinds = async () =>
+    (await admin.must('GET', '/api/me/notifications')).notifications.map(({ kind }) => kind);
+
+  await signUp(server.url, 'responder');
+  expect(await kinds()).toEqual([]);
+  await signUp(server.url, 'coordinator');
+  await signUp(server.url, 'company');
+  expect(await kinds()).toEqual(['approval_needed']);
 });

@@ -28,3 +28,13 @@ export async function notify(
   const requestId = subject.reference ? subject.id : undefined;
   tx.publish.signal(userChannel(userId), { type: 'notification', id, state: kind, requestId });
 }
+
+/** One unread notice of a kind is enough, so that strangers cannot fill an administrator's inbox. */
+export async function notifyAdministrators(tx: Transaction, kind: NotificationKind): Promise<void> {
+  const unread = tx.db.selectFrom('notifications').select('id').where('read', '=', 0);
+  const query = tx.db.selectFrom('users').select('id');
+  for (const { id } of await query.where((user) => user('admin', '=', user.lit(1))).execute()) {
+    const earlier = unread.where('user_id', '=', id).where('kind', '=', kind).limit(1);
+    if (!(await earlier.executeTakeFirst())) await notify(tx, id, kind, { id });
+  }
+}

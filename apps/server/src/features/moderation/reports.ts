@@ -11,6 +11,7 @@ import type { ReportCaseRow } from '../../db/rows/moderation';
 import type { Transaction } from '../../db/transaction';
 import { actOnUser } from '../admin/index';
 import { recordAudit } from '../audit/index';
+import { notifyAdministrators } from '../inbox/index';
 import { readSubject } from './subjects';
 
 function tellCoordinators(tx: Transaction, state: CaseOutcome | 'open'): void {
@@ -42,6 +43,7 @@ export async function fileReport(tx: Transaction, actor: Actor, report: NewRepor
       .values({ id, ...subject, user_id: user.id, ...opened })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(opened))
       .execute();
+    await notifyAdministrators(tx, 'report_received');
   }
   const said = { reason: report.reason, note: report.note ?? null, at: tx.now };
   await tx.db

@@ -15,6 +15,7 @@ import {
   releaseRequestRoute,
   reportOutcomeRoute,
   repostRequestRoute,
+  sendCrewRoute,
 } from '@relief/domain/requests/routes';
 
 import type { Actor } from '../../auth/actor';
@@ -38,10 +39,12 @@ import {
   fulfilRequest,
   markEnRoute,
   releaseRequest,
+  sendCrew,
 } from './steps';
 import { presentRequest, requireVisible, viewRequest, viewRequests } from './view';
 
 const PLAIN_STEPS = [
+  [sendCrewRoute, sendCrew],
   [enRouteRequestRoute, markEnRoute],
   [fulfilRequestRoute, fulfilRequest],
   [checkInRequestRoute, checkIn],

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Refusal } from '@relief/domain/errors';
 import type { RequestAction } from '@relief/domain/requests/actions';
 import type { Cancellation, StepOptions } from '@relief/domain/requests/routes';
@@ -38,6 +40,15 @@ export function step<Options extends StepOptions = StepOptions>(
     return apply(tx, actor, row, options);
   };
 }
+
+/** The claim has no responder, so it opens the address, phone and thread to nobody new. */
+export const sendCrew = step('send_crew', (tx, actor, row) =>
+  changeRequest(tx, row, {
+    actor,
+    action: 'crew_sent',
+    patch: { state: 'claimed', claim_id: randomUUID(), assigned_by: actor.id, claimed_at: tx.now },
+  }),
+);
 
 function setOut(tx: Transaction, actor: Actor, row: RequestRow) {
   return changeRequest(tx, row, { actor, action: 'en_route', patch: { state: 'en_route' } });

@@ -83,10 +83,10 @@ export const accounts = {
   'deletion.title': 'Delete account',
   'deletion.heading': 'This cannot be undone',
   'deletion.requests':
-    'Your own requests that are still live are cancelled. Nobody will come for them.',
+    'Your own requests that are still waiting are cancelled. Nobody will come for them.',
   'deletion.claims': 'Requests that you claimed go back to open.',
   'deletion.calls':
-    'Requests that you took for other people stay live and pass to other coordinators.',
+    'Requests that you took for other people stay on the map and pass to other coordinators.',
   'deletion.erased':
     'Your name, phone number, addresses, messages and all that you wrote are erased.',
   'deletion.posts': 'Your posts remain, by "Former user", placed only to about 1 km.',

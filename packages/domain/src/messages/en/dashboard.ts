@@ -60,6 +60,12 @@ export const dashboard = {
   'dashboard.stale': 'Last heard from {{ago}}',
   'dashboard.passed': 'Was asked before',
 
+  'dashboard.sendCrew': 'Send a crew with no phone',
+  'dashboard.sendCrewAbout':
+    'Nobody else can claim it, and whoever asked is told that a crew has it. You record what the crew reports. With no progress for {{hours}} hours it goes back to open.',
+  'dashboard.sendCrewConfirm': 'The crew has it',
+  'dashboard.crewSent': 'Given to a crew',
+
   'dashboard.selectSeveral': 'Select several',
   'dashboard.stopSelecting': 'Stop selecting',
   'dashboard.selected_one': '{{count}} request selected',

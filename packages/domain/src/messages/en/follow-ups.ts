@@ -7,12 +7,12 @@ export const followUps = {
   'followUps.why.stalled':
     'A life-threatening request has had no progress for {{age}}. Message the responder, or release the claim and assign someone else.',
   'followUps.why.not_arrived':
-    'The owner said that help did not arrive, so the request was posted again.',
-  'followUps.why.distress': 'Nobody can claim a status, and this person has no live request.',
+    'The person who asked said that help did not arrive, so the request was posted again.',
+  'followUps.why.distress': 'Nobody can claim a status, and this person has not asked for help.',
   'followUps.why.expired':
     'This urgent request expired with no update. The person may be unable to answer.',
   'followUps.why.unconfirmed':
-    'A responder who is not verified, or has since left, marked this fulfilled. The owner has not confirmed it.',
+    'A responder who is not verified, or has since left, marked this fulfilled. The person who asked has not confirmed it.',
   'followUps.repost': 'Post it again for them',
   'followUps.openRequest': 'Open a request for them',
   'followUps.openRequestHint':

@@ -29,5 +29,7 @@ export const inbox = {
   'inbox.kind.message': 'New message',
   'inbox.kind.offer_received': 'Someone offered to help',
   'inbox.kind.offer_admitted': 'Your offer was accepted. You can now send messages.',
+  'inbox.kind.approval_needed': 'A new account is waiting for your approval',
+  'inbox.kind.report_received': 'Someone reported a post or a person',
   'inbox.kind.account_approved': 'Your account is approved',
 } as const;

@@ -6,7 +6,6 @@ export const outbox = {
   'error.not_changed': 'This device could not save that change. Free some storage and try again.',
   'error.already_sent': 'This has already been sent.',
 
-  'outbox.title': 'Outbox',
   'outbox.offline': 'Offline',
   'outbox.offlineWaiting_one': 'Offline – {{count}} item waiting',
   'outbox.offlineWaiting_other': 'Offline – {{count}} items waiting',

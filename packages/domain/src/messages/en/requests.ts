@@ -33,7 +33,7 @@ export const requests = {
   'requests.dropChangesTitle': 'Leave without saving?',
   'requests.dropChanges': 'Drop my changes',
   'requests.cannotEdit': 'This request cannot be edited',
-  'requests.cannotEditWhy': 'Only the person who asked can edit it, and only while it is live.',
+  'requests.cannotEditWhy': 'Only the person who asked can edit it, and only until it is closed.',
   'requests.open': 'Open the request',
 
   'requests.addPhrase': 'Add: {{phrase}}',
@@ -77,6 +77,8 @@ export const requests = {
   'requests.expiredWhy': 'It had no update for {{hours}} hours',
   'requests.volunteerVerified': 'Verified volunteer',
   'requests.volunteerUnverified': 'Volunteer, not verified',
+  'requests.crew': 'A crew',
+  'requests.crewAbout': 'Sent by a coordinator. The crew cannot read messages.',
   'requests.claimLapses':
     'With no progress or check-in for {{hours}} hours, this goes back to open.',
   'requests.expiresSoon': 'This request expires in {{duration}} unless you say it is still needed.',
@@ -169,6 +171,7 @@ export const requests = {
   'requests.history.edited': '{{name}} edited the request',
   'requests.history.confirmed': '{{name}} said it is still needed',
   'requests.history.claimed': '{{name}} claimed the request',
+  'requests.history.crew_sent': '{{name}} sent a crew',
   'requests.history.en_route': '{{name}} marked it en route',
   'requests.history.checked_in': '{{name}} checked in',
   'requests.history.fulfilled': '{{name}} marked it fulfilled',

@@ -14,6 +14,7 @@ import { RequestRow } from '../../../ui/RequestRow';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Candidates } from './Candidates';
+import { CrewButton } from './CrewButton';
 import { PrintButton } from './PrintButton';
 import type { Batch } from './useBatch';
 
@@ -72,6 +73,11 @@ export function BatchWork({ batch, onDone }: { batch: Batch; onDone?: () => void
       {report && <Outcome report={report} />}
       <FieldError error={assigning.failure?.message} />
       {!isAssigned && <Candidates requestIds={requestIds} onAssign={assign} />}
+      {!isAssigned && (
+        <CrewButton
+          requests={entries.map(({ marker, reference }) => ({ id: marker.id, reference }))}
+        />
+      )}
       <PrintButton requestIds={requestIds} crew={isAssigned ? report.name : undefined} />
       {isAssigned && <Button label={t('map.filter.done')} onPress={finish} />}
       <Stack gap="none">

@@ -1,7 +1,7 @@
 import { HOUR, PERIODS } from '@relief/domain/limits';
 import type { Format } from '@relief/domain/messages/format';
 import type { Translate } from '@relief/domain/messages/translator';
-import type { HelpRequest } from '@relief/domain/requests/request';
+import { isHeldByCrew, type HelpRequest } from '@relief/domain/requests/request';
 import { isHeld } from '@relief/domain/requests/vocabulary';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ const STEPS = ['open', 'claimed', 'en_route', 'fulfilled'] as const;
 function headline({ state, standing, responder }: HelpRequest, t: Translate): string {
   if (standing.activeResponder && state === 'claimed') return t('requests.headline.claimedByYou');
   if (standing.activeResponder && state === 'en_route') return t('requests.headline.enRouteYou');
-  const name = responder ? personName(responder, t) : t('userType.responder');
+  const name = responder ? personName(responder, t) : t('requests.crew');
   return t(`requests.headline.${state}`, { name });
 }
 
@@ -41,6 +41,7 @@ function explanation(request: HelpRequest, t: Translate, format: Format): string
   if (state === 'cancelled')
     return joinFacts(cancelReason && t(`cancelReason.${cancelReason}`), when);
   return joinFacts(
+    isHeldByCrew(request) && t('requests.crewAbout'),
     responder && !isHeld(state) && personName(responder, t),
     responder &&
       t(responder.verified ? 'requests.volunteerVerified' : 'requests.volunteerUnverified'),

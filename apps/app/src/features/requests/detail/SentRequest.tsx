@@ -1,6 +1,6 @@
 import { PERIODS } from '@relief/domain/limits';
 import { seesPrivateDetails } from '@relief/domain/requests/actions';
-import type { HelpRequest } from '@relief/domain/requests/request';
+import { isHeldByCrew, type HelpRequest } from '@relief/domain/requests/request';
 import { isHeld, isLive } from '@relief/domain/requests/vocabulary';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -74,6 +74,7 @@ export function SentRequest({
     hasOffered: ownOffer !== undefined,
     expiresSoon: expiresIn !== undefined,
     reposted: request.repostedAs !== null,
+    byCrew: isHeldByCrew(request),
     assignsHere: Boolean(assignsHere),
   });
   const hasButtons =

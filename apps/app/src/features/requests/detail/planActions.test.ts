@@ -25,6 +25,7 @@ function plan(standing: Standing, state: Situation['state'], more: Partial<Situa
     hasOffered: false,
     expiresSoon: false,
     reposted: false,
+    byCrew: false,
     assignsHere: false,
   };
   return planActions({ standing, state, ...quiet, ...more });
@@ -47,6 +48,11 @@ describe('the buttons on a request', () => {
   it('puts Still needed under the thumb only when the request is about to expire', () => {
     expect(plan(OWNER, 'open').more).toContain('confirm');
     expect(plan(OWNER, 'open', { expiresSoon: true }).main).toBe('confirm');
+  });
+
+  it("has the coordinator record a crew's progress, and does not lead its owner to message it", () => {
+    expect(plan(COORDINATOR, 'claimed', { byCrew: true }).main).toBe('fulfil');
+    expect(plan(OWNER, 'claimed', { byCrew: true }).main).toBeUndefined();
   });
 
   it('lets a helper message only after being let in', () => {

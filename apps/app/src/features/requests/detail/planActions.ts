@@ -3,7 +3,7 @@ import { isHeld, isLive, type RequestState } from '@relief/domain/requests/vocab
 
 /** The state machine's actions that have a button, and those that only lead somewhere. */
 export type ScreenAction =
-  | Exclude<RequestAction, 'report_outcome' | 'send_to_responder'>
+  | Exclude<RequestAction, 'report_outcome' | 'send_to_responder' | 'send_crew'>
   | 'message'
   | 'directions'
   | 'sign_in';
@@ -16,6 +16,8 @@ export interface Situation {
   hasOffered: boolean;
   expiresSoon: boolean;
   reposted: boolean;
+  /** Held by a crew with no phone. */
+  byCrew: boolean;
   /** The page itself lists responders to assign. */
   assignsHere: boolean;
 }
@@ -64,17 +66,19 @@ function wishes({
   state,
   standing,
   expiresSoon,
+  byCrew,
 }: Situation): Record<'main' | 'beside', ScreenAction[]> {
   if (standing.activeResponder)
     return { main: ['en_route', 'fulfil'], beside: ['message', 'directions'] };
   if (!isLive(state)) return { main: state === 'fulfilled' ? [] : ['repost'], beside: [] };
+  if (standing.coordinator && byCrew) return { main: ['fulfil'], beside: ['en_route', 'release'] };
   if (standing.coordinator) return { main: ['assign'], beside: ['message', 'cancel'] };
   if (!standing.owner)
     return {
       main: ['sign_in', 'claim', 'message', 'offer_help'],
       beside: ['message', 'offer_help'],
     };
-  if (isHeld(state)) return { main: ['message'], beside: ['edit', 'cancel'] };
+  if (isHeld(state) && !byCrew) return { main: ['message'], beside: ['edit', 'cancel'] };
   return { main: expiresSoon ? ['confirm'] : [], beside: ['edit', 'cancel'] };
 }
 

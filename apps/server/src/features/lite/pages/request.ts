@@ -25,7 +25,7 @@ export function requestIdOf({ request }: Visit): string {
 function headline(visit: Visit, { state, standing, responder }: HelpRequest): string {
   if (!standing.activeResponder) {
     return visit.t(`requests.headline.${state}`, {
-      name: responder ? nameOf(visit, responder) : '',
+      name: responder ? nameOf(visit, responder) : visit.t('requests.crew'),
     });
   }
   return visit.t(`requests.headline.${state === 'claimed' ? 'claimedByYou' : 'enRouteYou'}`);

@@ -25,6 +25,7 @@ export const requestRows: PermissionRows = {
     ...on('open', RESPONDERS),
     reveals: { exactPoint: RESPONDERS, address: RESPONDERS, details: RESPONDERS },
   },
+  'POST /api/requests/:id/crew': on('open', ['coordinator']),
   'POST /api/requests/:id/en-route': on('claimed', ['active', 'coordinator']),
   'POST /api/requests/:id/fulfil': on('claimed', ['active', 'coordinator']),
   'POST /api/requests/:id/check-in': on('claimed', ['active']),
