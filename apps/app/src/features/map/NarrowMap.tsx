@@ -10,6 +10,7 @@ import { FoldedFilters } from './FoldedFilters';
 import { Freshness } from './Freshness';
 import { InfoWindow } from './InfoWindow';
 import { LiveMap } from './LiveMap';
+import { OwnRequest } from './OwnRequest';
 import { PostButtons } from './PostButtons';
 import { useMainMap } from './useMainMap';
 
@@ -45,6 +46,7 @@ export function NarrowMap() {
           </View>
         )}
         <View style={styles.buttons} onLayout={heightTo(setBottom)}>
+          {!isCramped && <OwnRequest />}
           <PostButtons />
         </View>
       </View>

@@ -23,7 +23,8 @@ export function PostButtons() {
   );
 
   // Nobody can sign in without a signal, but a request can be written and kept for later.
-  if (!user) return online ? null : <ButtonRow>{askForHelp}</ButtonRow>;
+  if (!user && !online) return <ButtonRow>{askForHelp}</ButtonRow>;
+  if (!user) return <Button label={t('map.join')} onPress={() => navigator.open('SignUp')} />;
   return (
     <ButtonRow>
       <Button

@@ -16,10 +16,12 @@ import { RequestRow } from '../../ui/RequestRow';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { Section, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/useIsWide';
 import { useDevicePosition } from '../location';
 import { RequestPane } from '../requests';
 import { Assignments } from './Assignments';
+import { describeEquipment } from './describeEquipment';
 import { DutyControls } from './DutyControls';
 import { EquipmentDialog } from './EquipmentDialog';
 import { NearbyMap } from './NearbyMap';
@@ -72,6 +74,7 @@ function Panel({
   const [chosenPlace, setChosenPlace] = useState<Point | null>(null);
   const [choosesPlace, setChoosesPlace] = useState(false);
   const here = dutyPosition(responder) ?? chosenPlace ?? position;
+  const equipment = describeEquipment(responder, t);
   const open = (id: string) =>
     wide ? navigator.setParams({ request: id }) : navigator.open('Request', { id });
 
@@ -87,6 +90,7 @@ function Panel({
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
       <Stack padded style={{ paddingBottom: 0 }}>
         <DutyControls responder={responder} />
+        {equipment ? <Text variant="label">{equipment}</Text> : null}
         <Assignments responderId={responder.id} from={here} onOpen={open} />
       </Stack>
       {jobs.length > 0 && (

@@ -18,7 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { useTrack } from '../analytics';
 import { FormLocation } from '../location';
 import { RallyPointChoice } from '../places';
-import { PhoneNumberNotice } from '../requests';
+import { PhoneNumberNotice, useEmergencyCall } from '../requests';
 import { RequestOffer } from './RequestOffer';
 import { type StatusFormOutput, statusFormSchema } from './statusForm';
 
@@ -29,6 +29,7 @@ export default function PostStatusScreen() {
   const queue = useQueue();
   const track = useTrack();
   const { online } = useConnection();
+  const emergencyCall = useEmergencyCall();
   const noteDraft = useDraft<string>('status-note');
   const form = useZodForm(statusFormSchema, { preset: 'safe', note: '', location: null });
   const { control, formState, setValue, getValues } = form;
@@ -92,7 +93,7 @@ export default function PostStatusScreen() {
         columns={2}
       />
       {DISTRESS_PRESETS.includes(preset) && (
-        <Notice tone="warning" message={t('notice.notMonitored')} />
+        <Notice tone="warning" message={t('notice.notMonitored')} action={emergencyCall} />
       )}
       <FormLocation control={control} name="location" />
       {preset === 'going_to_rally_point' && location && (

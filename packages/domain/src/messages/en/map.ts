@@ -16,6 +16,8 @@ export const map = {
   'map.postStatus': 'Post status',
   'map.askForHelp': 'Ask for help',
   'map.signInToPost': 'Sign in to post',
+  'map.join': 'Join to get or give help',
+  'map.yourRequest': 'Your request',
   'map.details': 'Details',
   'map.infoWindow': 'Selected marker',
   'map.loading': 'Loading the map…',

@@ -66,9 +66,12 @@ export function RequestNotices({ request, expiresIn }: RequestNoticesProps) {
           message={t('requests.expiresSoon', { duration: format.duration(expiresIn) })}
         />
       )}
-      {standing.owner && state === 'open' && urgency === 'life_threatening' && (
-        <Notice tone="warning" message={t('notice.notMonitored')} action={emergencyCall} />
-      )}
+      {standing.owner &&
+        !standing.coordinator &&
+        state === 'open' &&
+        urgency === 'life_threatening' && (
+          <Notice tone="warning" message={t('notice.notMonitored')} action={emergencyCall} />
+        )}
       {repostedAs ? (
         <Notice
           tone="info"
