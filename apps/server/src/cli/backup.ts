@@ -1,8 +1,5 @@
 import type { Command } from 'commander';
 
-import { backUp } from '../backup/back-up';
-import { checkBackup, restore } from '../backup/restore';
-import { describeStorage } from '../db/database';
 import { addCommand, isSwitchedOn, option, readSettings } from './options';
 
 export function addBackupCommands(program: Command): void {
@@ -11,6 +8,7 @@ export function addBackupCommands(program: Command): void {
     'backup <file>',
     'copy the database to one file, also while it is in use',
   ).action(async (file: string, options) => {
+    const { backUp } = await import('../backup/back-up');
     const rowCount = await backUp(readSettings(options), file);
     console.log(`Saved ${rowCount} rows to ${file}. It holds personal data: keep it private.`);
   });
@@ -19,6 +17,8 @@ export function addBackupCommands(program: Command): void {
     .addOption(option('--overwrite', 'replace the data that is there'))
     .addOption(option('--check', 'only check that the file is whole'))
     .action(async (file: string, options, command: Command) => {
+      const { checkBackup, restore } = await import('../backup/restore');
+      const { describeStorage } = await import('../db/database');
       if (isSwitchedOn(command, 'check')) {
         const { rowCount, createdAt } = await checkBackup(file);
         console.log(`${file} is whole: ${rowCount} rows as of ${createdAt}.`);

@@ -1,119 +1,24 @@
-import { access } from 'node:fs/promises';
-
-import { hasRole } from '@relief/domain/accounts/roles';
-import { Refusal } from '@relief/domain/errors';
-import { placeOfProblem } from '@relief/domain/imports/place-of-problem';
-import type { ImportOptions, ImportTally } from '@relief/domain/imports/routes';
 import {
   DATE_ORDERS,
   IMPORT_FIELDS,
   IMPORT_KINDS,
   type ImportKind,
 } from '@relief/domain/imports/vocabulary';
-import { translateEnglish as t } from '@relief/domain/messages/translator';
 import { InvalidArgumentError, type Command } from 'commander';
 
-import { toActor, type Actor } from '../auth/actor';
-import type { Database } from '../db/database';
-import { findUserByName } from '../features/accounts/index';
-import { createGeocoder } from '../features/geocoding/index';
-import { emptyTally, openImport, runImport } from '../features/imports/index';
-import { explainError } from '../http/error-replies';
-import { addCommand, option, withDatabase } from './options';
+import type { Flags } from './actions/import-tables';
+import { addCommand, option } from './options';
 
-const PROGRESS_EVERY_MS = 3000;
 const DESCRIPTIONS: Record<ImportKind, string> = {
   requests: 'load a call log (CSV or .xlsx) as requests that a coordinator took',
   places: 'load shelters and other places (CSV or .xlsx)',
   addresses: 'load street addresses (OpenAddresses CSV, or .xlsx)',
 };
 
-interface Flags extends Omit<ImportOptions, 'columns'> {
-  column?: Record<string, string>;
-  as?: string;
-}
-
 function addColumn(pair: string, earlier: Record<string, string> = {}): Record<string, string> {
   const [, field, header = ''] = /^([^=]+)=(.*)$/.exec(pair) ?? [];
   if (!field) throw new InvalidArgumentError('Write it as FIELD=HEADER.');
   return { ...earlier, [field.trim()]: header.trim() };
-}
-
-async function findCoordinator(database: Database, name: string): Promise<Actor> {
-  const user = await findUserByName(database.read, name);
-  if (!user) throw new Error(`no account is named "${name}"`);
-  const actor = toActor(user);
-  if (hasRole(actor, 'coordinator') && !user.suspended) return actor;
-  throw new Error(`"${name}" is not an approved coordinator`);
-}
-
-function describeTally(kind: ImportKind, { added, queued, known, refused }: ImportTally): string {
-  const queue = kind === 'requests' ? `${queued} need a location, ` : '';
-  return `${added} ${kind} added, ${queue}${known} already there, ${refused} not loaded`;
-}
-
-/** The flag that mends a refusal, since its text is written for the screen as well. */
-function describeFailure(error: unknown): string {
-  if (!(error instanceof Refusal)) return error instanceof Error ? error.message : String(error);
-  const { message } = explainError(error, t);
-  if (error.code === 'column_missing')
-    return `${message} Use --column ${error.details.field}=HEADER.`;
-  return error.code === 'file_encoding' ? `${message} Use --encoding NAME.` : message;
-}
-
-async function importFile(
-  database: Database,
-  kind: ImportKind,
-  file: string,
-  flags: Flags,
-  actor: Actor | null,
-  tally: ImportTally,
-) {
-  await access(file).catch(() => Promise.reject(new Error('There is no such file.')));
-  const options = { ...flags, columns: flags.column };
-  const opened = await openImport({
-    file,
-    kind,
-    options,
-    actor,
-    geocoder: createGeocoder(database.read),
-    t,
-  });
-  if (opened.obstacle) throw opened.obstacle;
-  let shownAt = performance.now();
-  try {
-    await runImport(database, opened, {
-      tally,
-      onProblem: (problem) =>
-        console.log(`${file}: ${placeOfProblem(problem, t)}: ${problem.message}`),
-      onProgress(fraction) {
-        if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
-        shownAt = performance.now();
-        console.log(`${file}: ${Math.floor(fraction * 100)}%`);
-      },
-    });
-  } finally {
-    for (const line of [...opened.notes, describeTally(kind, tally)])
-      console.log(`${file}: ${line}`);
-  }
-}
-
-/** Goes on after a file that fails. The command fails only when no row at all was usable. */
-async function importFiles(database: Database, kind: ImportKind, files: string[], flags: Flags) {
-  const actor = flags.as ? await findCoordinator(database, flags.as) : null;
-  const failures: string[] = [];
-  let usable = 0;
-  for (const file of files) {
-    const tally = emptyTally();
-    await importFile(database, kind, file, flags, actor, tally).catch((error: unknown) => {
-      failures.push(`${file}: ${describeFailure(error)}`);
-      // A full disk or a lost database is no fault of the rows, and a script must notice it.
-      if (!(error instanceof Refusal)) process.exitCode = 1;
-    });
-    usable += tally.added + tally.queued + tally.known;
-  }
-  if (usable === 0) throw new Error(failures.join(' ') || 'no row was usable');
-  for (const failure of failures) console.error(`reliefmap: ${failure}`);
 }
 
 export function addTableImportCommands(parent: Command): void {
@@ -132,8 +37,8 @@ export function addTableImportCommands(parent: Command): void {
       .addOption(
         option('--encoding <name>', 'of a CSV file, such as windows-1252 (default: UTF-8)'),
       )
-      .action((files: string[], flags: Flags) =>
-        withDatabase(flags, (database) => importFiles(database, kind, files, flags)),
+      .action(async (files: string[], flags: Flags) =>
+        (await import('./actions/import-tables')).importTables(kind, files, flags),
       );
     if (kind !== 'requests') continue;
     command

@@ -1,8 +1,6 @@
 import { Option, type Command } from 'commander';
 import * as z from 'zod';
 
-import type { Database } from '../db/database';
-import { openFeatureDatabase } from '../features';
 import { settingsSchema, type Settings } from '../settings';
 
 function variableOf(flag: string): string {
@@ -38,16 +36,4 @@ export function readSettings(options: object): Settings {
 export function isSwitchedOn(command: Command, flag: string): boolean {
   if (command.getOptionValueSource(flag) !== 'env') return command.getOptionValue(flag) === true;
   return z.stringbool().catch(false).parse(process.env[variableOf(flag)]);
-}
-
-export async function withDatabase<Result>(
-  options: object,
-  work: (database: Database) => Promise<Result>,
-): Promise<Result> {
-  const database = await openFeatureDatabase(readSettings(options));
-  try {
-    return await work(database);
-  } finally {
-    await database.close();
-  }
 }

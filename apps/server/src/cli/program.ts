@@ -8,6 +8,7 @@ import { addTableImportCommands } from './import-tables';
 import { addImportTilesCommand } from './import-tiles';
 import { addServeCommand } from './serve';
 
+/** Each command loads its code only when it runs, so help and a mistyped flag are answered at once. */
 export function createProgram(): Command {
   const program = new Command('reliefmap').description(
     'A live, open map of statuses, help requests and responders in a disaster',
