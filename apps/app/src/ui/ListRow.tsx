@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode, Ref } from 'react';
@@ -39,7 +39,7 @@ export interface ListRowProps {
 }
 
 const CHECKBOX = { role: 'checkbox', on: SquareCheck, off: Square } as const;
-const RADIO = { role: 'radio', on: CircleDot, off: Circle } as const;
+const RADIO = { role: 'radio', on: CircleCheck, off: Circle } as const;
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, detail, flag, onPress, selected, checked } = props;

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useLayoutDirection } from '../platform/LayoutDirection';
 import { Field, type FieldProps } from './Field';
 import { type Glyph, Icon } from './Icon';
 import { radius, space, TARGET, themedStyles, typography, useTheme } from './theme';
@@ -21,6 +22,7 @@ export function TextField(props: TextFieldProps) {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const noteId = useId();
+  const direction = useLayoutDirection();
   const glyph = lock ? Lock : icon;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} noteId={noteId}>
@@ -37,6 +39,8 @@ export function TextField(props: TextFieldProps) {
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
+          // A browser takes the direction from what is typed, and an empty field for left-to-right.
+          {...(!input.value && { dir: direction })}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -22,10 +22,9 @@ function acceptedLanguage({ headers }: FastifyRequest) {
 
 /** Loads a language at the first call that asks for it. It must come before hooks that refuse. */
 export function followAcceptLanguage(app: FastifyInstance): void {
-  app.addHook('onRequest', (request, _reply, done) => {
+  app.addHook('onRequest', async (request) => {
     const language = acceptedLanguage(request);
-    if (loadedLanguage(language)) done();
-    else loadLanguage(language).then(() => done(), done);
+    if (!loadedLanguage(language)) await loadLanguage(language);
   });
 }
 
