@@ -27,7 +27,7 @@ export const settingsSchema = z.object({
     .pipe(z.array(proxyAddress))
     .optional(),
   rateLimits: z.enum(['on', 'off']).default('on'),
-  overloadMs: z.coerce.number('must be a number of milliseconds').min(0).default(200),
+  overloadMs: z.coerce.number('must be a number of milliseconds').min(0).optional(),
   metricsToken: z
     .string()
     .regex(/^\S{16,}$/, 'must be 16 characters or more, with no spaces')

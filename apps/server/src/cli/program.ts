@@ -13,6 +13,8 @@ export function createProgram(): Command {
   const program = new Command('reliefmap').description(
     'A live, open map of statuses, help requests and responders in a disaster',
   );
+  // A suggestion would be a second line, and a failure prints one.
+  program.showSuggestionAfterError(false);
   addServeCommand(program);
   addDemoCommand(program);
   addAdminCommands(program);

@@ -17,14 +17,17 @@ import { addRateLimits } from './rate-limits';
 import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
+const DEFAULT_OVERLOAD_MS = 200;
+
 /** Everything that surrounds the routes. It must come before they are added. */
 export async function prepareApp(
   app: FastifyInstance,
   settings: Settings,
   database: Database,
 ): Promise<void> {
-  const pressure = new Pressure(settings.overloadMs);
-  if (settings.overloadMs > 0) app.addHook('onClose', pressure.watch());
+  const { overloadMs = settings.rateLimits === 'on' ? DEFAULT_OVERLOAD_MS : 0 } = settings;
+  const pressure = new Pressure(overloadMs);
+  if (overloadMs > 0) app.addHook('onClose', pressure.watch());
 
   logCalls(app);
   const services = [OPEN_FREE_MAP_STYLE, ...(settings.posthogKey ? [settings.posthogHost] : [])];

@@ -5,11 +5,11 @@ import { changeSchema } from './change';
 
 export const SOCKET_PATH = '/api/live';
 
-export const channelField = z.string().max(80);
+export const channelField = z.string().max(80).toLowerCase();
 export const cursorField = z.string().max(80);
 
 export const clientFrameSchema = z.discriminatedUnion('op', [
-  z.object({ op: z.literal('auth'), token: z.string().max(200) }),
+  z.object({ op: z.literal('auth'), token: z.string() }),
   z.object({
     op: z.literal('subscribe'),
     channel: channelField,
