@@ -8,10 +8,10 @@ export const PANAMA_CITY = { lat: 30.185, lng: -85.645 };
 
 const LONG_WORD = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch';
 
-/** Puts the demo in the place of a test's empty server. The caller closes it. */
+/** Puts the demo, standing still, in the place of a test's empty server. The caller closes it. */
 export async function startDemo(server: TestServer) {
   await server.stop();
-  const { app } = await buildDemoServer(server.settings);
+  const { app } = await buildDemoServer(server.settings, { isPaused: true });
   await app.listen({ host: '127.0.0.1', port: Number(new URL(server.url).port) });
   return app;
 }
@@ -38,7 +38,11 @@ export async function recordIds(server: TestServer): Promise<Record<string, stri
     privateDetails: LONG_WORD,
     address: LONG_WORD,
   });
+  const { alerts } = await citizen.must('GET', '/api/alerts');
+  const { secret } = await citizen.must('PUT', '/api/me/family/link');
   return {
+    alert: alerts[0].id,
+    secret,
     request: requests[0].id,
     longRequest: longRequest.id,
     status: statuses[0].id,

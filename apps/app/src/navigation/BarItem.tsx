@@ -43,7 +43,7 @@ export function BarItem({ link, isCurrent, bar }: BarItemProps) {
         variant={bar === 'tab' ? 'caption' : 'body'}
         grow={bar === 'side'}
         numberOfLines={bar === 'tab' ? 1 : undefined}
-        maxFontSizeMultiplier={bar === 'tab' ? 1.3 : 2}
+        maxFontSizeMultiplier={bar === 'tab' ? 1.15 : 2}
         style={{ fontWeight: isCurrent ? '700' : '400' }}
       >
         {label}

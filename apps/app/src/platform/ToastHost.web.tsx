@@ -14,6 +14,7 @@ const TOAST_STYLE = {
   pointerEvents: 'none',
   fontSize: '0.875rem',
   padding: '11px 14px',
+  fontFamily: 'inherit',
   borderRadius: 12,
 } as const;
 

@@ -22,6 +22,9 @@ const TONES = {
   offline: { ground: 'primary', glyph: CloudOff, accent: 'onPrimary', ink: 'onPrimary' },
 } as const;
 
+/** Banners do not scroll, and two of them in text any larger would fill a phone. */
+const LARGEST_BANNER_TEXT = 1.3;
+
 interface NoticeProps {
   message: string;
   title?: string;
@@ -37,7 +40,7 @@ export function Notice({ message, title, tone = 'neutral', icon, banner, action 
   const { colors } = useTheme();
   const { ground, glyph, accent, ink } = TONES[tone];
   useSpokenOnIos(tone === 'danger' || tone === 'offline' ? message : undefined);
-  const isActionBeside = !useIsCramped() && banner;
+  const largest = useIsCramped() && banner ? LARGEST_BANNER_TEXT : 2;
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -48,16 +51,16 @@ export function Notice({ message, title, tone = 'neutral', icon, banner, action 
       <Icon icon={icon ?? glyph} color={accent} />
       <Stack grow gap="none" align="flex-start">
         {title ? (
-          <Text variant="label" color={ink}>
+          <Text variant="label" color={ink} maxFontSizeMultiplier={largest}>
             {title}
           </Text>
         ) : null}
-        <Text variant="small" color={ink}>
+        <Text variant="small" color={ink} maxFontSizeMultiplier={largest}>
           {message}
         </Text>
-        {action && !isActionBeside && <NoticeAction {...action} ink={ink} />}
+        {action && !banner && <NoticeAction {...action} ink={ink} largest={largest} />}
       </Stack>
-      {action && isActionBeside && <NoticeAction {...action} ink={ink} banner />}
+      {action && banner && <NoticeAction {...action} ink={ink} largest={largest} banner />}
     </Row>
   );
 }
@@ -66,6 +69,7 @@ function NoticeAction(props: {
   label: string;
   onPress: () => void;
   ink: 'text' | 'onPrimary';
+  largest: number;
   banner?: boolean;
 }) {
   return (
@@ -74,7 +78,12 @@ function NoticeAction(props: {
       onPress={props.onPress}
       style={[styles.action, props.banner ? styles.actionBeside : styles.actionBelow]}
     >
-      <Text variant="label" color={props.ink} style={styles.underlined}>
+      <Text
+        variant="label"
+        color={props.ink}
+        maxFontSizeMultiplier={props.largest}
+        style={styles.underlined}
+      >
         {props.label}
       </Text>
     </Touchable>

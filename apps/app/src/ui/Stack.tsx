@@ -18,7 +18,7 @@ export function Stack({ gap = 'md', align, grow, padded, style, ...rest }: Stack
     <View
       {...rest}
       style={[
-        { gap: gap === 'none' ? 0 : space[gap], alignItems: align },
+        { gap: gap === 'none' ? undefined : space[gap], alignItems: align },
         grow && { flex: 1 },
         padded && { padding: space.lg },
         style,

@@ -53,9 +53,7 @@ function FollowUpCard({ entry, onOpened }: Outcome & { entry: FollowUp }) {
   const minutes = PERIODS.urgentClaimFollowUp / MINUTE;
   return (
     <Card variant="attention">
-      <Heading level={3} variant="strong">
-        {t(`followUps.kind.${kind}`)}
-      </Heading>
+      <Heading variant="strong">{t(`followUps.kind.${kind}`)}</Heading>
       <Text variant="small">{t(`followUps.why.${kind}`, { age: format.age(entry.since) })}</Text>
       <FieldError error={(reposting.failure ?? clearing.failure)?.message} />
       {(kind === 'expired' || kind === 'unconfirmed') && (

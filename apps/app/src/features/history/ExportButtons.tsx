@@ -14,6 +14,7 @@ import { saveFile } from '../../platform/files';
 import { showToast } from '../../platform/toast';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { useIsWide } from '../../ui/useIsWide';
 import type { PeriodQuery } from './period';
 
 interface ExportButtonsProps {
@@ -24,6 +25,7 @@ interface ExportButtonsProps {
 
 export function ExportButtons({ eventId, period, summary }: ExportButtonsProps) {
   const t = useT();
+  const wide = useIsWide();
   const { api } = useClient();
   const [running, setRunning] = useState<ExportRecords | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -50,7 +52,7 @@ export function ExportButtons({ eventId, period, summary }: ExportButtonsProps) 
           <Button
             key={records}
             grow
-            icon={Download}
+            icon={wide ? Download : undefined}
             variant={records === 'requests' ? 'primary' : 'secondary'}
             label={t(running === records ? 'history.exporting' : `history.export.${records}`)}
             busy={running === records}

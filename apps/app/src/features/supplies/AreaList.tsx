@@ -49,7 +49,7 @@ function AreaCard({ area, incoming }: { area: AreaNeed; incoming: Shipment[] }) 
     <Card variant="outlined" gap="sm">
       <Row spread>
         <Stack grow gap="none">
-          <Heading level={3}>{name}</Heading>
+          <Heading>{name}</Heading>
           <Text variant="small" muted>
             {joinFacts(t('people', { count: headcount }), t('supplies.requests', { count }))}
           </Text>

@@ -45,7 +45,7 @@ export default function SuppliesScreen({ tab }: { tab?: string }) {
 
   const board = (
     <ScrollView>
-      <Stack padded>
+      <Stack padded gap="xs">
         <ChoiceChips
           hideLabel
           label={t('supplies.view')}

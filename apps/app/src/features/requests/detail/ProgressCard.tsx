@@ -90,7 +90,12 @@ export function ProgressSteps({ reached }: { reached: number }) {
       {STEPS.map((step, index) => (
         <Stack key={step} grow gap="xs">
           <View style={[styles.bar, index <= reached && styles.reached]} />
-          <Text variant="caption" muted={index > reached} style={index > reached && styles.ahead}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            muted={index > reached}
+            style={index > reached && styles.ahead}
+          >
             {t(step === 'open' ? 'requests.step.sent' : `requestState.${step}`)}
           </Text>
         </Stack>
