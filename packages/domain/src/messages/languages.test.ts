@@ -78,3 +78,7 @@ test('every region gets the same digits and calendar', () => {
   const year = new Intl.DateTimeFormat(formatLocale('ar', 'SA'), { year: 'numeric' });
   expect(year.format(Date.parse('2027-06-01'))).toBe('2027');
 });
+
+test('a large count is written with grouped digits', () => {
+  expect(ENGLISH.t('people', { count: 1876 })).toBe('1,876 people');
+});

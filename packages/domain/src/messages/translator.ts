@@ -9,7 +9,7 @@ export type MessageKey = WithoutPlural<keyof typeof english>;
 export type MessageValues = Record<string, string | number>;
 export type Catalogue = Record<string, string>;
 
-/** A `count` value picks the plural form. The result is plain text, never markup. */
+/** A `count` value picks the plural form, and its digits are grouped. The result is plain text, never markup. */
 export type Translate = (key: MessageKey, values?: MessageValues) => string;
 
 export function createTranslator(
@@ -28,9 +28,13 @@ export function createTranslator(
     nsSeparator: false,
     interpolation: { escapeValue: isRightToLeft, escape: isolate },
   });
-  // Values go under `replace`, so that one named like an i18next option stays a value.
-  const translate: Translate = (key, values) =>
-    instance.t(key, { replace: values, count: values?.count as number | undefined });
+  const numbers = new Intl.NumberFormat(`${language}-u-nu-latn`);
+  const translate: Translate = (key, values) => {
+    const count = values?.count as number | undefined;
+    // Values go under `replace`, so that one named like an i18next option stays a value.
+    const replace = count === undefined ? values : { ...values, count: numbers.format(count) };
+    return instance.t(key, { replace, count });
+  };
   return isRightToLeft ? (key, values) => asRightToLeft(translate(key, values)) : translate;
 }
 

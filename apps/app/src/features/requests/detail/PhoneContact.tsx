@@ -43,9 +43,11 @@ export function PhoneContact({ request }: { request: HelpRequest }) {
           onPress={read}
         />
         <FieldError error={contact.failure?.message} />
-        <Text variant="small" muted>
-          {t('requests.showPhoneHint')}
-        </Text>
+        {!request.standing.owner && (
+          <Text variant="small" muted>
+            {t('requests.showPhoneHint')}
+          </Text>
+        )}
       </Stack>
     );
   }

@@ -110,9 +110,9 @@ export function SentRequest({
         state === 'open' && <Fact muted icon={MapPin} text={t('requests.approximate')} />
       )}
       {mayCall && <PhoneContact key={request.claimId} request={request} />}
-      {standing.owner && <PhonePrivacy request={request} />}
       <RequestShipments request={received} />
       {children}
+      {standing.owner && <PhonePrivacy request={request} />}
       <History entries={request.history} />
       {repostOf ? (
         <Button
