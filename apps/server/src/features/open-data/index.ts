@@ -2,18 +2,20 @@ import { setImmediate } from 'node:timers/promises';
 
 import { WORLD } from '@relief/domain/geo/box';
 import { SECOND } from '@relief/domain/limits';
-import type { Marker } from '@relief/domain/live/change';
+import type { Marker, MarkerType } from '@relief/domain/live/change';
 import { getOpenDataRoute } from '@relief/domain/open-data/routes';
 import { PLACE_STATES } from '@relief/domain/places/place';
 import { LIVE_STATES } from '@relief/domain/requests/vocabulary';
 
 import { chunks } from '../../db/chunks';
 import type { Feature } from '../../feature';
-import { toMarker } from '../../live/map-index/entry';
 import type { MapIndex } from '../../live/map-index/map-index';
 import { boxRegion } from '../../live/map-index/region';
 
 const FRESH_SECONDS = 30;
+
+/** A piece holds up to 32 markers. */
+const PIECES_PER_TURN = 50;
 
 function toFeature(marker: Marker) {
   const { type, id, state, category, urgency, headcount, kind, name } = marker;
@@ -39,14 +41,15 @@ function toFeature(marker: Marker) {
 
 /** From the map's own markers, which hold nothing private. Other calls run between its parts. */
 async function buildCollection(mapIndex: MapIndex): Promise<Buffer> {
-  const selection = mapIndex.select({ type: ['request', 'place'] }, [
-    ...LIVE_STATES,
-    ...PLACE_STATES,
-  ]);
-  const entries = [...selection.inOrder(boxRegion(WORLD), mapIndex.now())];
+  const listed = (type: MarkerType, states: readonly string[]) =>
+    mapIndex.select({ type: [type] }, states).list(boxRegion(WORLD), mapIndex.now(), Infinity);
+  const pieces = [listed('request', LIVE_STATES), listed('place', PLACE_STATES)].flatMap(
+    (some) => some ?? [],
+  );
   const parts = [Buffer.from('{"type":"FeatureCollection","features":[')];
-  for (const chunk of chunks(entries)) {
-    const features = chunk.map((entry) => JSON.stringify(toFeature(toMarker(entry))));
+  for (const chunk of chunks(pieces, PIECES_PER_TURN)) {
+    const markers = JSON.parse(`[${chunk.join()}]`) as Marker[];
+    const features = markers.map((marker) => JSON.stringify(toFeature(marker)));
     parts.push(Buffer.from((parts.length > 1 ? ',' : '') + features.join(',')));
     await setImmediate();
   }
