@@ -34,6 +34,16 @@ describe('an outbox belongs to one account', () => {
     expect(await storedRequests(ana)).toHaveLength(3);
   });
 
+  it('drops what a claim revealed when the token is refused, as on a suspension', async () => {
+    const ana = await scene.device('responder');
+    const { cache, drafts } = ana.device.stores;
+    await ana.client.cache.write('contact', { value: '+1 713 555 0199', savedAt: 0 });
+    await drafts.write('request', 'Half written');
+    await ana.expireToken();
+    await postRequest(ana);
+    expect([cache.values.size, drafts.values.size]).toEqual([0, 1]);
+  });
+
   it('shows and sends nothing of one user for the next, and keeps it for the first', async () => {
     const phone = await scene.device('citizen');
     const { name: firstUser } = phone;

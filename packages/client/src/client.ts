@@ -181,10 +181,10 @@ export class Client {
 
   private followSession(state: SessionState, before: SessionState): void {
     const earlierAccount = accountIdOf(before);
-    if (earlierAccount && earlierAccount !== accountIdOf(state)) {
-      void this.cache.clear();
-      this.device.stores.drafts.clear().catch(() => undefined);
-    }
+    const hasLeft = earlierAccount !== null && earlierAccount !== accountIdOf(state);
+    // A refused token may mean a suspension or a deletion, which ends every claim unannounced.
+    if (hasLeft || state.status === 'expired') void this.cache.clear();
+    if (hasLeft) this.device.stores.drafts.clear().catch(() => undefined);
     if (tokenOf(state) === tokenOf(before)) return;
     this.outbox.sender.wake();
     this.feed.restart();
