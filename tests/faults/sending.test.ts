@@ -157,6 +157,21 @@ describe('changing a post that may have arrived unnoticed', () => {
     expect(await storedRequests(ana)).toMatchObject([{ id, headcount: 9 }]);
   });
 
+  it('gets a corrected callback number to the server, though no reply shows it', async () => {
+    const ana = await scene.device('citizen');
+    ana.link.decide = () => 'drop_reply';
+    const body = { ...requestBody(), onBehalfOf: { name: 'Rosa', phone: '217 555 0100' } };
+    const { id } = await ana.client.outbox.queue('request', { body });
+    await ana.settle();
+    await ana.client.outbox.edit(id, { onBehalfOf: { name: 'Rosa', phone: '217 555 0199' } });
+    ana.link.heal();
+    await drain(ana);
+    const stored = scene.server.services.database.read.selectFrom('requests').where('id', '=', id);
+    expect(await stored.select('behalf_phone').execute()).toEqual([
+      { behalf_phone: '217 555 0199' },
+    ]);
+  });
+
   it('makes the edited status the current one', async () => {
     const ana = await scene.device('citizen');
     ana.link.decide = () => 'drop_reply';

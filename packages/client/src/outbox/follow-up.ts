@@ -25,7 +25,8 @@ export function correctionOf(
   const isStored = (field: string) =>
     input.body[field] === undefined ||
     JSON.stringify(input.body[field]) === JSON.stringify(reply[field]);
-  if (fields.every(isStored)) return undefined;
+  // No reply shows the callback number, so there is no telling which one is stored.
+  if (fields.every(isStored) && !input.body.onBehalfOf) return undefined;
 
   const fresh = { ...record, revision: record.revision + 1, wasTried: false, wasEdited: false };
   if (kind !== 'request') {
