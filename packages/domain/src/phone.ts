@@ -26,7 +26,15 @@ export function isPhoneNumber(text: string): boolean {
 const PHONE_LIKE = /[+(]?\p{Nd}(?:[ .()-]{0,2}\p{Nd}){6,14}/gu;
 const DATE_LIKE = /^\d{1,4}[.-]\d{1,2}[.-]\d{2,4}(?: \d{1,2})?$/;
 
-/** The first stretch of public text that looks like a phone number. */
+/** The stretches of public text that look like phone numbers, each once. */
+export function findPhoneNumbers(text: string): string[] {
+  return [...new Set(text.match(PHONE_LIKE))].filter((match) => !DATE_LIKE.test(match));
+}
+
 export function findPhoneNumber(text: string): string | undefined {
-  return text.match(PHONE_LIKE)?.find((match) => !DATE_LIKE.test(match));
+  return findPhoneNumbers(text)[0];
+}
+
+export function withoutPhoneNumbers(text: string): string {
+  return text.replace(PHONE_LIKE, (match) => (DATE_LIKE.test(match) ? match : ''));
 }

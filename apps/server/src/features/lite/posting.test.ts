@@ -138,3 +138,20 @@ test('the owner cancels with a reason, and can repost', async () => {
   await cancelled.submit('Repost');
   expect(await stored()).toMatchObject([{ state: 'open' }, { cancelReason: 'got_help_elsewhere' }]);
 });
+
+test('every phone number in public text is raised and moved, not only the first', async () => {
+  const { form, stored } = await setUp();
+  const need = { ...NEED, description: 'No water, ring 217 555 0142 or else 217 555 0199' };
+  const asked = await form.submit('Send request', need);
+  await asked.submit('Send request', { ...need, removePhone: 'removePhone' });
+  const [request] = await stored();
+  expect(request.description).not.toMatch(/\d/);
+  expect(request.privateDetails).toBe('217 555 0142\n217 555 0199');
+});
+
+test('nobody is reported safe without choosing to be', async () => {
+  const { browser } = await setUp();
+  const form = await browser.open('/lite/status');
+  expect(form.markup).toContain('name="preset" value="safe"');
+  expect(form.markup).not.toMatch(/name="preset"[^>]*checked/);
+});

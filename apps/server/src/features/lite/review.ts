@@ -1,4 +1,4 @@
-import { findPhoneNumber } from '@relief/domain/phone';
+import { findPhoneNumbers, withoutPhoneNumbers } from '@relief/domain/phone';
 
 import { checkbox, hidden } from './controls';
 import { html, type Content } from './html';
@@ -16,7 +16,7 @@ interface Draft {
 }
 
 export type Review =
-  | { place: NonNullable<Placing['place']>; removedPhone?: string }
+  | { place: NonNullable<Placing['place']>; publicText: string; removedPhones: string[] }
   | { questions: Content };
 
 /**
@@ -26,11 +26,13 @@ export type Review =
 export async function review(visit: Visit, draft: Draft): Promise<Review> {
   const { t, typed, problems, reply } = visit;
   const { place, matches } = await findPlace(visit, draft.address);
-  const phone = findPhoneNumber(draft.publicText);
-  const isPhoneNew = phone !== undefined && typed.phoneSeen !== phone;
+  const phones = findPhoneNumbers(draft.publicText);
+  const isPhoneNew = phones.length > 0 && typed.phoneSeen !== phones.join();
   const removesPhone = isPhoneNew || 'removePhone' in typed;
   if (place && !isPhoneNew && (!draft.warning || typed.warned)) {
-    return { place, removedPhone: removesPhone ? phone : undefined };
+    return removesPhone
+      ? { place, publicText: withoutPhoneNumbers(draft.publicText), removedPhones: phones }
+      : { place, publicText: draft.publicText, removedPhones: [] };
   }
 
   if (!place && typed.reviewed === draft.address) problems.set('match', t('invalid.required'));
@@ -45,9 +47,9 @@ export async function review(visit: Visit, draft: Draft): Promise<Review> {
       ${isUnknown && html`<p class="error"><a href="#address">${t('lite.placeNotFound')}</a></p>`}
       ${placeChoice(visit, matches)} ${hidden('reviewed', draft.address)}
       ${
-        phone && [
-          html`<p>${t('requests.phoneFound', { phone })}</p>`,
-          hidden('phoneSeen', phone),
+        phones.length > 0 && [
+          phones.map((phone) => html`<p>${t('requests.phoneFound', { phone })}</p>`),
+          hidden('phoneSeen', phones.join()),
           checkbox({ value: 'removePhone', label: draft.phoneRemedy }, removesPhone),
         ]
       }

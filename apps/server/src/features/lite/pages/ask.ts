@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Precision } from '@relief/domain/geocoding/routes';
 import { TEXT_LENGTHS } from '@relief/domain/limits';
-import { countCodePoints } from '@relief/domain/text';
 import { toAsciiDigits } from '@relief/domain/phone';
 import { newRequestSchema } from '@relief/domain/requests/routes';
 import { CATEGORIES, NEEDS, URGENCIES } from '@relief/domain/requests/vocabulary';
+import { countCodePoints } from '@relief/domain/text';
 
 import { createRequest } from '../../requests/index';
 import { checkboxes, hidden, postForm, radios, textArea, textInput } from '../controls';
@@ -91,12 +91,12 @@ export const askScreen: Screen = {
     });
     if ('questions' in result) return askPage(visit, result.questions);
 
-    const { place, removedPhone } = result;
-    const details = [content.privateDetails, removedPhone].filter(Boolean).join('\n');
+    const { place, publicText, removedPhones } = result;
+    const details = [content.privateDetails, ...removedPhones].filter(Boolean).join('\n');
     const input = newRequestSchema.parse({
       ...content,
       ...place,
-      description: removedPhone ? content.description.replaceAll(removedPhone, '') : content.description,
+      description: publicText,
       privateDetails: withPinWarning(visit, details, place.precision),
       needs: NEEDS.filter((need) => need in typed),
     });

@@ -25,7 +25,7 @@ function statusPage(visit: Visit, questions?: Content): Page {
     questions,
     radios(
       visit,
-      { name: 'preset', label: t('statuses.preset'), initial: 'safe' },
+      { name: 'preset', label: t('statuses.preset') },
       PRESETS.map((value) => ({ value, label: t(`preset.${value}`) })),
     ),
     placeField(visit),
@@ -51,8 +51,7 @@ export const statusScreen: Screen = {
     });
     if ('questions' in result) return statusPage(visit, result.questions);
 
-    const { place, removedPhone } = result;
-    const note = removedPhone ? content.note?.replaceAll(removedPhone, '') : content.note;
+    const { place, publicText: note } = result;
     const input = postStatusRoute.body.parse({ ...content, ...place, note });
     const { created } = await services.database.write((tx) => postStatus(tx, user, input));
     return withQuery(PATHS.mine, { done: created ? 'status' : 'repeat' });
