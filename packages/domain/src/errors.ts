@@ -45,6 +45,7 @@ export const ERROR_STATUS = {
   has_active_claims: 409,
   last_administrator: 409,
   already_handled: 409,
+  unread_text: 409,
   too_many_uploads: 409,
   too_many_feeds: 409,
   about_yourself: 409,

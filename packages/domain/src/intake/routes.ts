@@ -43,7 +43,12 @@ export function detailsFrom({ texts }: IntakeEntry): string {
 
 /** The public description is generated, so that nothing a caller said becomes public. */
 export const placementSchema = requestContent.omit({ description: true });
-export type Placement = z.output<typeof placementSchema>;
+
+const readingSchema = z.object({
+  /** How many of its texts the caller has seen. If a later one would be erased: `unread_text`. */
+  textsSeen: z.int().min(0).optional(),
+});
+export type Placement = z.output<typeof placementSchema> & z.output<typeof readingSchema>;
 
 export const listIntakeRoute = {
   method: 'GET',
@@ -60,7 +65,7 @@ export const placeIntakeRoute = {
   summary: "Turn an entry into a request on that person's behalf, with the entry's id",
   access: ['coordinator'],
   params: idParams,
-  body: placementSchema,
+  body: placementSchema.extend(readingSchema.shape),
   reply: requestSchema,
 } as const satisfies Route;
 
@@ -70,4 +75,5 @@ export const dismissIntakeRoute = {
   summary: 'Take an entry off the queue and erase what it holds',
   access: ['coordinator'],
   params: idParams,
+  body: readingSchema,
 } as const satisfies Route;

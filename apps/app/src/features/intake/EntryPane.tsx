@@ -30,7 +30,7 @@ export function EntryPane({ entry, onClose, inPlaceOf }: EntryPaneProps) {
   const t = useT();
   const format = useFormat();
   const latest = useLatestEntry(entry);
-  const { control, failure, ...form } = useEntryForm(entry, onClose);
+  const { control, failure, ...form } = useEntryForm(latest, onClose);
   const {
     field: { ref: locationRef, value: location, onChange: setLocation },
     fieldState,

@@ -28,11 +28,12 @@ export function useEntryForm(entry: IntakeEntry, onDone: () => void) {
   const [privateDetails] = useState(() => detailsFrom(entry));
   const form = useZodForm(formSchema, { category, urgency, headcount, privateDetails });
   const params = { id: entry.id };
+  const textsSeen = entry.texts.length;
 
   const place = form.handleSubmit(async ({ location: point, ...content }) => {
     // Left as it was, the server fills it in, with any text that came while the form was open.
     const edited = content.privateDetails === privateDetails ? undefined : content.privateDetails;
-    const body = { ...content, ...point, privateDetails: edited };
+    const body = { ...content, ...point, privateDetails: edited, textsSeen };
     const result = await placing.run({ params, body });
     if (!result.ok) return;
     showToast(t('intake.placed', { reference: result.value.reference }));
@@ -46,7 +47,7 @@ export function useEntryForm(entry: IntakeEntry, onDone: () => void) {
       confirmLabel: t('intake.dismiss'),
       danger: true,
     });
-    if (!isSure || !(await dismissing.run({ params })).ok) return;
+    if (!isSure || !(await dismissing.run({ params, body: { textsSeen } })).ok) return;
     showToast(t('intake.dismissed'));
     onDone();
   }

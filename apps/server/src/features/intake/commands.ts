@@ -18,6 +18,11 @@ async function lockEntry(tx: Transaction, actor: Actor, id: string): Promise<Int
   return row;
 }
 
+/** Texts join an entry while it is open on a screen, and closing it erases them. */
+function requireRead(row: IntakeEntryRow, textsSeen = Infinity): void {
+  if (presentEntry(row).texts.length > textsSeen) throw new Refusal('unread_text');
+}
+
 /** The request takes the entry's id, so that a repeat by the same coordinator changes nothing. */
 export async function placeEntry(
   tx: Transaction,
@@ -30,6 +35,7 @@ export async function placeEntry(
     const own = tx.db.selectFrom('requests').selectAll().where('user_id', '=', actor.id);
     return own.where('id', '=', id).executeTakeFirstOrThrow(() => new Refusal('already_handled'));
   }
+  if (typeof placement.privateDetails === 'string') requireRead(row, placement.textsSeen);
   const entry = presentEntry(row);
   const text = placement.privateDetails ?? detailsFrom(entry);
   const call = {
@@ -44,10 +50,16 @@ export async function placeEntry(
   return record;
 }
 
-export async function dismissEntry(tx: Transaction, actor: Actor, id: string): Promise<void> {
-  const { state } = await lockEntry(tx, actor, id);
-  if (state === 'placed') throw new Refusal('already_handled');
-  if (state === 'dismissed') return;
+export async function dismissEntry(
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  textsSeen?: number,
+): Promise<void> {
+  const row = await lockEntry(tx, actor, id);
+  if (row.state === 'placed') throw new Refusal('already_handled');
+  if (row.state === 'dismissed') return;
+  requireRead(row, textsSeen);
   await closeEntries(tx, [id], 'dismissed');
   await recordAudit(tx, actor, 'intake_dismissed');
 }

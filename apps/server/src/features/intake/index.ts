@@ -26,14 +26,18 @@ export const intake: Feature = {
       const { total } = await waiting
         .select(({ fn }) => fn.countAll<number>().as('total'))
         .executeTakeFirstOrThrow();
-      return { entries: await withLiveRequests(database.read, rows.map(presentEntry)), total, more };
+      return {
+        entries: await withLiveRequests(database.read, rows.map(presentEntry)),
+        total,
+        more,
+      };
     });
     router.handle(placeIntakeRoute, async ({ user, params, body }) => {
       const request = await database.write((tx) => placeEntry(tx, user, params.id, body));
       return viewRequest(database.read, request, user);
     });
-    router.handle(dismissIntakeRoute, ({ user, params }) =>
-      database.write((tx) => dismissEntry(tx, user, params.id)),
+    router.handle(dismissIntakeRoute, ({ user, params, body }) =>
+      database.write((tx) => dismissEntry(tx, user, params.id, body.textsSeen)),
     );
   },
 };

@@ -50,7 +50,9 @@ test('both webhooks are absent until they are configured', async () => {
 
 test('a text that Twilio delivers three times is queued once, and gets one same answer', async () => {
   const { server, queue } = await setUp();
-  await (await server.user('admin')).must('PUT', '/api/admin/emergency-number', { emergencyNumber: '911' });
+  await (
+    await server.user('admin')
+  ).must('PUT', '/api/admin/emergency-number', { emergencyNumber: '911' });
   const fields = twilioFields('We are 3 people at 100 Main St, Springfield IL. Sin agua ñ & 水');
   const answers = await Promise.all([postAsTwilio(server, fields), postAsTwilio(server, fields)]);
   await server.restart();
@@ -99,7 +101,13 @@ test("one number's texts stay together, keep the finest place, and get three rep
   expect(first.texts).toHaveLength(5);
   expect(first.suggestion.precision).toBe('address');
   expect(second.reference).not.toBe(first.reference);
-  expect(replies.map((text) => text.includes(first.reference))).toEqual([true, true, true, false, false]);
+  expect(replies.map((text) => text.includes(first.reference))).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
   // One part, so that it arrives whole on a failing network.
   for (const text of replies) expect(text.replace(/<.*?>/g, '').length).toBeLessThanOrEqual(160);
 });
@@ -111,7 +119,11 @@ test('the request carries the reference, and neither number nor words become pub
   const [entry] = await queue();
   expect((await (await server.user('responder')).get('/api/intake')).status).toBe(403);
 
-  const { id, reference } = await coordinator.must('POST', `/api/intake/${entry.id}/place`, PLACEMENT);
+  const { id, reference } = await coordinator.must(
+    'POST',
+    `/api/intake/${entry.id}/place`,
+    PLACEMENT,
+  );
   expect(reference).toBe(entry.reference);
   for (const path of [`/api/requests/${id}`, `/lite/requests/${id}`]) {
     const shown = JSON.stringify(await server.viewer.must('GET', path));
@@ -135,7 +147,9 @@ test("the gateway's retry a day later adds nothing and is not answered twice", a
   expect(await postAsGateway(server, event)).toBe(204);
 
   const entries = await queue();
-  expect(entries).toMatchObject([{ texts: [{ body: 'نحتاج ماء', at: '2025-03-01T08:46:11.000Z' }] }]);
+  expect(entries).toMatchObject([
+    { texts: [{ body: 'نحتاج ماء', at: '2025-03-01T08:46:11.000Z' }] },
+  ]);
   expect(sent).toMatchObject([
     {
       authorization: `Basic ${btoa('sms:secret')}`,
@@ -161,7 +175,9 @@ test('unsigned, wrongly signed and stale gateway calls are refused; other events
   }
   expect(await postAsGateway(server, '{')).toBe(400);
   expect(await postAsGateway(server, gatewayEvent({}, 'system:ping'))).toBe(204);
-  expect(await postAsGateway(server, gatewayEvent({ message: 'Top up', sender: 'Carrier' }))).toBe(204);
+  expect(await postAsGateway(server, gatewayEvent({ message: 'Top up', sender: 'Carrier' }))).toBe(
+    204,
+  );
   expect(await queue()).toEqual([]);
 });
 
@@ -175,4 +191,20 @@ test('a place is suggested from an address, a town, coordinates or a link, or no
   for (const text of ['Please help we need water', 'Hope someone can come', 'HELP', '']) {
     expect(await suggest(text)).toBeUndefined();
   }
+});
+
+test.each([
+  ['dismiss', {}, 204],
+  ['place', { ...PLACEMENT, privateDetails: 'Said hello' }, 200],
+])('a text that arrives just before "%s" is not erased unread', async (action, body, status) => {
+  const { server, coordinator, queue } = await setUp();
+  await postAsTwilio(server, twilioFields('Hello'));
+  const [{ id }] = await queue();
+  await postAsTwilio(server, twilioFields('Trapped on the roof'));
+
+  const path = `/api/intake/${id}/${action}`;
+  const early = await coordinator.post(path, { ...body, textsSeen: 1 });
+  expect(early.body?.error?.code).toBe('unread_text');
+  expect((await queue())[0].texts).toHaveLength(2);
+  expect((await coordinator.post(path, { ...body, textsSeen: 2 })).status).toBe(status);
 });

@@ -1,5 +1,6 @@
 export const intake = {
   'error.already_handled': 'Another coordinator has already dealt with this entry.',
+  'error.unread_text': 'Another text has come from this number. Read it, then try again.',
 
   'intake.unnamed': 'Name not given',
   'intake.description.call_log': '{{category}}. Reported by phone; the responder gets the details.',

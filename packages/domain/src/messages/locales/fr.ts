@@ -385,6 +385,7 @@ export default {
     'Vous ne pouvez pas faire cela à votre propre compte ou à vos publications.',
   'error.already_claimed': 'déjà prise en charge',
   'error.already_handled': 'Un autre coordinateur a déjà traité cette entrée.',
+  'error.unread_text': 'Un autre SMS est arrivé de ce numéro. Lisez-le, puis réessayez.',
   'error.already_sent': 'Ceci a déjà été envoyé.',
   'error.assignment_ended': 'Cette mission n’attend plus de réponse.',
   'error.assignment_pending': 'Cette demande est déjà proposée à un bénévole.',
