@@ -41,7 +41,10 @@ test('with JavaScript off a new user posts a request, and a responder sees it li
   await page.getByLabel('What is happening?').fill('No formula left.\nTwo infants.');
   await page.getByLabel('Where?').fill('behind the old mill, Springfield IL');
   await press(page, 'Send request');
-  await page.getByRole('radio', { name: /^Springfield, IL/ }).first().check();
+  await page
+    .getByRole('radio', { name: /^Springfield, IL/ })
+    .first()
+    .check();
   await press(page, 'I understand, post it');
   await expect(screenOf(page)).toContainText('Nobody has claimed this yet');
   await expect(screenOf(app)).toContainText('Baby supplies · 3 people');
@@ -56,10 +59,26 @@ test('with JavaScript off a new user posts a request, and a responder sees it li
 
 test('the lite pages pass axe in light and dark, and fit 320 px', async ({ server, open }) => {
   const [citizen, responder] = [await server.user(), await server.user('responder')];
-  await citizen.askForHelp({ address: '12 Oak Street', privateDetails: 'Upstairs', needs: ['boat'] });
-  await citizen.askForHelp({ category: 'food', urgency: 'low', description: 'نحتاج إلى طعام للأطفال' });
-  const shelter = { kind: 'shelter', name: 'Lanphier High School', pets: true, lat: 39.82, lng: -89.63 };
-  await (await server.user('aid')).must('POST', '/api/places', { id: crypto.randomUUID(), ...shelter });
+  await citizen.askForHelp({
+    address: '12 Oak Street',
+    privateDetails: 'Upstairs',
+    needs: ['boat'],
+  });
+  await citizen.askForHelp({
+    category: 'food',
+    urgency: 'low',
+    description: 'نحتاج إلى طعام للأطفال',
+  });
+  const shelter = {
+    kind: 'shelter',
+    name: 'Lanphier High School',
+    pets: true,
+    lat: 39.82,
+    lng: -89.63,
+  };
+  await (
+    await server.user('aid')
+  ).must('POST', '/api/places', { id: crypto.randomUUID(), ...shelter });
   await server.settle();
 
   // axe itself is a script, so this browser has them on.
@@ -68,10 +87,16 @@ test('the lite pages pass axe in light and dark, and fit 320 px', async ({ serve
     await page.waitForLoadState();
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      const axe = new AxeBuilder({ page }).setLegacyMode().options({ rules: { 'target-size': { enabled: true } } });
+      const axe = new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ rules: { 'target-size': { enabled: true } } });
       expect((await axe.analyze()).violations, name).toEqual([]);
       const folder = process.env.SCREENSHOTS;
-      if (folder) await page.screenshot({ path: `${folder}/lite-${name}-${colorScheme}.png`, fullPage: true });
+      if (folder)
+        await page.screenshot({
+          path: `${folder}/lite-${name}-${colorScheme}.png`,
+          fullPage: true,
+        });
     }
     expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(320);
   }
@@ -108,7 +133,10 @@ test('texts reach the queue live, and one step makes their request', async ({ se
   const coordinator = await server.user('coordinator');
   const page = await open('/needs-location', { as: coordinator, size: 'desktop' });
   await expect(screenOf(page)).toContainText('Nobody is waiting for a location');
-  await postAsTwilio(server, twilioFields('Water in the house, 3 of us at 100 Main St Springfield IL'));
+  await postAsTwilio(
+    server,
+    twilioFields('Water in the house, 3 of us at 100 Main St Springfield IL'),
+  );
   await press(page, /^Other · 1 person/);
   await postAsTwilio(server, twilioFields('My mother needs oxygen'));
   await expect(screenOf(page)).toContainText('My mother needs oxygen');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { PERIODS } from '@relief/domain/limits';
 import { expect, test } from 'vitest';
 
 import { TEST_PASSWORD as password } from '../../testing/test-users';
@@ -67,4 +68,15 @@ test('calls that a deleted coordinator took stay live, and others keep them', as
   expect(await second.must('GET', `/api/requests/${call.id}/contact`)).toEqual({
     phone: '555 0101',
   });
+});
+
+test('a call that expired unanswered can still be reposted after its coordinator has gone', async () => {
+  const server = await testServer();
+  const [first, second] = [await server.user('coordinator'), await server.user('coordinator')];
+  const call = await first.askForHelp({ address: '1 Elm St', onBehalfOf: { name: 'Mr Okafor' } });
+  await server.advance(PERIODS.requestExpiry);
+  await first.must('DELETE', '/api/me', { password });
+
+  const repost = await second.must('POST', `/api/requests/${call.id}/repost`, { id: randomUUID() });
+  expect(repost).toMatchObject({ state: 'open', address: '1 Elm St' });
 });

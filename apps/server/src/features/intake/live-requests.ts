@@ -4,7 +4,10 @@ import { isLive } from '@relief/domain/requests/vocabulary';
 import type { Queries } from '../../db/engine';
 
 /** Someone who writes again after being put on the map must not be taken for a new case. */
-export async function withLiveRequests(db: Queries, entries: IntakeEntry[]): Promise<IntakeEntry[]> {
+export async function withLiveRequests(
+  db: Queries,
+  entries: IntakeEntry[],
+): Promise<IntakeEntry[]> {
   const phones = entries.flatMap(({ phone }) => phone ?? []);
   if (phones.length === 0) return entries;
   const requests = await db

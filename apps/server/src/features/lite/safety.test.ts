@@ -16,7 +16,10 @@ const SECRETS = {
 test('each person sees on the pages only what the rules give them', async () => {
   const server = await testServer();
   const owner = await server.user('citizen', { phone: '217 555 0142' });
-  const { id } = await owner.askForHelp({ address: SECRETS.address, privateDetails: SECRETS.details });
+  const { id } = await owner.askForHelp({
+    address: SECRETS.address,
+    privateDetails: SECRETS.details,
+  });
   await owner.must('POST', `/api/requests/${id}/messages`, { id, body: SECRETS.message });
   const [former, active] = [await server.user('responder'), await server.user('responder')];
   await former.must('POST', `/api/requests/${id}/claim`);
@@ -34,7 +37,8 @@ test('each person sees on the pages only what the rules give them', async () => 
     for (const one of [path, `${path}/messages`, '/lite/mine']) pages.push(await browser.open(one));
     const [, proof] = /name="proof" value="([^"]+)"/.exec(pages[2].markup);
     pages.push(await browser.open(path, { proof, step: 'contact' }));
-    for (const { response } of pages) expect(response.headers.get('cache-control')).toBe('no-store');
+    for (const { response } of pages)
+      expect(response.headers.get('cache-control')).toBe('no-store');
     const markup = pages.map((page) => page.markup).join('');
     return Object.keys(SECRETS).filter((name) => markup.includes(SECRETS[name]));
   }
@@ -55,8 +59,16 @@ test("a post that lacks this browser's proof does nothing, signed in or out", as
   const [browser, guest] = [await LiteBrowser.signedIn(owner), new LiteBrowser(server.url)];
   const foreign = await new LiteBrowser(server.url).open('/lite/sign-in');
   for (const proof of ['', /name="proof" value="([^"]+)"/.exec(foreign.markup)[1]]) {
-    const cancel = await browser.open(`/lite/requests/${id}`, { proof, step: 'cancel', operationId: id });
-    const signIn = await guest.open('/lite/sign-in', { proof, name: owner.name, password: TEST_PASSWORD });
+    const cancel = await browser.open(`/lite/requests/${id}`, {
+      proof,
+      step: 'cancel',
+      operationId: id,
+    });
+    const signIn = await guest.open('/lite/sign-in', {
+      proof,
+      name: owner.name,
+      password: TEST_PASSWORD,
+    });
     expect([cancel.response.status, signIn.response.status]).toEqual([403, 403]);
   }
   expect((await owner.must('GET', `/api/requests/${id}`)).state).toBe('open');
@@ -70,7 +82,9 @@ test('the session cookie works on plain HTTP, for these pages alone, until sign-
   const account = { name: 'Ana', password: TEST_PASSWORD, userType: 'citizen', shared: 'shared' };
   const home = await form.submit('Create account', account);
   expect(home.path).toBe('/lite');
-  expect(browser.cookieHeaders.at(-1)).toMatch(/^relief_session=[\w-]+; Path=\/lite; HttpOnly; SameSite=Lax$/);
+  expect(browser.cookieHeaders.at(-1)).toMatch(
+    /^relief_session=[\w-]+; Path=\/lite; HttpOnly; SameSite=Lax$/,
+  );
   expect((await browser.open('/api/me')).response.status).toBe(401);
 
   const token = browser.cookies.get('relief_session');
@@ -95,7 +109,11 @@ test('wrong passwords are limited as in the API, and are never sent back', async
 
 test('an unknown page or request is answered with a page', async () => {
   const browser = new LiteBrowser((await testServer()).url);
-  for (const path of ['/lite/nothing', '/lite/requests/7', `/lite/requests/${crypto.randomUUID()}`]) {
+  for (const path of [
+    '/lite/nothing',
+    '/lite/requests/7',
+    `/lite/requests/${crypto.randomUUID()}`,
+  ]) {
     const { response, markup } = await browser.open(path);
     expect(response.status).toBe(404);
     expect(markup).toContain('Go to the first page');

@@ -12,7 +12,9 @@ let draws = 0;
 
 /** Four-byte Han characters in no order, which compress worse than any real writing. */
 function noise(length) {
-  const bytes = createHash('shake256', { outputLength: 2 * length }).update(`${(draws += 1)}`).digest();
+  const bytes = createHash('shake256', { outputLength: 2 * length })
+    .update(`${(draws += 1)}`)
+    .digest();
   const pick = (_, at) => String.fromCodePoint(0x20000 + (bytes.readUInt16BE(2 * at) % 42_000));
   return Array.from({ length }, pick).join('');
 }
@@ -24,7 +26,11 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
       server.user(role, { name: noise(80), verified: true }),
     ),
   );
-  const full = () => ({ description: noise(1000), privateDetails: noise(1000), address: noise(300) });
+  const full = () => ({
+    description: noise(1000),
+    privateDetails: noise(1000),
+    address: noise(300),
+  });
   const ask = (user) => user.askForHelp({ ...full(), onBehalfOf: { name: noise(80) } });
   const aid = await server.user('aid');
   const { id } = await ask(owner);
@@ -32,7 +38,13 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
   for (let count = 0; count < 10; count += 1) {
     await ask(owner);
     await owner.must('POST', `/api/requests/${(await ask(other)).id}/claim`);
-    const shelter = { kind: 'shelter', name: noise(200), address: noise(300), lat: 39.8, lng: -89.6 };
+    const shelter = {
+      kind: 'shelter',
+      name: noise(200),
+      address: noise(300),
+      lat: 39.8,
+      lng: -89.6,
+    };
     await aid.must('POST', '/api/places', { id: randomUUID(), ...shelter });
     const message = { id: randomUUID(), body: noise(count === 0 ? 1000 : 166) };
     await helper.must('POST', `/api/requests/${id}/messages`, message);
@@ -44,7 +56,16 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
   const browser = await LiteBrowser.signedIn(owner);
   const [request, thread] = [`/lite/requests/${id}`, `/lite/requests/${id}/messages`];
   const pages = [await new LiteBrowser(server.url).open('/lite/sign-up')];
-  for (const path of [thread, '/lite/ask', request, `${thread}?page=1`, '/lite', '/lite?near=Springfield+IL', '/lite/mine', '/lite/status']) {
+  for (const path of [
+    thread,
+    '/lite/ask',
+    request,
+    `${thread}?page=1`,
+    '/lite',
+    '/lite?near=Springfield+IL',
+    '/lite/mine',
+    '/lite/status',
+  ]) {
     pages.push(await browser.open(path));
   }
   const need = { ...full(), category: 'food', urgency: 'life_threatening', headcount: '1' };

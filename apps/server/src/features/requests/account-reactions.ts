@@ -28,6 +28,12 @@ function erased(row: RequestRow): RequestPatch {
   };
 }
 
+/** Someone may still be waiting on the other end of a call that is live or has just expired. */
+function passesToCoordinators(row: RequestRow): boolean {
+  const awaitsFollowUp = row.state === 'expired' && !row.faded && !row.reposted_as;
+  return isTakenCall(row) && (isLive(row.state) || awaitsFollowUp);
+}
+
 export async function eraseRequests(tx: Transaction, { user }: Announcements['accountDeleted']) {
   const actor = toActor(user);
   for (const row of await tx.lock(selectHeldRequests(tx.db, user.id)).execute()) {
@@ -36,8 +42,7 @@ export async function eraseRequests(tx: Transaction, { user }: Announcements['ac
 
   const own = tx.db.selectFrom('requests').selectAll().where('user_id', '=', user.id);
   const rows = await tx.lock(own).execute();
-  // Someone is still waiting on the other end of a live call; the other coordinators keep it.
-  const erasable = rows.filter((row) => !(isTakenCall(row) && isLive(row.state)));
+  const erasable = rows.filter((row) => !passesToCoordinators(row));
   tx.publish.forget(erasable.map((row) => row.id));
   for (const row of erasable) {
     const cancels = isLive(row.state);

@@ -115,7 +115,10 @@ export async function unusedReferences(tx: Transaction, count: number): Promise<
   while (references.size < count) {
     while (references.size < count) references.add(createReference(Math.random));
     const takenIn = (table: 'requests' | 'intake_entries') =>
-      tx.db.selectFrom(table).select('reference').where('reference', 'in', [...references]);
+      tx.db
+        .selectFrom(table)
+        .select('reference')
+        .where('reference', 'in', [...references]);
     const taken = await takenIn('requests').unionAll(takenIn('intake_entries')).execute();
     for (const { reference } of taken) references.delete(reference ?? '');
   }
@@ -162,7 +165,12 @@ export async function createRequests(
       if (open >= limit) return new Refusal('too_many_open_requests', { values: { limit } });
       openCounts.set(author.id, open + 1);
     }
-    const row = newRow(submission, submission.reference ?? references[index] ?? '', eventId, tx.now);
+    const row = newRow(
+      submission,
+      submission.reference ?? references[index] ?? '',
+      eventId,
+      tx.now,
+    );
     existing.set(row.id, row);
     fresh.push(row);
     tx.publish.marker(requestMarker(row));

@@ -49,7 +49,11 @@ async function sendReply({ settings, log }: Services, to: string, text: string):
         authorization: `Basic ${Buffer.from(smsGatewayLogin).toString('base64')}`,
         'content-type': 'application/json',
       },
-      body: JSON.stringify({ textMessage: { text }, phoneNumbers: [to], ttl: REPLY_LIFETIME / SECOND }),
+      body: JSON.stringify({
+        textMessage: { text },
+        phoneNumbers: [to],
+        ttl: REPLY_LIFETIME / SECOND,
+      }),
       redirect: 'error',
       signal: AbortSignal.timeout(REPLY_TIMEOUT),
     });

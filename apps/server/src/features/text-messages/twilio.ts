@@ -22,7 +22,9 @@ const messageSchema = z.object({
 
 /** Twilio signs the address with its port on some routes and without it on others. */
 function signedUrls(request: FastifyRequest, publicUrl: string | undefined): string[] {
-  const { protocol, hostname, port } = new URL(publicUrl ?? `${request.protocol}://${request.host}`);
+  const { protocol, hostname, port } = new URL(
+    publicUrl ?? `${request.protocol}://${request.host}`,
+  );
   const ports = ['', `:${port || (protocol === 'https:' ? 443 : 80)}`];
   return ports.map((suffix) => `${protocol}//${hostname}${suffix}${request.url}`);
 }
@@ -36,7 +38,12 @@ function isSigned(request: FastifyRequest, authToken: string, publicUrl?: string
     .join('');
   const given = String(request.headers['x-twilio-signature']);
   return signedUrls(request, publicUrl).some((url) =>
-    isSameSecret(given, createHmac('sha1', authToken).update(url + signedFields).digest('base64')),
+    isSameSecret(
+      given,
+      createHmac('sha1', authToken)
+        .update(url + signedFields)
+        .digest('base64'),
+    ),
   );
 }
 

@@ -38,9 +38,17 @@ export async function postAsTwilio(
 
 /** As the gateway's documentation describes it. Its spacing would not survive being parsed. */
 export function gatewayEvent(payload: object, event = 'sms:received'): string {
-  const usual = { messageId: 'a1b2', phoneNumber: SENDER, receivedAt: '2025-03-01T15:46:11.000+07:00' };
+  const usual = {
+    messageId: 'a1b2',
+    phoneNumber: SENDER,
+    receivedAt: '2025-03-01T15:46:11.000+07:00',
+  };
   const id = randomBytes(12).toString('base64url');
-  return JSON.stringify({ deviceId: 'phone', event, id, payload: { ...usual, ...payload } }, null, 1);
+  return JSON.stringify(
+    { deviceId: 'phone', event, id, payload: { ...usual, ...payload } },
+    null,
+    1,
+  );
 }
 
 export async function postAsGateway(
@@ -49,7 +57,9 @@ export async function postAsGateway(
   { key = PROVIDER_SETTINGS.smsGatewayKey, at = server.now() } = {},
 ): Promise<number> {
   const timestamp = String(Math.floor(at / 1000));
-  const signature = createHmac('sha256', key).update(body + timestamp).digest('hex');
+  const signature = createHmac('sha256', key)
+    .update(body + timestamp)
+    .digest('hex');
   const signed = key && { 'x-timestamp': timestamp, 'x-signature': signature };
   const response = await fetch(server.url + SMS_GATEWAY_PATH, {
     method: 'POST',
