@@ -4,7 +4,7 @@ import { findChromium } from './tests/browser/support/chromium.mjs';
 
 export default defineConfig({
   testDir: 'tests/browser',
-  globalSetup: './tests/browser/support/build-web.ts',
+  globalSetup: './tests/browser/support/build.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

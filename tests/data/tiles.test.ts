@@ -4,7 +4,7 @@ import { testServer } from '@relief/server/testing/use-test-server';
 import { expect, onTestFinished, test } from 'vitest';
 
 import browserTests from '../../playwright.config';
-import buildWeb from '../browser/support/build-web';
+import build from '../browser/support/build';
 import { COLORS, drawnMap, shareOfColor } from '../browser/support/map';
 import { SAMPLE_DATA, samplePath } from './sample-data';
 
@@ -18,7 +18,7 @@ const importTiles = (name: string, data: string) =>
 test.runIf(SAMPLE_DATA)(
   'the Perth tiles draw streets and labels, with no request leaving the server',
   async () => {
-    buildWeb();
+    build();
     const server = await testServer();
     const browser = await chromium.launch(browserTests.use?.launchOptions);
     onTestFinished(() => browser.close());
