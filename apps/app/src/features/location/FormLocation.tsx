@@ -1,18 +1,7 @@
-import { addressField } from '@relief/domain/fields';
-import { pointFields } from '@relief/domain/geo/point';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import * as z from 'zod';
 
 import { Section } from '../../ui/Stack';
 import { LocationField, type LocationFieldProps } from './LocationField';
-
-const shape = { ...pointFields, address: addressField };
-
-/** One field for the point and its address, which is null until the user has a place. */
-export const locationField = z
-  .object(shape)
-  .nullable()
-  .pipe(z.object(shape, 'requests.locationMissing'));
 
 interface FormLocationProps<Values extends FieldValues> extends Pick<
   LocationFieldProps,

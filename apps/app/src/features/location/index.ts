@@ -1,5 +1,5 @@
 export type { ChosenLocation } from './choice';
-export { FormLocation, locationField } from './FormLocation';
+export { FormLocation } from './FormLocation';
 export { useHereabouts } from './useHereabouts';
 export { useNearestTown } from './useNearestTown';
 export { LocationField } from './LocationField';

@@ -18,12 +18,13 @@ import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { FormChoice, FormStepper, FormText } from '../../ui/form/fields';
+import { locationField } from '../../ui/form/locationField';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { PLACE_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
-import { FormLocation, locationField } from '../location';
+import { FormLocation } from '../location';
 
 const placeFormSchema = placeContent
   .omit({ lat: true, lng: true, address: true })

@@ -2,7 +2,7 @@ import type { Translate } from '@relief/domain/messages/translator';
 import { postStatusRoute } from '@relief/domain/statuses/routes';
 import type * as z from 'zod';
 
-import { locationField } from '../location';
+import { locationField } from '../../ui/form/locationField';
 import type { RequestFormValues } from '../requests';
 
 export const statusFormSchema = postStatusRoute.body

@@ -17,6 +17,7 @@ import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { FormChoice, FormDateTime, FormStepper, FormText } from '../../ui/form/fields';
+import { locationField } from '../../ui/form/locationField';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { joinFacts } from '../../ui/joinFacts';
 import { CATEGORY_ICONS, PLACE_ICONS } from '../../ui/meanings';
@@ -25,7 +26,7 @@ import { QueryState } from '../../ui/QueryState';
 import { requestTitle } from '../../ui/RequestRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Stack';
-import { FormLocation, locationField } from '../location';
+import { FormLocation } from '../location';
 
 /** Reaches the corners of an area from its middle. */
 const SERVED_RADIUS_KM = 4;

@@ -4,7 +4,7 @@ import { newRequestSchema, requestContent, type RequestEdit } from '@relief/doma
 import type { DefaultValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { locationField } from '../../location';
+import { locationField } from '../../../ui/form/locationField';
 
 const PLACE = { lat: true, lng: true, address: true } as const;
 
