@@ -6,13 +6,16 @@ export function deadlines(testMinutes: number) {
   return { testTimeout: timeout, hookTimeout: timeout, expect: { poll: { timeout: 30_000 } } };
 }
 
+/** Each test starts its own server and no module is mocked, so files can share loaded code. */
+export const WORKERS = { isolate: false, maxWorkers: '100%' };
+
 const exclude = [...defaultExclude, '**/*.postgres.test.ts'];
 
 /** A folder under `tests/` whose tests may spawn the built program. */
 function suite(name: string, testMinutes: number) {
   const include = [`tests/${name}/**/*.test.ts`];
   const globalSetup = 'tests/setup/fresh-build.ts';
-  return { test: { name, include, exclude, globalSetup, ...deadlines(testMinutes) } };
+  return { test: { name, include, exclude, globalSetup, ...WORKERS, ...deadlines(testMinutes) } };
 }
 
 export default defineConfig({
@@ -21,6 +24,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
+          ...WORKERS,
           include: ['{packages/*/src,apps/*/src,scripts,bench}/**/*.test.ts'],
           exclude,
           ...deadlines(1),

@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import { deadlines } from './vitest.config.ts';
+import { deadlines, WORKERS } from './vitest.config.ts';
 
 /** The server's tests once more on PostgreSQL, and those that only make sense there. */
 export default defineConfig({
@@ -8,6 +8,7 @@ export default defineConfig({
     name: 'postgres',
     include: ['apps/server/src/**/*.test.ts', 'tests/**/*.postgres.test.ts'],
     globalSetup: ['tests/setup/fresh-build.ts', 'tests/setup/postgres.ts'],
+    ...WORKERS,
     ...deadlines(2),
   },
 });
