@@ -27,7 +27,7 @@ const SOFTWARE_WEBGL = '--enable-unsafe-swiftshader';
 
 export default defineConfig({
   testDir: 'tests/browser',
-  globalSetup: './tests/browser/support/build-web.ts',
+  globalSetup: './tests/browser/support/build.ts',
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
