@@ -7,7 +7,7 @@ import { signedInStorage } from './support/session';
 // Browsers trust `localhost`. Under another name, loopback stands for a shelter's laptop.
 const HOST = 'shelter.test';
 const rules = `--host-resolver-rules=MAP ${HOST} 127.0.0.1, MAP * ~NOTFOUND`;
-const { launchOptions } = config.use;
+const { launchOptions } = config.projects.at(-1).use;
 test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, rules] } });
 
 test('over plain HTTP, a request written offline is kept and sent', async ({ server, page }) => {
