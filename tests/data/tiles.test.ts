@@ -20,7 +20,7 @@ test.runIf(SAMPLE_DATA)(
   async () => {
     build();
     const server = await testServer();
-    const browser = await chromium.launch(browserTests.use?.launchOptions);
+    const browser = await chromium.launch(browserTests.projects[0].use?.launchOptions);
     onTestFinished(() => browser.close());
     const context = await browser.newContext({
       permissions: ['geolocation'],
