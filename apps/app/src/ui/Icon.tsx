@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutDirection } from '../platform/LayoutDirection';
@@ -16,7 +17,8 @@ interface IconProps {
 }
 
 /** Decoration: the control or text beside it carries the meaning for screen readers. */
-export function Icon({ icon: Shape, size = 20, color = 'text', directional }: IconProps) {
+export const Icon = memo(function Icon(props: IconProps) {
+  const { icon: Shape, size = 20, color = 'text', directional } = props;
   const { colors } = useTheme();
   const isRightToLeft = useLayoutDirection() === 'rtl';
   return (
@@ -24,7 +26,7 @@ export function Icon({ icon: Shape, size = 20, color = 'text', directional }: Ic
       <Shape size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: Glyph;

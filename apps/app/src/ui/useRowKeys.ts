@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { useKeys } from '../platform/useKeys';
@@ -41,5 +41,5 @@ export function useRowKeys<Item>({ items, isCurrent, onMove, onExtend }: RowKeys
   };
   // On a narrow screen a row opens a screen of its own, so there the arrows just scroll.
   useKeys(useIsWide() ? keys : {});
-  return (index: number) => (row: View | null) => void (rows.current[index] = row);
+  return useCallback((index: number) => (row: View | null) => void (rows.current[index] = row), []);
 }

@@ -29,8 +29,14 @@ export function createTranslator(
     interpolation: { escapeValue: isRightToLeft, escape: isolate },
   });
   const numbers = new Intl.NumberFormat(`${language}-u-nu-latn`);
+  // Most texts take no values, and a list asks for the same few in every row.
+  const plainTexts = new Map<MessageKey, string>();
   const translate: Translate = (key, values) => {
-    const count = values?.count as number | undefined;
+    if (!values) {
+      if (!plainTexts.has(key)) plainTexts.set(key, instance.t(key));
+      return plainTexts.get(key) as string;
+    }
+    const count = values.count as number | undefined;
     // Values go under `replace`, so that one named like an i18next option stays a value.
     const replace = count === undefined ? values : { ...values, count: numbers.format(count) };
     return instance.t(key, { replace, count });

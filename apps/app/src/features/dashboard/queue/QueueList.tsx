@@ -1,8 +1,7 @@
 import type { QueueEntry } from '@relief/domain/dashboard/routes';
-import type { Translate } from '@relief/domain/messages/translator';
-import type { RequestState } from '@relief/domain/requests/vocabulary';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { useFormat } from '../../../i18n/useFormat';
 import { useT } from '../../../i18n/useT';
@@ -10,18 +9,12 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Pager } from '../../../ui/Pager';
 import { QueryState } from '../../../ui/QueryState';
-import { RequestRow } from '../../../ui/RequestRow';
 import { Divider, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useRowKeys } from '../../../ui/useRowKeys';
 import type { Dashboard } from '../useDashboard';
-
-function markOf({ marker, assignment }: QueueEntry, t: Translate): string | undefined {
-  if (marker.state !== 'open') return t(`requestState.${marker.state as RequestState}`);
-  if (!assignment || assignment === 'accepted' || assignment === 'withdrawn') return undefined;
-  return t(`dashboard.mark.${assignment}`);
-}
+import { QueueRow } from './QueueRow';
 
 interface QueueListProps {
   dashboard: Dashboard;
@@ -40,6 +33,13 @@ export function QueueList({ dashboard: { queue, batch }, selectedId, onSelect }:
     onMove: ({ marker }) => onSelect(marker.id),
     onExtend: batch.add,
   });
+
+  const press = (entry: QueueEntry) =>
+    batch.isOn ? batch.toggle(entry) : onSelect(entry.marker.id);
+  // One function for all renders, so that a row which has not changed is skipped.
+  const latestPress = useRef(press);
+  useLayoutEffect(() => void (latestPress.current = press));
+  const onPress = useCallback((entry: QueueEntry) => latestPress.current(entry), []);
 
   if (!data) return <QueryState query={queue.results} />;
   if (data.total === 0) {
@@ -73,22 +73,17 @@ export function QueueList({ dashboard: { queue, batch }, selectedId, onSelect }:
         />
       </Row>
       <Divider />
-      {entries.map((entry, index) => {
-        const { marker } = entry;
-        return (
-          <RequestRow
-            key={marker.id}
-            ref={rowRef(index)}
-            request={marker}
-            note={entry.town ?? entry.reference}
-            detail={format.age(marker.since ?? marker.at)}
-            flag={markOf(entry, t)}
-            checked={batch.isOn ? batch.has(entry) : undefined}
-            selected={!batch.isOn && marker.id === selectedId}
-            onPress={() => (batch.isOn ? batch.toggle(entry) : onSelect(marker.id))}
-          />
-        );
-      })}
+      {entries.map((entry, index) => (
+        <QueueRow
+          key={entry.marker.id}
+          entry={entry}
+          index={index}
+          refFor={rowRef}
+          checked={batch.isOn ? batch.has(entry) : undefined}
+          selected={!batch.isOn && entry.marker.id === selectedId}
+          onPress={onPress}
+        />
+      ))}
       <Pager paging={{ ...queue.paging, more: data.more }} />
     </>
   );
