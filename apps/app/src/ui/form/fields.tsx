@@ -8,7 +8,6 @@ import { DateTimeField, type DateTimeFieldProps } from '../DateTimeField';
 import type { FieldProps } from '../Field';
 import { Stepper, type StepperProps } from '../Stepper';
 import { TextField, type TextFieldProps } from '../TextField';
-import { Toggle, type ToggleProps } from '../Toggle';
 
 /** The inputs, bound to a form: `<FormText control={form.control} name="note" label={…} />`. */
 type Bound<Values extends FieldValues, Props> = Omit<Props, 'value' | 'onChange' | 'ref'> & {
@@ -46,15 +45,6 @@ export function FormStepper<Values extends FieldValues>({
 }: Bound<Values, StepperProps>) {
   const { value, onChange, ref, error } = useBinding({ control, name });
   return <Stepper {...props} ref={ref} value={value ?? null} onChange={onChange} error={error} />;
-}
-
-export function FormToggle<Values extends FieldValues>({
-  control,
-  name,
-  ...props
-}: Bound<Values, ToggleProps>) {
-  const { value, onChange } = useBinding({ control, name });
-  return <Toggle {...props} value={Boolean(value)} onChange={onChange} />;
 }
 
 export function FormDateTime<Values extends FieldValues>({
