@@ -1,5 +1,3 @@
-import { boxAround } from '@relief/domain/geo/box';
-import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
 import type { Place } from '@relief/domain/places/place';
 import {
   editPlaceRoute,
@@ -12,7 +10,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 
-import { useChanges } from '../../data/useChanges';
+import { useRecordWatch } from '../../data/useRecordWatch';
 import { useRouteAction } from '../../data/useRouteAction';
 import { useRouteQuery, type RouteQuery } from '../../data/useRouteQuery';
 import { useFormat } from '../../i18n/useFormat';
@@ -36,17 +34,11 @@ import { Text } from '../../ui/Text';
 import { describeFacilities, placeItem } from './describePlace';
 import { useNearestPlaces } from './useNearestPlaces';
 
-const WATCHED_RADIUS_KM = 1;
-
 /** From the server, or else from the list that is kept for when there is no network. */
 function usePlace(id: string): RouteQuery<Place> {
   const query = useRouteQuery(getPlaceRoute, { params: { id } });
   const kept = useNearestPlaces(null);
-  useChanges(
-    query.data ? ALL_MAPS_CHANNEL : null,
-    (changes) => changes.some((change) => change.id === id) && void query.refetch(),
-    { box: query.data && boxAround(query.data, WATCHED_RADIUS_KM) },
-  );
+  useRecordWatch(getPlaceRoute, id, query.data);
   if (query.failure?.kind === 'refused') return { ...query, data: undefined };
   if (query.data) return query;
   return {

@@ -1,13 +1,10 @@
-import { boxAround } from '@relief/domain/geo/box';
-import { publicPoint } from '@relief/domain/geo/point';
-import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
 import { getStatusRoute } from '@relief/domain/statuses/routes';
 import type { Status } from '@relief/domain/statuses/status';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { useChanges } from '../../data/useChanges';
+import { useRecordWatch } from '../../data/useRecordWatch';
 import { useRouteQuery } from '../../data/useRouteQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
@@ -28,8 +25,6 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { HidePostButton, ReportLink } from '../moderation';
 
-const WATCHED_RADIUS_KM = 1;
-
 interface StatusDetailProps extends Embedding {
   id: string;
   /** Further sections, under the status's own facts. */
@@ -42,11 +37,7 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
   const query = useRouteQuery(getStatusRoute, { params: { id } }, { persist: true });
   const status = query.data;
   const post = { type: 'status', id } as const;
-  useChanges(
-    status?.current ? ALL_MAPS_CHANNEL : null,
-    (changes) => changes.some((change) => change.id === id) && void query.refetch(),
-    { box: status && boxAround(publicPoint(status), WATCHED_RADIUS_KM) },
-  );
+  useRecordWatch(getStatusRoute, id, status?.current ? status : undefined);
   return (
     <DetailFrame
       {...frame}
