@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { backoff } from './time/backoff';
 import { Timer, type Clock } from './time/clock';
 
-export interface LinkState {
+interface LinkState {
   /** Whether the server answered last time. The device's own opinion is only a hint. */
   isOnline: boolean;
   isVisible: boolean;

@@ -64,7 +64,7 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface RefusalDetails {
+interface RefusalDetails {
   /** The input that caused it, as a dotted path. */
   field?: string;
   /** Values for the placeholders of the message. */

@@ -1,7 +1,7 @@
 import { hasRole, type RoleHolder } from '@relief/domain/accounts/roles';
 import type { Access } from '@relief/domain/route';
 
-export type Admission = 'admitted' | 'signed_out' | 'pending' | 'other_role';
+type Admission = 'admitted' | 'signed_out' | 'pending' | 'other_role';
 
 export function admit(user: RoleHolder | null, access: Access = 'public'): Admission {
   if (access === 'public') return 'admitted';

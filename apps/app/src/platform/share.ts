@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
 
-export type ShareOutcome = 'offered' | 'copied' | 'unavailable';
+type ShareOutcome = 'offered' | 'copied' | 'unavailable';
 
 /** Opens the device's share sheet. */
 export function shareLink(url: string): Promise<ShareOutcome> {

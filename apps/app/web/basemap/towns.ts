@@ -3,7 +3,7 @@ import type { Feature, Point } from 'geojson';
 
 import { toPixel } from '../../src/platform/map/projection';
 
-export type Town = Feature<Point, { name: string; zoom: number }>;
+type Town = Feature<Point, { name: string; zoom: number }>;
 
 const FIRST_ZOOM = 1;
 /** From here on every town is offered, and the map leaves out names that would overlap. */

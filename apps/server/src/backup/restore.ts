@@ -15,7 +15,7 @@ import { appliedMigrations, NOT_COPIED, pickMigrations, tablesOf } from './schem
 const VALUES_PER_INSERT = 5000;
 const BYTES_PER_INSERT = 4 * 1024 ** 2;
 
-export type BackupSummary = Header & { rowCount: number };
+type BackupSummary = Header & { rowCount: number };
 
 /** Reads the whole file, and throws unless this version can restore it. */
 export async function checkBackup(file: string): Promise<BackupSummary> {

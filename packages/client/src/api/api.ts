@@ -34,7 +34,7 @@ export interface CallOptions {
 }
 
 /** The input may be left out where the route takes none. */
-export type CallArguments<R extends Route> = keyof RouteInput<R> extends never
+type CallArguments<R extends Route> = keyof RouteInput<R> extends never
   ? [input?: RouteInput<R>, options?: CallOptions]
   : [input: RouteInput<R>, options?: CallOptions];
 

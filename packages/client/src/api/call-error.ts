@@ -7,7 +7,7 @@
  */
 export type CallErrorKind = 'unreachable' | 'unauthorized' | 'busy' | 'failed' | 'refused';
 
-export interface CallErrorDetails {
+interface CallErrorDetails {
   code: string;
   /** The server's own words, in the language that the call asked for. */
   message?: string;

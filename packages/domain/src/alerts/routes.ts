@@ -63,7 +63,7 @@ export const alertFeedSchema = z.object({
 });
 export type AlertFeed = z.infer<typeof alertFeedSchema>;
 
-export const feedUrlField = textField(500).pipe(
+const feedUrlField = textField(500).pipe(
   z.url({ protocol: /^https?$/, error: 'alerts.feeds.invalidUrl' }),
 );
 

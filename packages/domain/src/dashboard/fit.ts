@@ -3,7 +3,7 @@ import type { Responder } from '../responders/responder';
 import type { Candidate } from './routes';
 
 /** What decides who suits a request. */
-export interface Job {
+interface Job {
   category: Category;
   headcount: number;
   needs: readonly Need[];

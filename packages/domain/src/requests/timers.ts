@@ -2,7 +2,7 @@ import { PERIODS } from '../limits';
 import { isHeld, type RequestState } from './vocabulary';
 
 /** Server times, in milliseconds. */
-export interface RequestClocks {
+interface RequestClocks {
   state: RequestState;
   /** The last change of state or sign of life from the owner. */
   activeAt: number;

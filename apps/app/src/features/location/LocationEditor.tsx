@@ -29,7 +29,7 @@ const ZOOMS: Record<Precision, number> = {
 };
 
 /** A spot that is only used once the user confirms it. */
-export interface Proposal {
+interface Proposal {
   point: Point;
   reason: string;
 }

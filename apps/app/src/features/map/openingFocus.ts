@@ -5,7 +5,7 @@ import { distanceKm, type Point } from '@relief/domain/geo/point';
 import type { MapFocus } from '../../ui/map/mapItem';
 
 /** A marker, or a cluster of so many inside a box. */
-export type Activity = Point & { count?: number; bbox?: Box };
+type Activity = Point & { count?: number; bbox?: Box };
 
 const NEARBY_KM = 50;
 const SMALLEST_RADIUS_KM = 1;

@@ -16,7 +16,7 @@ interface DecisionProps {
   decide: (reason: string) => Promise<Result<unknown>>;
 }
 
-export type DecisionLook = Pick<ButtonProps, 'variant' | 'icon' | 'style'>;
+type DecisionLook = Pick<ButtonProps, 'variant' | 'icon' | 'style'>;
 
 /** A moderator's action: it says what will happen, and asks for the reason that is logged. */
 export function DecisionButton({ decision, decide, ...look }: DecisionProps & DecisionLook) {

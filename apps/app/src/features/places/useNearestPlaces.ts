@@ -13,7 +13,7 @@ import { useDevicePosition, useLastRegion } from '../location';
 
 const WATCHED_RADIUS_KM = 50;
 
-export type NearPlace = Place & { distanceKm: number };
+type NearPlace = Place & { distanceKm: number };
 
 /** Open ones first, then by distance. With no network it gives the last list that was loaded. */
 export function useNearestPlaces(around: Point | null | undefined, { live = false } = {}) {

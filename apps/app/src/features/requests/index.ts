@@ -8,7 +8,6 @@ export {
 } from './form/RequestFields';
 export {
   EMPTY_REQUEST,
-  type RequestForm,
   type RequestFormOutput,
   type RequestFormValues,
   requestFormSchema,

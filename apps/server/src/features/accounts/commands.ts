@@ -14,7 +14,7 @@ import type { Queries } from '../../db/engine';
 import { toFlag, type UserRow } from '../../db/rows/core';
 import type { Transaction } from '../../db/transaction';
 
-export interface NewAccount {
+interface NewAccount {
   name: string;
   passwordHash: string;
   userType: UserType;

@@ -29,7 +29,7 @@ interface Member extends Point {
   followers?: Set<Member>;
 }
 
-export interface Pair {
+interface Pair {
   survivor: Member;
   duplicate: Member;
   reason: DuplicatePair['reason'];

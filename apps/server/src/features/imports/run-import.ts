@@ -8,7 +8,7 @@ import type { OpenImport } from './open-import';
 /** The longest that reading rows keeps other requests waiting. */
 const TURN_MS = 4;
 
-export interface ImportWatcher {
+interface ImportWatcher {
   /** Counted up as rows are stored, so it is right even when the import ends early. */
   tally: ImportTally;
   onProblem(problem: RowProblem): void;

@@ -11,8 +11,6 @@ import { dismissEntry, placeEntry } from './commands';
 import { presentEntry } from './entries';
 import { withLiveRequests } from './live-requests';
 
-export { asRequest } from './as-request';
-export type { Call } from './entries';
 export { queueMessage } from './queue-message';
 export { takeCalls, type LoggedCall } from './take-calls';
 

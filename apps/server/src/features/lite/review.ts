@@ -15,7 +15,7 @@ interface Draft {
   warning?: Content;
 }
 
-export type Review =
+type Review =
   | { place: NonNullable<Placing['place']>; publicText: string; removedPhones: string[] }
   | { questions: Content };
 

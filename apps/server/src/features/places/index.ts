@@ -22,7 +22,7 @@ import { presentPlace } from './view';
 
 export { changePlace, readPlace, savePlaces, selectPlaces } from './commands';
 export { selectNearestPlaces } from './nearest';
-export { isEditable, placeMarker, presentPlace } from './view';
+export { isEditable, presentPlace } from './view';
 
 const NEAREST_SHOWN = 100;
 

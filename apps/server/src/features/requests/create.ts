@@ -24,7 +24,7 @@ export interface Submission {
   reference?: string | null;
 }
 
-export type CreateResult = Created<RequestRow> | Refusal;
+type CreateResult = Created<RequestRow> | Refusal;
 
 function newRow(submission: Submission, reference: string, eventId: string | null, now: number) {
   const { author, input, repostOf } = submission;

@@ -14,7 +14,7 @@ import { responderMarkers } from './markers';
 import { isActiveResponder, viewResponder } from './view';
 
 export { setResponder } from './commands';
-export { presentResponder, responderMarker, viewResponder } from './view';
+export { presentResponder, viewResponder } from './view';
 
 export const responders: Feature = {
   routes(router, { database }) {

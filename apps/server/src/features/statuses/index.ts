@@ -14,7 +14,7 @@ import { statusMarkers } from './markers';
 import { presentStatus, seesPrivateStatus } from './view';
 
 export { changeStatus, postStatus, readCurrentStatus } from './commands';
-export { presentStatus, seesPrivateStatus, statusMarker } from './view';
+export { presentStatus, seesPrivateStatus } from './view';
 
 export const statuses: Feature = {
   routes(router, { database }) {

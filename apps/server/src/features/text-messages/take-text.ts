@@ -18,7 +18,7 @@ const MOST_REPLIES = 3;
 /** Nobody has read it yet, so it must not sink below what is known to be able to wait. */
 const UNASSESSED = { category: 'other', urgency: 'high', headcount: 1 } as const;
 
-export interface IncomingText {
+interface IncomingText {
   /** The same in each of a provider's attempts to deliver it. */
   id: string;
   from: string;
@@ -27,7 +27,7 @@ export interface IncomingText {
   sentAt?: string;
 }
 
-export interface Taken {
+interface Taken {
   isRepeat: boolean;
   /** What to text back, if anything. */
   reply?: string;

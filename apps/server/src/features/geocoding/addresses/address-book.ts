@@ -1,6 +1,8 @@
 import type { Box } from '@relief/domain/geo/box';
 import type { Point } from '@relief/domain/geo/point';
 
+import type { StreetRow } from '../../../db/rows/geocoding';
+
 /** One line of an address file. */
 export interface Address extends Point {
   number: string;
@@ -11,13 +13,7 @@ export interface Address extends Point {
 }
 
 /** The part of a street that lies in one town and postcode; its position is that of one house. */
-export interface Street extends Point {
-  id: number;
-  name: string;
-  town: string;
-  region: string;
-  postcode: string;
-  core: string;
+export interface Street extends Omit<StreetRow, 'town_key' | 'postcode_key'> {
   townKey: string;
   postcodeKey: string;
 }

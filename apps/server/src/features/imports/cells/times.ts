@@ -22,7 +22,7 @@ export interface TimeSettings {
   dateOrder: DateOrder | undefined;
 }
 
-export interface ReportedTime {
+interface ReportedTime {
   milliseconds: number;
   /** False where the zone had to be assumed. */
   hasZone: boolean;
