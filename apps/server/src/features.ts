@@ -66,8 +66,9 @@ export const FEATURES: readonly Feature[] = [
   inbox,
 ];
 
+export const LISTENERS = FEATURES.flatMap((feature) => feature.reactions ?? []);
+
 /** The database with every feature listening, for the server and for commands alike. */
 export function openFeatureDatabase(storage: Storage, clock: Clock = Date.now): Promise<Database> {
-  const listeners = FEATURES.flatMap((feature) => feature.reactions ?? []);
-  return openDatabase(storage, clock, listeners);
+  return openDatabase(storage, clock, LISTENERS);
 }

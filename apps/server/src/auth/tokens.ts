@@ -28,6 +28,11 @@ export async function endTokens(
   let query = tx.db.deleteFrom('tokens').where('user_id', '=', userId);
   if (only) query = query.where('hash', '=', hashSecret(only));
   if (except) query = query.where('hash', '!=', hashSecret(except));
+  await tx.db
+    .updateTable('users')
+    .set({ access_changed_at: tx.now })
+    .where('id', '=', userId)
+    .execute();
   await query.execute();
   tx.publish.accessChanged(userId);
 }

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { signOutRoute } from '@relief/domain/accounts/routes';
 import { DAY } from '@relief/domain/limits';
 import { describe, expect, test } from 'vitest';
 
@@ -14,6 +15,7 @@ import { TestCaller } from '../testing/test-caller';
 import type { TestServer } from '../testing/test-server';
 import { TestSocket } from '../testing/test-socket';
 import { emptyStorage } from '../testing/test-storage';
+import { TEST_PASSWORD } from '../testing/test-users';
 import { testServer } from '../testing/use-test-server';
 import { backUp } from './back-up';
 import { readEntries, toLine } from './format';
@@ -140,6 +142,59 @@ describe('restore', () => {
     await server.start();
     expect((await citizen.get(`/api/requests/${earlier.id}`)).status).toBe(200);
     expect((await citizen.get(`/api/requests/${later.id}`)).status).toBe(404);
+  });
+
+  test('keeps later deletions, passwords, suspensions and sign-outs, also the second time', async () => {
+    const server = await testServer();
+    const [leaver, careful, admin] = [
+      await server.user(),
+      await server.user(),
+      await server.user('admin'),
+    ];
+    const [prankster, traveller] = [await server.user('responder'), await server.user()];
+    const [erased, held] = [await leaver.askForHelp(), await careful.askForHelp()];
+    await prankster.must('POST', `/api/requests/${held.id}/claim`);
+    const file = await backupOf(server);
+    const password = TEST_PASSWORD;
+    await leaver.must('DELETE', '/api/me', { password });
+    await careful.must('PUT', '/api/me/password', { password, newPassword: 'another one 77' });
+    await admin.must('POST', `/api/admin/users/${prankster.id}/suspend`);
+    await traveller.must(signOutRoute.method, signOutRoute.path);
+    await server.stop();
+
+    const restoreOver = () => restore(server.settings, file, { overwrite: true }).catch(String);
+    await expect.poll(restoreOver).toMatchObject({ deletedAgain: 1 });
+    await expect.poll(restoreOver).toMatchObject({ deletedAgain: 1 });
+    await server.start();
+
+    const statusOf = async (user: TestCaller) => (await user.get('/api/me')).status;
+    const users = [leaver, careful, admin, prankster, traveller];
+    expect(await Promise.all(users.map(statusOf))).toEqual([401, 200, 200, 401, 401]);
+    const signIn = async ({ name }) =>
+      (await server.viewer.post('/api/sessions', { name, password })).status;
+    expect(await Promise.all(users.map(signIn))).toEqual([401, 401, 200, 403, 200]);
+    expect(await server.viewer.must('GET', `/api/requests/${erased.id}`)).toMatchObject({
+      state: 'cancelled',
+      description: '',
+      author: { displayName: 'Former user' },
+    });
+    expect((await server.viewer.must('GET', `/api/requests/${held.id}`)).state).toBe('open');
+  });
+
+  test('does not bring back the password of an older database that it replaces', async () => {
+    const server = await testServer();
+    const { name, token } = await server.user();
+    const standby = await emptyStorage();
+    await restore(standby, await backupOf(server));
+    const passwords = { password: TEST_PASSWORD, newPassword: 'another one 77' };
+    await new TestCaller(server.url, token).must('PUT', '/api/me/password', passwords);
+
+    const file = await backupOf(server);
+    const restoreOver = () => restore(standby, file, { overwrite: true }).catch(String);
+    await expect.poll(restoreOver).toMatchObject({ deletedAgain: 0 });
+    const { viewer } = await testServer(standby);
+    const signIn = await viewer.post('/api/sessions', { name, password: passwords.newPassword });
+    expect(signIn.status).toBe(200);
   });
 
   const rewrite = (edit: (text: string) => string) => (bytes: Buffer) =>

@@ -3,12 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { describeStorage, withEngine, type Storage } from '../db/database';
-import type { Queries } from '../db/engine';
+import type { Engine, Queries } from '../db/engine';
 import { writeMeta } from '../db/meta';
 import { applyMigrations } from '../db/migrate';
+import { MIGRATIONS } from '../db/migrations/index';
+import { runCommand } from '../db/transaction';
+import { LISTENERS } from '../features';
 import { PRUNED_THROUGH } from '../live/log-reads';
 import { readEntries, readHeader, type Header, type Row } from './format';
 import { isInUse } from './in-use';
+import { applyLaterAccounts, readLaterAccounts } from './later-accounts';
 import { appliedMigrations, NOT_COPIED, pickMigrations, tablesOf } from './schema';
 
 /** Well below SQLite's 32,766 parameters in a statement. */
@@ -87,33 +91,49 @@ async function advanceCounters(db: Queries, tables: string[]): Promise<void> {
   }
 }
 
-/** Replaces the database with the backup, all or nothing. An older backup is then upgraded. */
+/** Empties the database, and returns what must outlive that: null if it held no data. */
+async function clear(db: Queries, kind: Engine['kind'], since: number) {
+  // Upgraded first, so that it is read in one way whatever its version.
+  await applyMigrations(db, kind);
+  const tables = await tablesOf(MIGRATIONS);
+  const later = (await holdsData(db, tables)) ? await readLaterAccounts(db, since) : null;
+  for (const table of tables.reverse()) await db.schema.dropTable(table).ifExists().execute();
+  return later;
+}
+
+/**
+ * Replaces the database with the backup, all or nothing. An older backup is then upgraded.
+ * `deletedAgain` counts accounts, and is null when there was no data to tell of later deletions.
+ */
 export async function restore(
   storage: Storage,
   file: string,
   { overwrite = false } = {},
-): Promise<BackupSummary> {
+): Promise<BackupSummary & { deletedAgain: number | null }> {
   const summary = await checkBackup(file);
   const migrations = pickMigrations(summary.migrations, file);
   const place = describeStorage(storage);
   if (await isInUse(storage)) throw new Error(`${place} is in use; stop every server first`);
 
-  await withEngine(storage, (engine) =>
+  const deletedAgain = await withEngine(storage, (engine) =>
     engine.transact(async (db) => {
-      const present = await tablesOf(await appliedMigrations(db));
-      if (!overwrite && (await holdsData(db, present))) {
+      const { kind } = engine;
+      if (!overwrite && (await holdsData(db, await tablesOf(await appliedMigrations(db))))) {
         throw new Error(`${place} already holds data; add --overwrite to replace it`);
       }
-      for (const table of present.reverse()) await db.schema.dropTable(table).ifExists().execute();
+      const later = await clear(db, kind, Date.parse(summary.createdAt));
 
-      await applyMigrations(db, engine.kind, migrations);
+      await applyMigrations(db, kind, migrations);
       await insertRows(db, file);
-      if (engine.kind === 'postgres') await advanceCounters(db, await tablesOf(migrations));
-      await applyMigrations(db, engine.kind);
+      if (kind === 'postgres') await advanceCounters(db, await tablesOf(migrations));
+      await applyMigrations(db, kind);
       // Cursors from before the restore then get `reset`, and their holders load afresh.
       await writeMeta(db, 'epoch', randomUUID().slice(0, 8));
       await writeMeta(db, PRUNED_THROUGH, null);
+
+      const context = { db, kind, now: Date.now(), listeners: LISTENERS };
+      return later && runCommand(context, (tx) => applyLaterAccounts(tx, later));
     }),
   );
-  return summary;
+  return { ...summary, deletedAgain };
 }

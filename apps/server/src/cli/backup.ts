@@ -26,13 +26,14 @@ export function addBackupCommands(program: Command): void {
       }
       const settings = readSettings(options);
       const overwrite = isSwitchedOn(command, 'overwrite');
-      const { rowCount, createdAt } = await restore(settings, file, { overwrite });
+      const { rowCount, createdAt, deletedAgain } = await restore(settings, file, { overwrite });
       console.log(
         `Restored ${rowCount} rows as of ${createdAt} into ${describeStorage(settings)}.`,
       );
       console.log(
-        'Accounts deleted since the backup have come back, as have old passwords and sign-ins. ' +
-          'Delete or suspend those accounts again.',
+        deletedAgain === null
+          ? 'Nothing here tells of later changes, so an account that was deleted since the backup is back, as are old passwords and sign-ins.'
+          : `Later passwords, rights and sign-outs were kept. Accounts deleted again: ${deletedAgain}.`,
       );
     });
 }

@@ -4,12 +4,11 @@ import { join, resolve } from 'node:path';
 import { sql } from 'kysely';
 
 import type { Clock } from '../clock';
-import { ChangeLog } from './change-log';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres-engine';
 import { openSqlite } from './sqlite-engine';
-import type { Listeners, Transaction } from './transaction';
+import { runCommand, type Listeners, type Transaction } from './transaction';
 
 export interface Database extends Omit<Engine, 'transact'> {
   /** Runs a command atomically, perhaps more than once, and resolves when it is on disk. */
@@ -80,21 +79,8 @@ export async function openDatabase(
     read: engine.read,
     close: () => engine.close(),
     write: (command) =>
-      engine.transact(async (db) => {
-        const now = clock();
-        const tx: Transaction = {
-          db,
-          now,
-          publish: new ChangeLog(now),
-          // SQLite runs one command at a time.
-          lock: (query) => (engine.kind === 'postgres' ? query.forNoKeyUpdate() : query),
-          async announce(name, fact) {
-            for (const listener of listeners) await listener[name]?.(tx, fact);
-          },
-        };
-        const result = await command(tx);
-        await tx.publish.write(db, engine.kind);
-        return result;
-      }),
+      engine.transact((db) =>
+        runCommand({ db, kind: engine.kind, now: clock(), listeners }, command),
+      ),
   };
 }

@@ -1,8 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Announcements, Reactions } from '../reactions';
-import type { ChangeLog } from './change-log';
-import type { Queries } from './engine';
+import { ChangeLog } from './change-log';
+import type { Engine, Queries } from './engine';
 
 /** What a command works with. It must not hash, call out or use `database.read`. */
 export interface Transaction {
@@ -24,3 +24,28 @@ export interface Created<Item> {
 }
 
 export type Listeners = readonly Reactions<Transaction>[];
+
+/** Runs a command, and logs its changes, in a transaction that is open already. */
+export async function runCommand<Result>(
+  {
+    db,
+    kind,
+    now,
+    listeners,
+  }: { db: Queries; kind: Engine['kind']; now: number; listeners: Listeners },
+  command: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const tx: Transaction = {
+    db,
+    now,
+    publish: new ChangeLog(now),
+    // SQLite runs one command at a time.
+    lock: (query) => (kind === 'postgres' ? query.forNoKeyUpdate() : query),
+    async announce(name, fact) {
+      for (const listener of listeners) await listener[name]?.(tx, fact);
+    },
+  };
+  const result = await command(tx);
+  await tx.publish.write(db, kind);
+  return result;
+}

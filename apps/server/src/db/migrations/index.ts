@@ -1,3 +1,4 @@
+import { dateAccessChanges } from './access-changes';
 import type { Migration } from '../migration';
 import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   alerts: createAlerts,
   moderation: createModeration,
   family: createFamily,
+  'access-changes': dateAccessChanges,
 };

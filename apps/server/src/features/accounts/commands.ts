@@ -7,7 +7,7 @@ import { TEXT_LENGTHS } from '@relief/domain/limits';
 import { userChannel } from '@relief/domain/live/channels';
 import { nameKey } from '@relief/domain/text';
 
-import { lockActor, lockUser, toActor, type Actor } from '../../auth/actor';
+import { lockUser, toActor, type Actor } from '../../auth/actor';
 import { endTokens, issueToken } from '../../auth/tokens';
 import { toIso } from '../../clock';
 import type { Queries } from '../../db/engine';
@@ -72,6 +72,7 @@ export async function createAccount(tx: Transaction, account: NewAccount): Promi
     password_hash: account.passwordHash,
     recovery_hash: null,
     created_at: tx.now,
+    access_changed_at: null,
   };
   await tx.db.insertInto('users').values(row).execute();
   return row;
@@ -91,7 +92,7 @@ export async function changeAccount(
 ): Promise<UserRow> {
   const before = await lockUser(tx, userId);
   if (!before) throw new Refusal('not_found');
-  const after = { ...before, ...patch };
+  const after = { ...before, ...patch, access_changed_at: tx.now };
   await tx.db.updateTable('users').set(after).where('id', '=', userId).execute();
   await tx.announce('accountChanged', { before, after, actor });
   tx.publish.accessChanged(userId);
@@ -99,8 +100,8 @@ export async function changeAccount(
   return after;
 }
 
-export async function deleteAccount(tx: Transaction, actor: Actor): Promise<void> {
-  const user = await lockActor(tx, actor);
+/** The user's row must be locked. */
+export async function deleteAccount(tx: Transaction, user: UserRow): Promise<void> {
   await tx.announce('accountDeleted', { user });
   await tx.db
     .updateTable('users')

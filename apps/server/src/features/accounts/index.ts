@@ -6,6 +6,7 @@ import { registerAccountRoutes } from './routes';
 export {
   changeAccount,
   createAccount,
+  deleteAccount,
   findUserByName,
   presentUser,
   startSession,

@@ -66,6 +66,6 @@ export function registerAccountRoutes(router: Router, { database }: Services): v
 
   router.handle(deleteAccountRoute, async ({ user, body }) => {
     await requirePassword(database, user, body.password);
-    await database.write((tx) => deleteAccount(tx, user));
+    await database.write(async (tx) => deleteAccount(tx, await lockActor(tx, user)));
   });
 }
