@@ -1,7 +1,8 @@
-import { dateAccessChanges } from './access-changes';
 import type { Migration } from '../migration';
+import { dateAccessChanges } from './access-changes';
 import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
+import { separateAlertSources } from './alert-sources';
 import { createAlerts } from './alerts';
 import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
@@ -46,4 +47,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   moderation: createModeration,
   family: createFamily,
   'access-changes': dateAccessChanges,
+  'alert-sources': separateAlertSources,
 };

@@ -1,7 +1,7 @@
 import type { AlertProblem } from '@relief/domain/alerts/alert';
 
 export interface AlertRow {
-  /** Made from the sender and the identifier. */
+  /** Made from the sender and the identifier. Each feed that carries the alert has a row. */
   id: string;
   /** Null for one from a file. */
   feed_id: string | null;
@@ -18,6 +18,8 @@ export interface AlertRow {
 /** An Update or a Cancel, sent at `sent_at`, named this alert. */
 export interface AlertEndingRow {
   alert_id: string;
+  /** It ends this feed's row alone. Null for one from a file, which ends every row. */
+  feed_id: string | null;
   sent_at: number;
   received_at: number;
 }

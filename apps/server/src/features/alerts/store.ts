@@ -1,8 +1,10 @@
 import { DAY } from '@relief/domain/limits';
 import { ALERTS_CHANNEL } from '@relief/domain/live/channels';
+import { sql } from 'kysely';
 import { NIL, v5 as nameToId } from 'uuid';
 
 import { chunks } from '../../db/chunks';
+import type { AlertRow } from '../../db/rows/alerts';
 import type { Transaction } from '../../db/transaction';
 import type { Timer } from '../../feature';
 import type { CapMessage, CapReference } from './cap/message';
@@ -17,6 +19,12 @@ function idOf({ sender, identifier }: CapReference): string {
   return nameToId(JSON.stringify([sender, identifier]), NIL);
 }
 
+export type AlertKey = Pick<AlertRow, 'id' | 'feed_id'>;
+
+export function isAlertRow({ id, feed_id: feedId }: AlertKey) {
+  return sql<boolean>`id = ${id} and coalesce(feed_id, '') = ${feedId ?? ''}`;
+}
+
 /** Readers fetch whatever they show again, so one id serves for all and a batch folds into one. */
 export function publishAlerts(tx: Transaction): void {
   tx.publish.signal(ALERTS_CHANNEL, { type: 'alert', id: NIL, state: 'changed' });
@@ -28,25 +36,30 @@ function nextChange({ infos }: CapMessage, now: number): number | null {
   return times.filter((time) => time > now).sort((one, other) => one - other)[0] ?? null;
 }
 
+/** The duty officers of one agency may each send under their own address. */
+const issuerOf = ({ sender }: CapReference) => sender.replace(/^.*@/, '').toLowerCase();
+
 /** Kept apart from the alerts, since the one that is ended may not have arrived yet. */
-async function saveEndings(tx: Transaction, message: CapMessage): Promise<void> {
+async function saveEndings(tx: Transaction, message: CapMessage, feedId: string | null) {
   const ended = new Set(
-    // Some issuers name themselves otherwise in a reference than as the sender.
-    message.references.flatMap((named) => [
-      idOf(named),
-      idOf({ ...named, sender: message.sender }),
-    ]),
+    message.references
+      // Some issuers name themselves otherwise in a reference than as the sender.
+      .flatMap((named) => [named, { ...named, sender: message.sender }])
+      .filter((named) => issuerOf(named) === issuerOf(message))
+      .map(idOf),
   );
+  const ending = { feed_id: feedId, sent_at: message.sent, received_at: tx.now };
   ended.delete(idOf(message));
   for (const ids of chunks([...ended])) {
     await tx.db
       .insertInto('alert_endings')
-      .values(ids.map((id) => ({ alert_id: id, sent_at: message.sent, received_at: tx.now })))
+      .values(ids.map((id) => ({ alert_id: id, ...ending })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
 }
 
+/** Any feed can claim to be any sender, so none can change what came from elsewhere. */
 export async function saveAlert(
   tx: Transaction,
   message: CapMessage,
@@ -57,7 +70,7 @@ export async function saveAlert(
     return 'withheld';
   }
   // An issuer that reuses an identifier means the latest, and what it ended before stays ended.
-  if (type === 'update' || type === 'cancel') await saveEndings(tx, message);
+  if (type === 'update' || type === 'cancel') await saveEndings(tx, message, feedId);
 
   const shown = type === 'cancel' ? { ...message, infos: [], shapes: [] } : message;
   const columns = {
@@ -72,7 +85,10 @@ export async function saveAlert(
     .insertInto('alerts')
     .values({ id: idOf(message), ...columns })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(columns).where('alerts.sent_at', '<', message.sent),
+      conflict
+        .expression(sql`id, coalesce(feed_id, '')`)
+        .doUpdateSet(columns)
+        .where('alerts.sent_at', '<', message.sent),
     )
     .returning('id')
     .executeTakeFirst();
@@ -98,17 +114,17 @@ export async function forgetOldAlerts({ db, now }: Transaction): Promise<void> {
 export const announceDueAlerts: Timer = async ({ database, clock }) => {
   const due = await database.read
     .selectFrom('alerts')
-    .select('id')
+    .select(['id', 'feed_id'])
     .where('due_at', '<=', clock())
     .limit(1)
     .executeTakeFirst();
   if (!due) return false;
   await database.write(async (tx) => {
-    const query = tx.db.selectFrom('alerts').select('content').where('id', '=', due.id);
+    const query = tx.db.selectFrom('alerts').select('content').where(isAlertRow(due));
     const row = await tx.lock(query.where('due_at', '<=', tx.now)).executeTakeFirst();
     if (!row) return;
     const next = nextChange(JSON.parse(row.content) as CapMessage, tx.now);
-    await tx.db.updateTable('alerts').set({ due_at: next }).where('id', '=', due.id).execute();
+    await tx.db.updateTable('alerts').set({ due_at: next }).where(isAlertRow(due)).execute();
     publishAlerts(tx);
   });
   return true;

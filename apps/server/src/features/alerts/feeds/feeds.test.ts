@@ -5,7 +5,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { testServer } from '../../../testing/use-test-server';
 import { addFeed, atomFeed, readFeeds, startAgency } from '../testing/agency';
-import { capAlert } from '../testing/cap-file';
+import { capAlert, capInfo, SENDER } from '../testing/cap-file';
 import { claimFeed } from './commands';
 import { download } from './download';
 
@@ -52,6 +52,42 @@ it('keeps an alert that another feed also carries, in RSS or inside an entry', a
   await admin.must('DELETE', `/api/admin/alert-feeds/${first.id}`);
   await read();
   expect(await names()).toEqual(['shared']);
+});
+
+it('lets a feed end or replace only what it carried, and an issuer only its own', async () => {
+  const { server, admin, agency, names, read } = await scene();
+  const carry = (path: string, ...alerts: string[]) => {
+    const entries = alerts.map((alert) => `<entry><content>${alert}</content></entry>`);
+    agency.pages.set(path, `<feed>${entries.join('')}</feed>`);
+  };
+  const sent = new Date().toISOString();
+  const cancel = (sender: string) =>
+    capAlert({ sender, sent, msgType: 'Cancel', references: `${SENDER},flood,${sent}` });
+  const flood = capAlert({ identifier: 'flood' });
+  carry('/own', flood, cancel('duty@elsewhere.test'));
+  carry('/other', flood);
+  for (const path of ['/own', '/other']) await addFeed(admin, agency.url + path);
+  await read();
+  expect(await names()).toEqual(['flood']);
+
+  carry('/other', cancel(SENDER));
+  await read();
+  expect(await names()).toEqual(['flood']);
+
+  const later = new Date(server.now()).toISOString();
+  carry(
+    '/other',
+    capAlert({ identifier: 'flood', sent: later }, [capInfo({ event: 'No danger' })]),
+  );
+  await read();
+  const shown = async () => (await server.viewer.must('GET', '/api/alerts')).alerts;
+  const [forged, real] = await shown();
+  expect([forged.event, real.event]).toEqual(['No danger', 'Flood Warning']);
+  expect(forged.id).not.toBe(real.id);
+
+  carry('/own', cancel('night-shift@agency.test'));
+  await read();
+  expect(await shown()).toMatchObject([{ event: 'No danger' }]);
 });
 
 it('follows neither a link nor a redirect to another private origin', async () => {
