@@ -127,6 +127,31 @@ describe('an item that the server does not take', () => {
     expect(messages).toMatchObject([{ body: 'Blue door' }]);
   });
 
+  it.each([403, 413, 502])('lets others pass while a proxy answers it with %i', async (status) => {
+    const ana = await scene.device('citizen');
+    ana.link.decide = ({ path }) => (path === '/api/requests' ? loginPage(status) : 'pass');
+    const id = await postRequest(ana);
+    await ana.client.outbox.queue('status', SAFE);
+    await ana.pass(MINUTE);
+
+    expect(await storedStatuses(ana)).toHaveLength(1);
+    expect(ana.client.outbox.items).toMatchObject([{ id, state: 'waiting' }]);
+    expect(ana.client.link.state.isOnline).toBe(true);
+    ana.link.heal();
+    await drain(ana);
+    expect(await storedRequests(ana)).toMatchObject([{ id }]);
+  });
+
+  it('keeps its turn while a proxy answers every call with 502', async () => {
+    const ana = await scene.device('citizen');
+    ana.link.decide = () => loginPage(502);
+    await postRequest(ana);
+    await ana.client.outbox.queue('status', SAFE);
+    await ana.pass(MINUTE);
+
+    expect(ana.link.calls.map(({ path }) => path)).not.toContain('/api/statuses');
+  });
+
   it('outlasts fifty 500s, holding back only what depends on it', async () => {
     const ana = await scene.device('citizen');
     let faults = 0;

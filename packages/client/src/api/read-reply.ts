@@ -27,7 +27,7 @@ export function readError(response: Response, text: string): CallError {
   if (error) return new CallError(kindOf(status, error.code), { ...error, status, retryAfter });
   // From a proxy these two are about this call alone, which must not hold up the others.
   const kind = status === 413 || status === 500 ? 'failed' : 'unreachable';
-  return new CallError(kind, { code: kind, retryAfter });
+  return new CallError(kind, { code: kind, status, retryAfter });
 }
 
 function kindOf(status: number, code: string): CallErrorKind {

@@ -9,6 +9,9 @@ import type { OutboxRecord } from './record';
 
 export type Receipt = { id: string } & Record<string, unknown>;
 
+/** A login page, or a limit on all calls. */
+const ABOUT_THE_LINK = [401, 407, 429, 511];
+
 /** Dates a record and carries it to the server. */
 export class Courier {
   constructor(
@@ -40,12 +43,23 @@ export class Courier {
     const { kind, input } = record;
     const body = { ...input.body };
     if (isPostKind(kind)) body.writtenAt = new Date(record.writtenAt).toISOString();
-    const reply = await this.api.send(QUEUED_ROUTES[kind], { ...input, body }, { token });
+    const reply = await this.api
+      .send(QUEUED_ROUTES[kind], { ...input, body }, { token })
+      .catch((error: CallError) => this.blameItemOrLink(error));
     const receipt = reply as Receipt;
     const expectedId = isPostKind(kind) ? body.id : input.params?.id;
     if (receipt.id !== expectedId) throw new CallError('unreachable');
     if (kind === 'status') await this.noteStatus(record, Date.parse(String(receipt.writtenAt)));
     return receipt;
+  }
+
+  /** A proxy's error page is about this item alone if another call gets through to the server. */
+  private async blameItemOrLink(error: CallError): Promise<never> {
+    const { status, retryAfter } = error.details;
+    const isErrorPage = error.kind === 'unreachable' && status && !ABOUT_THE_LINK.includes(status);
+    if (!isErrorPage || retryAfter) throw error;
+    await this.api.call(getConfigRoute, {}, { token: null });
+    throw new CallError('failed', undefined, { cause: error });
   }
 
   /** Any reply tells the time. A server that answers with a fault is no reason to hold a post. */
