@@ -1,3 +1,4 @@
+import { Refusal } from '@relief/domain/errors';
 import type { Route } from '@relief/domain/route';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
@@ -17,8 +18,10 @@ function parseLeniently(schema: z.ZodType, input: unknown, nothing: '' | null): 
 /** Programs write "none" as `?bbox=` or as `null`. In an edit, `null` asks to blank the field. */
 export function readInput({ method, params, query, body }: Route, request: FastifyRequest) {
   const sent = request.body ?? {};
+  const path = params?.safeParse(request.params);
+  if (path?.error) throw new Refusal('not_found');
   return {
-    params: params?.parse(request.params),
+    params: path?.data,
     query: query && parseLeniently(query, request.query, ''),
     body: body && (method === 'PATCH' ? body.parse(sent) : parseLeniently(body, sent, null)),
   };

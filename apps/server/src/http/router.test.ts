@@ -63,3 +63,8 @@ test('the API description lists the addresses that are not JSON calls too', asyn
   const { paths } = await viewer.must('GET', '/api/openapi.json');
   expect(Object.keys(paths)).toEqual(expect.arrayContaining(['/health', '/lite', '/api/live']));
 });
+
+test('an id that is no UUID is not found, like any other unknown id', async () => {
+  const { status, body } = await (await testServer()).viewer.get('/api/requests/42');
+  expect([status, body.error.code]).toEqual([404, 'not_found']);
+});
