@@ -92,12 +92,10 @@ test("a stranger's guesses are cut off without locking out the owner", async () 
   expect((await signIn(server, owner.name, TEST_PASSWORD)).status).toBe(200);
 });
 
-test('right passwords are not counted', async () => {
+test('right passwords are not counted, however many arrive at once', async () => {
   const server = await limitedServer();
   const { name } = await server.user();
-  for (let count = 0; count <= GUESSES.max; count++) {
-    expect((await signIn(server, name, TEST_PASSWORD)).status).toBe(200);
-  }
+  expect(await tally(30, () => signIn(server, name, TEST_PASSWORD))).toEqual({ 200: 30 });
 });
 
 test('a borrowed token cannot be used to guess its password', async () => {

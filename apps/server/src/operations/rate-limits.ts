@@ -1,10 +1,12 @@
+import { finished } from 'node:stream/promises';
+
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@relief/domain/errors';
 import { searchPeopleRoute } from '@relief/domain/family/routes';
 import { HOUR, MINUTE, TEXT_LENGTHS } from '@relief/domain/limits';
 import { nameKey } from '@relief/domain/text';
 import { getTileFileRoute } from '@relief/domain/tiles/routes';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { routeName } from './logging';
@@ -72,25 +74,40 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
     }),
   ) as Record<LimitName, ReturnType<typeof app.createRateLimit>>;
 
-  // A password is counted as wrong until it proves right, so that guesses sent at once all count.
-  const guesses = new WeakMap<FastifyRequest, LimitName[]>();
+  /** By name and address, the end of the last check of a password that is waiting or running. */
+  const lastChecks = new Map<string, Promise<void>>();
 
-  app.addHook('preHandler', async (request) => {
-    if (NOT_COUNTED.has(routeName(request))) return;
-    const limits = limitsFor(request);
+  async function refundUnlessWrong(reply: FastifyReply, limits: LimitName[]): Promise<void> {
+    await finished(reply.raw);
+    if (reply.statusCode === 401 || reply.statusCode === 403) return;
+    for (const limit of limits.filter((name) => name.startsWith('wrongPasswords'))) {
+      await counters[limit](reply.request, { refund: true });
+    }
+  }
+
+  async function count(request: FastifyRequest, limits: LimitName[]): Promise<void> {
     for (const limit of limits) {
-      const count = await counters[limit](request);
-      if (!count.isAllowed && count.isExceeded) {
-        throw new Refusal('rate_limited', { retryAfterSeconds: count.ttlInSeconds });
+      const result = await counters[limit](request);
+      if (!result.isAllowed && result.isExceeded) {
+        throw new Refusal('rate_limited', { retryAfterSeconds: result.ttlInSeconds });
       }
     }
-    const guessed = limits.filter((limit) => limit.startsWith('wrongPasswords'));
-    if (guessed.length > 0) guesses.set(request, guessed);
-  });
+  }
 
-  app.addHook('onResponse', async (request, { statusCode }) => {
-    if (statusCode === 401 || statusCode === 403) return;
-    for (const limit of guesses.get(request) ?? [])
-      await counters[limit](request, { refund: true });
+  app.addHook('preHandler', async (request, reply) => {
+    if (NOT_COUNTED.has(routeName(request))) return;
+    const limits = limitsFor(request);
+    if (!limits.includes('wrongPasswordsByName')) return count(request, limits);
+
+    // A password counts as wrong until it proves right. Checks take turns, so right ones never add up.
+    const key = keyFor('wrongPasswordsByName', request);
+    const counted = Promise.resolve(lastChecks.get(key)).then(() => count(request, limits));
+    const check: Promise<void> = counted
+      .then(() => refundUnlessWrong(reply, limits))
+      // It was refused, or its caller hung up. Either way it stays counted.
+      .catch(() => undefined)
+      .finally(() => lastChecks.get(key) === check && lastChecks.delete(key));
+    lastChecks.set(key, check);
+    return counted;
   });
 }
