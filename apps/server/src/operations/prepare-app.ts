@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 
 import fastifyCompress from '@fastify/compress';
-import { OPEN_FREE_MAP_STYLE } from '@relief/domain/tiles/routes';
 import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../db/database';
@@ -30,7 +29,7 @@ export async function prepareApp(
   if (overloadMs > 0) app.addHook('onClose', pressure.watch());
 
   logCalls(app);
-  const services = [OPEN_FREE_MAP_STYLE, ...(settings.posthogKey ? [settings.posthogHost] : [])];
+  const services = settings.posthogKey ? [settings.posthogHost] : [];
   // The page must load while the database is away, since it keeps posts until it is back.
   addSecurityHeaders(app, services, () => readStyleUrl(database.read).catch(() => null));
   followAcceptLanguage(app);

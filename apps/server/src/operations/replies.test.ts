@@ -65,6 +65,7 @@ describe('security headers', () => {
     const { url } = await serverWithWebApp({ trustProxy: 'loopback' });
     const plain = await headersOf(url);
     expect(plain['content-security-policy']).toMatch(/script-src 'self';.*frame-ancestors 'none'/);
+    expect(plain['content-security-policy']).not.toContain('http');
     expect(plain['x-content-type-options']).toBe('nosniff');
     expect(plain).not.toHaveProperty('strict-transport-security');
     expect(await headersOf(url, { 'x-forwarded-proto': 'https' })).toHaveProperty(
