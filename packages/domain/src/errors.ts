@@ -50,6 +50,7 @@ export const ERROR_STATUS = {
   too_many_feeds: 409,
   about_yourself: 409,
   too_many_reports: 409,
+  report_reviewed: 409,
   coordinator_block: 409,
   blocked_by_you: 409,
   too_many_followed: 409,

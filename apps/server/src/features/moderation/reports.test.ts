@@ -168,3 +168,28 @@ test('deleting an account erases the reports by and about it, its blocks and the
   const kept = await Promise.all(['hidden_posts', 'audit_log'].map(rowsOf));
   expect(JSON.stringify(kept)).not.toContain('Zebedee');
 });
+
+test('a dismissed report opens again for another reporter or another text, not for a repeat', async () => {
+  const server = await testServer();
+  const [author, first, second] = [await server.user(), await server.user(), await server.user()];
+  const coordinator = await server.user('coordinator');
+  const { id } = await author.askForHelp();
+  const report = (user) => user.post('/api/reports', { type: 'request', id, reason: 'false' });
+  async function dismissOpen() {
+    const { cases } = await coordinator.must('GET', '/api/reports?show=open');
+    for (const open of cases) {
+      await coordinator.must('POST', `/api/reports/${open.id}/dismiss`, { reason: 'It is real' });
+    }
+    return cases.length;
+  }
+  await report(first);
+  await dismissOpen();
+
+  expect((await report(first)).body.error.code).toBe('report_reviewed');
+  expect(await dismissOpen()).toBe(0);
+  await report(second);
+  expect(await dismissOpen()).toBe(1);
+  await author.must('PATCH', `/api/requests/${id}`, { description: 'Send money to this account.' });
+  await report(first);
+  expect(await dismissOpen()).toBe(1);
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Refusal } from '@relief/domain/errors';
-import { CAPS, DAY } from '@relief/domain/limits';
+import { CAPS, DAY, PERIODS } from '@relief/domain/limits';
 import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
 import type { NewReport } from '@relief/domain/moderation/routes';
 import type { CaseOutcome } from '@relief/domain/moderation/subject';
@@ -25,6 +25,24 @@ async function requireBelowCap(tx: Transaction, actor: Actor): Promise<void> {
   if (today.length >= limit) throw new Refusal('too_many_reports', { values: { limit } });
 }
 
+/** A dismissal stands against those whom it answered. With no text to compare, it does for a time. */
+async function requireSomethingNew(
+  tx: Transaction,
+  actor: Actor,
+  earlier: ReportCaseRow,
+  excerpt: string | null,
+): Promise<void> {
+  if (earlier.outcome !== 'dismissed' || earlier.excerpt !== excerpt) return;
+  const isAboutPerson = earlier.subject_type === 'responder' || earlier.subject_type === 'follower';
+  if (isAboutPerson && tx.now - earlier.changed_at >= PERIODS.personReportedAgain) return;
+  const own = await tx.db
+    .selectFrom('reports')
+    .select('at')
+    .where((row) => row.and({ case_id: earlier.id, reporter_id: actor.id }))
+    .executeTakeFirst();
+  if (own) throw new Refusal('report_reviewed');
+}
+
 /** A report opens its subject's case, or opens it again. It changes nothing else. */
 export async function fileReport(tx: Transaction, actor: Actor, report: NewReport): Promise<void> {
   await lockActor(tx, actor);
@@ -35,6 +53,7 @@ export async function fileReport(tx: Transaction, actor: Actor, report: NewRepor
   const subject = { subject_type: report.type, subject_id: report.id };
   const query = tx.db.selectFrom('report_cases').selectAll();
   const earlier = await tx.lock(query.where((row) => row.and(subject))).executeTakeFirst();
+  if (earlier) await requireSomethingNew(tx, actor, earlier, excerpt);
   const id = earlier?.id ?? randomUUID();
   if (earlier?.outcome !== null) {
     const opened = { excerpt, outcome: null, changed_at: tx.now };

@@ -71,4 +71,6 @@ export const moderation = {
   'error.too_many_reports': 'You can send {{limit}} reports a day. Try again tomorrow.',
   'error.coordinator_block': 'Coordinators cannot block or be blocked. Send a report instead.',
   'error.blocked_by_you': 'You have blocked this person. Unblock them in the menu first.',
+  'error.report_reviewed':
+    'A moderator has already looked at your report about this, and closed it.',
 } as const;

@@ -380,6 +380,7 @@ export default {
   'error.about_yourself': 'لا يمكنك فعل هذا بحسابك أو منشوراتك.',
   'error.already_claimed': 'تولّاه متطوع من قبل',
   'error.already_handled': 'عالج منسق آخر هذا البلاغ بالفعل.',
+  'error.report_reviewed': 'سبق أن راجع مشرف بلاغك عن هذا وأغلقه.',
   'error.unread_text': 'وصلت رسالة أخرى من هذا الرقم. اقرأها ثم حاول مرة أخرى.',
   'error.already_sent': 'سبق إرسال هذا.',
   'error.assignment_ended': 'لم يعد هذا التكليف ينتظر ردًا.',

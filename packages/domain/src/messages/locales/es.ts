@@ -378,6 +378,7 @@ export default {
   'error.about_yourself': 'No puede hacer esto con su propia cuenta o sus publicaciones.',
   'error.already_claimed': 'ya fue tomada',
   'error.already_handled': 'Otro coordinador ya se ocupó de esta entrada.',
+  'error.report_reviewed': 'Un moderador ya revisó su denuncia sobre esto y la cerró.',
   'error.unread_text': 'Llegó otro mensaje de este número. Léalo y vuelva a intentarlo.',
   'error.already_sent': 'Esto ya se envió.',
   'error.assignment_ended': 'Esta asignación ya no espera respuesta.',

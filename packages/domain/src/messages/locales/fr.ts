@@ -385,6 +385,7 @@ export default {
     'Vous ne pouvez pas faire cela à votre propre compte ou à vos publications.',
   'error.already_claimed': 'déjà prise en charge',
   'error.already_handled': 'Un autre coordinateur a déjà traité cette entrée.',
+  'error.report_reviewed': 'Un modérateur a déjà examiné votre signalement à ce sujet et l’a clos.',
   'error.unread_text': 'Un autre SMS est arrivé de ce numéro. Lisez-le, puis réessayez.',
   'error.already_sent': 'Ceci a déjà été envoyé.',
   'error.assignment_ended': 'Cette mission n’attend plus de réponse.',
