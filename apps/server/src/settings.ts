@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@relief/domain/messages/languages';
 import * as z from 'zod';
 
 const PORT = 'must be a number from 0 to 65535';
@@ -45,6 +46,7 @@ export const settingsSchema = z.object({
     .string()
     .regex(/^[^:]+:.+$/, 'must be USER:PASSWORD')
     .optional(),
+  smsLanguage: z.enum(LANGUAGES.map(({ code }) => code)).default('en'),
   /** Set by the `demo` command alone. */
   demo: z.boolean().default(false),
 });

@@ -22,6 +22,7 @@ const SERVER_OPTIONS = {
     'take text messages from SMS Gateway for Android, signed with this key',
   '--sms-gateway-send-url <url>': "reply to them through this address of the gateway's API",
   '--sms-gateway-login <user:password>': 'the credentials for that address',
+  '--sms-language <code>': 'reply to text messages in en (default), es, fr or ar',
 };
 
 export function addServerOptions(command: Command): Command {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { GeocodeMatch } from '@relief/domain/geocoding/routes';
-import { translateEnglish as t } from '@relief/domain/messages/translator';
+import { loadLanguage, pickLanguage } from '@relief/domain/messages/languages';
+import { translateEnglish } from '@relief/domain/messages/translator';
 import { isPhoneNumber } from '@relief/domain/phone';
 
 import type { TextReceiptRow } from '../../db/rows/text-messages';
@@ -63,8 +64,10 @@ export async function queueText(
   return { record: { id, ...receipt }, created: true };
 }
 
-function replyFor({ reference, position }: TextReceiptRow, number: string | null) {
+async function replyFor({ database, settings }: Services, { reference, position }: TextReceiptRow) {
   if (!reference || position > MOST_REPLIES) return undefined;
+  const { t } = await loadLanguage(pickLanguage([settings.smsLanguage]));
+  const number = await readEmergencyNumber(database.read);
   const notice = number ? t('textMessages.callNumber', { number }) : t('textMessages.callLocal');
   const key = position > 1 ? 'textMessages.laterReply' : 'textMessages.firstReply';
   return t(key, { reference, notice });
@@ -80,9 +83,9 @@ export async function takeText(services: Services, text: IncomingText): Promise<
   const { database, geocoder } = services;
   // Carriers and banks write under a name, which nobody can call back.
   if (!isPhoneNumber(text.from)) return { isRepeat: false };
-  const body = storable(text.body) || t('textMessages.noWords');
+  const body = storable(text.body) || translateEnglish('textMessages.noWords');
   const suggestion = await suggestPlace(geocoder, storable(text.body));
   const receipt = await database.write((tx) => queueText(tx, { ...text, body }, suggestion));
-  const reply = replyFor(receipt.record, await readEmergencyNumber(database.read));
+  const reply = await replyFor(services, receipt.record);
   return { isRepeat: !receipt.created, reply };
 }

@@ -208,3 +208,8 @@ test.each([
   expect((await queue())[0].texts).toHaveLength(2);
   expect((await coordinator.post(path, { ...body, textsSeen: 2 })).status).toBe(status);
 });
+
+test('a reply is in the language that the server was given', async () => {
+  const { server } = await setUp({ smsLanguage: 'es' });
+  expect((await postAsTwilio(server, twilioFields('Ayuda'))).text).toContain('Responda con calle');
+});
