@@ -13,6 +13,7 @@ export const PERIODS = {
   /** From a post's closing until public reads drop its name and text. */
   postFade: 7 * DAY,
   tokenIdle: 90 * DAY,
+  setupLink: DAY,
   /** From a dismissal until the same reporter can report the same person again. */
   personReportedAgain: 3 * DAY,
   defaultMapAge: 24 * HOUR,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PERIODS } from '@relief/domain/limits';
 import { expect, test } from 'vitest';
 
 import { signUp, TEST_PASSWORD as password } from '../../testing/test-users';
@@ -10,8 +11,11 @@ test('the printed link makes one administrator, who cannot remove the last one',
   const server = await testServer();
   const { database } = server.services;
   const [first, second] = [await server.user(), await server.user()];
+  const old = await database.write(createSetupCode);
+  await server.advance(PERIODS.setupLink);
   const code = await database.write(createSetupCode);
 
+  expect((await first.post('/api/setup', { code: old })).status).toBe(403);
   expect((await first.post('/api/setup', { code: 'a guess' })).status).toBe(403);
   expect((await first.must('POST', '/api/setup', { code })).admin).toBe(true);
   expect((await second.post('/api/setup', { code })).status).toBe(403);

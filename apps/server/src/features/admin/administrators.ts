@@ -1,4 +1,5 @@
 import { Refusal } from '@relief/domain/errors';
+import { PERIODS } from '@relief/domain/limits';
 
 import type { Actor } from '../../auth/actor';
 import { createSecret, hashSecret } from '../../auth/secrets';
@@ -9,7 +10,7 @@ import type { Transaction } from '../../db/transaction';
 import { changeAccount } from '../accounts/index';
 import { recordAudit } from '../audit/index';
 
-/** Each server that starts with no administrator prints a link of its own. */
+/** Each server that starts with no administrator prints a link of its own, kept with its end. */
 const SETUP_CODE_PREFIX = 'setup_code:';
 
 function selectAdministrators(db: Queries) {
@@ -24,14 +25,15 @@ function selectAdministrators(db: Queries) {
 export async function createSetupCode(tx: Transaction): Promise<string | null> {
   if (await selectAdministrators(tx.db).executeTakeFirst()) return null;
   const code = createSecret();
-  await writeMeta(tx.db, SETUP_CODE_PREFIX + hashSecret(code), '');
+  await writeMeta(tx.db, SETUP_CODE_PREFIX + hashSecret(code), String(tx.now + PERIODS.setupLink));
   return code;
 }
 
-/** Returns the keys of the codes that it ended. */
+/** Returns the keys of those that were still good. */
 async function endSetupCodes(tx: Transaction): Promise<string[]> {
   const query = tx.db.deleteFrom('meta').where('key', 'like', `${SETUP_CODE_PREFIX}%`);
-  return (await query.returning('key').execute()).map(({ key }) => key);
+  const ended = await query.returningAll().execute();
+  return ended.filter(({ value }) => Number(value) > tx.now).map(({ key }) => key);
 }
 
 export async function grantAdministrator(
