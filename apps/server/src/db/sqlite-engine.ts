@@ -1,3 +1,5 @@
+import { existsSync, writeFileSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -15,6 +17,8 @@ function queriesOver(connection: Sqlite.Database): Queries {
 }
 
 export function openSqlite(file: string): Engine {
+  // SQLite would let every user read it. Its log files take on this file's mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const writer = new Sqlite(file);
   writer.pragma('journal_mode = WAL');
   // With less than FULL, a commit in WAL mode is not synced, and a power cut loses it.
