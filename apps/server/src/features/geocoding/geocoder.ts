@@ -23,7 +23,7 @@ const SAME_ADDRESS_KM = 0.1;
 export interface Located {
   /** The best match, however coarse. */
   match: GeocodeMatch | null;
-  /** It is an exact address and no other fits as well, so nobody needs to confirm it. */
+  /** It is an exact address as spelled, and no other fits as well, so nobody needs to confirm it. */
   isCertain: boolean;
 }
 
@@ -81,7 +81,9 @@ export function createGeocoder(db: Queries): Geocoder {
       const likelyBooks = namesLocality(text) ? books : [imported];
       const [best, ...others] = await findMatches(likelyBooks, text, await activeEventCentres(db));
       if (!best) return { match: null, isCertain: false };
-      const isCertain = best.precision === 'address' && !others.some((one) => isRival(one, best));
+      // Vine Street may be a typo of Pine Street, or a street that the table lacks.
+      const isAsWritten = best.precision === 'address' && best.cost < COSTS.typo;
+      const isCertain = isAsWritten && !others.some((one) => isRival(one, best));
       return { match: withoutCost(best), isCertain };
     },
     townOfArea: (areaId) => areaTowns.memo(areaId).name,

@@ -57,6 +57,14 @@ it('finds imported addresses: mistyped, interpolated and half typed', async () =
   expect((await first('12 S Pali Rd, Kaanapali, HI')).lat).toBe(20.865);
 });
 
+it('leaves a call for a coordinator to place when its street is one letter from a known one', async () => {
+  const server = await testServer();
+  await importFile(await server.user('admin'), 'addresses', ADDRESS_FILE);
+  const calls = 'description,address\nWater,10 Kukui St\nFood,10 Kukai St';
+  const { tally } = await importFile(await server.user('coordinator'), 'requests', calls);
+  expect(tally).toMatchObject({ added: 1, queued: 1 });
+});
+
 it('tells streets apart in a file with no towns or postcodes', async () => {
   const server = await testServer();
   const file = 'lat,lon,number,street\n20.875,-156.68,5,Oak St\n20.89,-156.47,5,Oak St';

@@ -1,3 +1,3 @@
 import { packagePath } from '../../../package-path';
 
-export const GAZETTEER_FILE = packagePath('dist/gazetteer.sqlite');
+export const GAZETTEER_FILE = packagePath('dist/towns.sqlite');

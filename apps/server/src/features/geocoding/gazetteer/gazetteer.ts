@@ -9,8 +9,8 @@ import { buildGazetteer } from './build';
 import { GAZETTEER_FILE } from './file';
 import type { Town } from './town';
 
-const TOWNS = `select key, name, population, lat, lng, district, region, stateCode, countryCode, country
-  from towns join areas on areas.id = towns.area`;
+const DETAILS = 'name, population, lat, lng, district, region, stateCode, countryCode, country';
+const TOWNS = `select key, ${DETAILS} from towns join areas on areas.id = towns.area`;
 
 /** Most points have a town within the first radius, which keeps the usual search short. */
 const SEARCH_RADII_KM = [3, 12, 40, 100];
@@ -25,6 +25,11 @@ function open() {
     byId: database.prepare<[number], Town>(`${TOWNS} where towns.rowid = ?`),
     byKeys: database.prepare<[string], Town>(
       `${TOWNS} where key in (select value from json_each(?))`,
+    ),
+    byOtherKeys: database.prepare<[string], Town>(
+      `select other_names.key, ${DETAILS} from other_names
+        join towns on towns.rowid = other_names.town join areas on areas.id = towns.area
+        where other_names.key in (select value from json_each(?))`,
     ),
     byPrefix: database.prepare<[string, string], Town>(
       `${TOWNS} where key > ? and key < ? order by population desc limit ${COMPLETIONS}`,
@@ -47,6 +52,11 @@ function file() {
 
 export function townsWithKeys(keys: readonly string[]): Town[] {
   return file().byKeys.all(JSON.stringify(keys));
+}
+
+/** Munich for "munchen". Each town's `key` is the one that found it. */
+export function townsAlsoKnownAs(keys: readonly string[]): Town[] {
+  return file().byOtherKeys.all(JSON.stringify(keys));
 }
 
 /** The largest towns whose names begin so. */

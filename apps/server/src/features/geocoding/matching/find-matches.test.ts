@@ -54,7 +54,7 @@ describe('street addresses', () => {
     ['a typo in the type', '110 Marlin Harbor Boulevrd'],
     ['a typo in the town', '110 Marlin Harbor Blvd, Port Saint Jow'],
     ['a missing space', '110 MarlinHarbor Blvd'],
-    ['a neighbouring town', '110 Marlin Harbor Blvd, Apalachicola, FL'],
+    ['a neighbouring town and its own ZIP code', '110 Marlin Harbor Blvd, Apalachicola, FL 32456'],
     ['full-width digits', '１１０ Marlin Harbor Blvd'],
   ])('are found with %s', async (_, text) => {
     expect(await first(text)).toMatchObject({ matchedAddress: MARLIN, precision: 'address' });
@@ -112,6 +112,7 @@ describe('a guess is never given as an address', () => {
 
   it.each([
     ['another street type', '110 Marlin Harbor Road'],
+    ['the name of the next town', '110 Marlin Harbor Blvd, Apalachicola, FL'],
     ['a half-typed name', '110 Marlin Ha'],
     ['words that it cannot account for', '110 Marlin Harbor Blvd, behind the pier, 32456'],
   ])('asks for confirmation after %s', async (_, text) => {
@@ -125,6 +126,12 @@ describe('a guess is never given as an address', () => {
     ['a town far away', '110 Marlin Harbor Blvd, Lahaina'],
   ])('falls back to the town for %s', async (_, text) => {
     expect((await find(text)).map((match) => match.precision)).toEqual(['town']);
+  });
+
+  it('gives the ZIP code where both the street type and the ZIP code differ', async () => {
+    expect((await first('110 Marlin Harbor Road, Port St Joe, FL 32457'))?.precision).toBe(
+      'postcode',
+    );
   });
 
   it.each([
@@ -166,6 +173,11 @@ describe('towns and postcodes', () => {
     ['Chenganur', 9.32, 76.62, 'town'],
     ['Chengann', 9.32, 76.62, 'town'],
     ['Wajima', 37.4, 136.9, 'town'],
+    ['München', 48.14, 11.58, 'town'],
+    ['Muenchen, Deutschland', 48.14, 11.58, 'town'],
+    ['Roma', 41.89, 12.51, 'town'],
+    ['Харків', 49.98, 36.25, 'town'],
+    ['東京', 35.69, 139.69, 'town'],
     ['Perth WA', -31.95, 115.86, 'town'],
     ['Tinyhamlet', 29.9, -85.2, 'town'],
     ['00901', 18.47, -66.1, 'postcode'],

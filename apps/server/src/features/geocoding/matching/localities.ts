@@ -1,6 +1,11 @@
 import { distanceKm, type Point } from '@relief/domain/geo/point';
 
-import { findZip, townsStartingWith, townsWithKeys } from '../gazetteer/gazetteer';
+import {
+  findZip,
+  townsAlsoKnownAs,
+  townsStartingWith,
+  townsWithKeys,
+} from '../gazetteer/gazetteer';
 import { fullLabel, qualifiersOf, type Town } from '../gazetteer/town';
 import { TRAILING_TYPES } from '../language/abbreviations';
 import { correctionsOf } from '../language/typos';
@@ -14,12 +19,16 @@ const POSTCODE_LIKE = /\d/;
 const SHORTEST_COMPLETED_KEY = 4;
 const SHORTEST_CORRECTED_KEY = 6;
 const LONGEST_CORRECTED_KEY = 30;
+/** Roma is Rome before it is the small town in Texas, but Lancaster is not Lincoln's old name. */
+const OTHER_NAME_WEIGHT = 0.1;
 
 /** A town or ZIP code that the text names. */
 export interface Locality extends Point {
   label: string;
   precision: 'postcode' | 'town';
   town: Town;
+  /** Ranks equal names: the population, or a share of it where the name is not the usual one. */
+  weight: number;
   /** The positions of the words that it accounts for: its name, region and country. */
   explains: number[];
   /** How many of the words after its name it does not account for. */
@@ -52,7 +61,7 @@ function asLocality(query: Query, span: Span, town: Town, cost: number): Localit
   }
   const { lat, lng } = town;
   const place = { label: fullLabel(town), precision: 'town', town, lat, lng } as const;
-  return { ...place, explains, strayWords: strayWords.length, cost };
+  return { ...place, weight: town.population, explains, strayWords: strayWords.length, cost };
 }
 
 /** With so many towns in the world, short words and other first letters would match by chance. */
@@ -73,10 +82,20 @@ function townsNamed(query: Query): Locality[] {
   const spans = query.spans.filter(
     (span) => canBeginTown(query, span) && !POSTCODE_LIKE.test(span.placeKey),
   );
-  const towns = townsWithKeys(spans.map((span) => span.placeKey));
-  const exact = spans.flatMap((span) =>
-    towns.flatMap((town) => (town.key === span.placeKey && asLocality(query, span, town, 0)) || []),
-  );
+  const keys = spans.map((span) => span.placeKey);
+  const asLocalities = (towns: Town[]) =>
+    spans.flatMap((span) =>
+      towns
+        .filter((town) => town.key === span.placeKey)
+        .flatMap((town) => asLocality(query, span, town, 0) ?? []),
+    );
+  const exact = [
+    ...asLocalities(townsWithKeys(keys)),
+    ...asLocalities(townsAlsoKnownAs(keys)).map((locality) => ({
+      ...locality,
+      weight: locality.weight * OTHER_NAME_WEIGHT,
+    })),
+  ];
   if (exact.some((locality) => locality.strayWords === 0)) return exact;
 
   const guesses = spans.flatMap((span) =>
@@ -101,7 +120,7 @@ function zipsNamed(query: Query, towns: Locality[]): Locality[] {
     const isLast = span.end === query.words.length;
     if (!(isLast && towns.length === 0) && !(agrees && (span.start > 0 || isLast))) return [];
     const place = { label: `${fullLabel(town)}, ${code}`, precision: 'postcode', town } as const;
-    return { ...place, lat, lng, explains: positionsOf(span), strayWords: 0, cost: 0 };
+    return { ...place, lat, lng, weight: 0, explains: positionsOf(span), strayWords: 0, cost: 0 };
   });
 }
 
@@ -114,7 +133,7 @@ export function findLocalities(query: Query, focus: readonly Focus[]): Locality[
   const best = Math.min(...named.map(misfit));
   const towns = named
     .filter((town) => misfit(town) === best)
-    .sort(by(({ town }) => -town.population))
+    .sort(by((town) => -town.weight))
     .sort(by((town) => distanceToFocus(town, focus)));
   const zips = zipsNamed(query, towns);
   const beside = towns.filter((town) => zips.some((zip) => distanceKm(zip, town) <= SAME_PLACE_KM));

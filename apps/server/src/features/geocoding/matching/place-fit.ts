@@ -11,6 +11,16 @@ import { SAME_PLACE_KM, type Locality } from './localities';
 import { explain, type Query, type Span } from './query';
 import type { Reading } from './readings';
 
+const SMALLEST_TOWN_RADIUS_KM = 3;
+const PEOPLE_PER_SQUARE_KM = 1000;
+
+/** The gazetteer has no borders, so a town is taken as a circle that would hold its people. */
+function isWithin(locality: Locality, street: Street): boolean {
+  const people = locality.precision === 'town' ? locality.town.population : 0;
+  const radiusKm = Math.sqrt(people / PEOPLE_PER_SQUARE_KM / Math.PI);
+  return distanceKm(locality, street) <= Math.max(radiusKm, SMALLEST_TOWN_RADIUS_KM);
+}
+
 /** Compares the words around the street and number with where a street lies. */
 export function placeFit(
   query: Query,
@@ -45,10 +55,15 @@ export function placeFit(
     accountFor((span) => qualifiers.includes(span.placeKey));
   }
   // People write the postal town or the next ZIP code for a street just over the boundary.
-  for (const { explains } of nearby) {
-    if (explains.filter((at) => unexplained.delete(at)).length > 0) cost += COSTS.neighbouringPlace;
-  }
-  if (unexplained.size === 0) return { cost };
+  const neighbours = nearby.filter(
+    ({ explains }) => explains.filter((at) => unexplained.delete(at)).length > 0,
+  );
+  cost += neighbours.length * COSTS.neighbouringPlace;
+  const isOwnPlace = hasPostcode || hasTown || hasMistypedTown;
+  // The next town may have a Main Street of its own, which is not in the table.
+  const doubtful =
+    neighbours.length > 0 && !isOwnPlace && !nearby.some((one) => isWithin(one, street));
+  if (unexplained.size === 0) return { cost, doubtful };
 
   accountFor(
     (span) =>
@@ -59,7 +74,7 @@ export function placeFit(
   if (unexplained.size === 0) return { cost: cost + COSTS.omittedWord, doubtful: true };
 
   const isElsewhere = named.length > 0 && nearby.length === 0 && !hasPostcode;
-  const isConfirmed = hasPostcode || hasTown || hasMistypedTown || nearby.length > 0;
+  const isConfirmed = isOwnPlace || nearby.length > 0;
   if (isElsewhere || !isConfirmed || isCutShort()) return undefined;
   return { cost: cost + COSTS.unknownWords + unexplained.size / 10, doubtful: true };
 }

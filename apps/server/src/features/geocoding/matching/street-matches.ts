@@ -38,6 +38,8 @@ function bestFit(search: Search, street: Street): StreetFit | undefined {
     const name = nameFit(reading.name, known, reading.street.end === query.words.length);
     const place = name && placeFit(query, reading, street, localities);
     if (!name || !place) return [];
+    // Tyndall Drive is no guess for a Tyndall Parkway in another postcode.
+    if (name.doubtful && place.cost > 0) return [];
     const doubtful = name.doubtful || place.doubtful;
     return {
       street,
