@@ -64,5 +64,16 @@ for (const size of BOTH_SIZES) {
       await closeDetail(page);
     }
     await expect(screenOf(page)).toContainText('Nobody to follow up');
+
+    for (const name of ['Ana', 'Bo']) await coordinator.askForHelp({ onBehalfOf: { name } });
+    await server.advance(48 * HOUR);
+    await page.goto('/inbox');
+    await page.getByText('Calls taken for other people expire').last().click();
+    await expect(screenOf(page)).toContainText('Calls that expire within a day: 2');
+    await saveScreenshots(page, 'expiring-calls');
+    await button(page, 'All still needed').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'All still needed' }).click();
+    await expect(page.getByText('Calls kept on the map: 2').first()).toBeVisible();
+    await expect(button(page, 'All still needed')).toHaveCount(0);
   });
 }

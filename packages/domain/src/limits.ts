@@ -19,6 +19,8 @@ export const PERIODS = {
   defaultMapAge: 24 * HOUR,
   responderStale: 30 * MINUTE,
   urgentClaimFollowUp: 30 * MINUTE,
+  /** The least time between two notices of one kind about a coordinator's calls. */
+  callsNotice: 6 * HOUR,
   /** From a status until family reads "No report since". */
   statusSilence: 6 * HOUR,
   positionFixCurrent: 10 * MINUTE,

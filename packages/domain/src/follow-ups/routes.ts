@@ -41,7 +41,21 @@ export const listFollowUpsRoute = {
     /** Leaves the entries about one request or status. */
     about: idField.optional(),
   }),
-  reply: z.object({ entries: z.array(followUpSchema), total: z.number(), more: z.boolean() }),
+  reply: z.object({
+    entries: z.array(followUpSchema),
+    total: z.number(),
+    more: z.boolean(),
+    /** Calls that any coordinator took, in any event, and that expire within a day. */
+    expiringCalls: z.number(),
+  }),
+} as const satisfies Route;
+
+export const confirmCallsRoute = {
+  method: 'POST',
+  path: '/api/expiring-calls/confirm',
+  summary: 'Still needed, for every call that a coordinator took and that expires within a day',
+  access: ['coordinator'],
+  reply: z.object({ confirmed: z.number() }),
 } as const satisfies Route;
 
 export const clearFollowUpRoute = {

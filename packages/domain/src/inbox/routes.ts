@@ -17,6 +17,8 @@ export const NOTIFICATION_KINDS = [
   'request_cancelled',
   'request_expiring',
   'request_expired',
+  'calls_expiring',
+  'calls_expired',
   'request_sent_to_you',
   'request_opened_for_you',
   'request_hidden',

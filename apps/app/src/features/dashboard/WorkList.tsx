@@ -1,5 +1,5 @@
 import { DuplicateList } from '../duplicates';
-import { FollowUpList } from '../follow-ups';
+import { ExpiringCalls, FollowUpList } from '../follow-ups';
 import { QueueList } from './queue/QueueList';
 import type { Selection } from './selection';
 import type { Dashboard } from './useDashboard';
@@ -36,10 +36,13 @@ export function WorkList({ dashboard, selection, onSelect }: WorkListProps) {
     );
   }
   return (
-    <QueueList
-      dashboard={dashboard}
-      selectedId={selection.request}
-      onSelect={(request) => onSelect({ request })}
-    />
+    <>
+      <ExpiringCalls eventId={eventId} />
+      <QueueList
+        dashboard={dashboard}
+        selectedId={selection.request}
+        onSelect={(request) => onSelect({ request })}
+      />
+    </>
   );
 }

@@ -24,6 +24,8 @@ const ICONS: Partial<Record<Entry['kind'], Glyph>> = {
   request_fulfilled: CircleCheck,
   request_expiring: Clock,
   request_expired: Clock,
+  calls_expiring: Clock,
+  calls_expired: Clock,
   message: MessageSquare,
   offer_received: HandHelping,
   offer_admitted: MessageSquare,

@@ -35,6 +35,9 @@ function destinationOf({ kind, subjectId: id }: Notification): Destination {
     case 'status_hidden':
     case 'status_unhidden':
       return ['Status', { id }];
+    case 'calls_expiring':
+    case 'calls_expired':
+      return ['Dashboard'];
     case 'followed_status':
       return ['Family', { tab: 'find' }];
     case 'account_approved':

@@ -8,6 +8,7 @@ import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
 import { createDisasters } from './disasters';
 import { createDuplicates } from './duplicates';
+import { indexExpiringCalls } from './expiring-calls';
 import { createFamily } from './family';
 import { createFollowUps } from './follow-ups';
 import { createAddresses } from './geocoding';
@@ -48,4 +49,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   family: createFamily,
   'access-changes': dateAccessChanges,
   'alert-sources': separateAlertSources,
+  'expiring-calls': indexExpiringCalls,
 };

@@ -1,5 +1,6 @@
 import {
   clearFollowUpRoute,
+  confirmCallsRoute,
   listFollowUpsRoute,
   repostFollowUpRoute,
   requestFromStatusRoute,
@@ -12,6 +13,7 @@ import type { Feature } from '../../feature';
 import { viewRequest } from '../requests/index';
 import { clearFollowUp, repostForOwner, requestForStatus } from './commands';
 import { listDueEntries } from './entries';
+import { confirmExpiringCalls } from './expiring-calls';
 import { listFollowUps } from './list';
 import { followUpReactions } from './watch';
 
@@ -25,6 +27,9 @@ export const followUps: Feature = {
     router.handle(listFollowUpsRoute, ({ user, query }) =>
       listFollowUps(database.read, user, query),
     );
+    router.handle(confirmCallsRoute, async ({ user }) => ({
+      confirmed: await confirmExpiringCalls(database, user),
+    }));
     router.handle(clearFollowUpRoute, ({ user, params }) =>
       database.write((tx) => clearFollowUp(tx, user, params.id)),
     );

@@ -9,6 +9,7 @@ import type { Queries } from '../../db/engine';
 import { readPage } from '../../db/page';
 import { readRequests, viewRequests } from '../requests/index';
 import { presentStatus } from '../statuses/index';
+import { countExpiringCalls } from './expiring-calls';
 
 type Query = ParsedRouteInput<typeof listFollowUpsRoute>['query'];
 
@@ -70,5 +71,5 @@ export async function listFollowUps(
       ? { status: statuses.find((status) => status.id === recordId) }
       : { request: requests.find((request) => request.id === recordId) }),
   }));
-  return { entries, total, more };
+  return { entries, total, more, expiringCalls: await countExpiringCalls(db) };
 }

@@ -4,7 +4,7 @@ import { toIso } from '../../clock';
 import { readPage } from '../../db/page';
 import type { Feature } from '../../feature';
 
-export { notify, notifyAdministrators } from './notify';
+export { notify, notifyAdministrators, notifyUnlessRecent } from './notify';
 
 export const inbox: Feature = {
   routes(router, { database }) {

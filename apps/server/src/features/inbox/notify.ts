@@ -38,3 +38,21 @@ export async function notifyAdministrators(tx: Transaction, kind: NotificationKi
     if (!(await earlier.executeTakeFirst())) await notify(tx, id, kind, { id });
   }
 }
+
+/** For a notice that stands for many records: nothing is added within `period` of the last. */
+export async function notifyUnlessRecent(
+  tx: Transaction,
+  userId: string,
+  kind: NotificationKind,
+  period: number,
+): Promise<void> {
+  const recent = await tx.db
+    .selectFrom('notifications')
+    .select('id')
+    .where((row) => row.and({ user_id: userId, kind }))
+    .where('at', '>', tx.now - period)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!recent) await notify(tx, userId, kind, { id: userId });
+}

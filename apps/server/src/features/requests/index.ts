@@ -13,6 +13,7 @@ export { changeRequest, renewed } from './change';
 export { claimRequest, selectHeldRequests } from './claim';
 export { readContact } from './contact';
 export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
+export { ownersToTell } from './notices';
 export { reportOutcome, repost, repostRequest } from './repost';
 export { createRequest, createRequests, unusedReferences, type Submission } from './create';
 export {

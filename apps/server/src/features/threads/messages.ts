@@ -13,7 +13,7 @@ import type { RequestRow } from '../../db/rows/requests';
 import type { MessageRow } from '../../db/rows/threads';
 import type { Created, Transaction } from '../../db/transaction';
 import { notify } from '../inbox/index';
-import { changeRequest, lockRequest, readRequest, renewed } from '../requests/index';
+import { changeRequest, lockRequest, ownersToTell, readRequest, renewed } from '../requests/index';
 import { addMember, lastPosition, readableAfter, selectMembers } from './members';
 
 /** A reply holds the latest messages up to this many. */
@@ -31,7 +31,7 @@ export function presentMessage(row: MessageRow, people: People, user: Actor): Me
   };
 }
 
-/** Everyone who is in the thread now. */
+/** Everyone who is in the thread now, or stands in for its owner. */
 async function memberIds(db: Queries, request: RequestRow): Promise<Set<string>> {
   const joined = await db
     .selectFrom('thread_members')
@@ -44,7 +44,7 @@ async function memberIds(db: Queries, request: RequestRow): Promise<Set<string>>
     .filter((member) => member.role === 'helper' || hasRole(toActor(member), 'coordinator'))
     .map((member) => member.id);
   if (request.responder_id && isHeld(request.state)) ids.push(request.responder_id);
-  return new Set([request.user_id, ...ids]);
+  return new Set([...(await ownersToTell(db, request)), ...ids]);
 }
 
 export async function sendMessage(

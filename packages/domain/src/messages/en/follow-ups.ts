@@ -25,4 +25,11 @@ export const followUps = {
   'followUps.empty': 'Nobody to follow up',
   'followUps.emptyHint':
     'Urgent requests that expire or stall, and people in distress with no request, appear here.',
+  'followUps.expiringCalls': 'Calls that expire within a day: {{number}}',
+  'followUps.renewCalls': 'All still needed',
+  'followUps.renewTitle': 'Keep these calls on the map?',
+  'followUps.renewMessage':
+    'Every call that a coordinator took and that expires within a day stays open for 3 more days. Your name is added to the history of each.',
+  'followUps.renewing': 'Renewing the calls…',
+  'followUps.renewed': 'Calls kept on the map: {{number}}',
 } as const;

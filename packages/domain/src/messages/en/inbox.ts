@@ -32,4 +32,7 @@ export const inbox = {
   'inbox.kind.approval_needed': 'A new account is waiting for your approval',
   'inbox.kind.report_received': 'Someone reported a post or a person',
   'inbox.kind.account_approved': 'Your account is approved',
+  'inbox.kind.calls_expiring': 'Calls taken for other people expire within a day. Still needed?',
+  'inbox.kind.calls_expired':
+    'Calls taken for other people have expired. Urgent ones are under Follow up.',
 } as const;

@@ -515,6 +515,7 @@ export default {
   'followUps.empty': 'لا أحد يحتاج إلى متابعة',
   'followUps.emptyHint':
     'تظهر هنا الطلبات العاجلة المنتهية أو المتعثرة، ومن هم في ضيق وليس لهم طلب.',
+  'followUps.expiringCalls': 'مكالمات تنتهي مدتها خلال يوم: {{number}}',
   'followUps.kind.distress': 'بلا طلب',
   'followUps.kind.expired': 'انتهت مدته',
   'followUps.kind.not_arrived': 'لم يأتِ أحد',
@@ -523,6 +524,12 @@ export default {
   'followUps.openRequest': 'فتح طلب نيابة عنه',
   'followUps.openRequestHint':
     'يوضع الطلب في مكان الحالة. وهو يخص هذا الشخص، الذي يُبلَّغ به ويستطيع إلغاءه.',
+  'followUps.renewCalls': 'كلها ما زالت لازمة',
+  'followUps.renewMessage':
+    'كل مكالمة سجّلها منسق وتنتهي مدتها خلال يوم تبقى مفتوحة 3 أيام أخرى. يُضاف اسمك إلى سجل كل منها.',
+  'followUps.renewTitle': 'هل تُبقي هذه المكالمات على الخريطة؟',
+  'followUps.renewed': 'مكالمات بقيت على الخريطة: {{number}}',
+  'followUps.renewing': 'جارٍ تجديد المكالمات…',
   'followUps.repost': 'إعادة نشره نيابة عنه',
   'followUps.snooze': 'ذكّرني بعد {{minutes}} د',
   'followUps.why.distress': 'لا يمكن لأحد تولّي حالة، وليس لهذا الشخص طلب جارٍ.',
@@ -702,6 +709,9 @@ export default {
   'inbox.kind.assignment_expired': 'لم يصل رد على تكليف في الوقت المحدد',
   'inbox.kind.assignment_new': 'لديك تكليف جديد',
   'inbox.kind.assignment_withdrawn': 'سُحب تكليف',
+  'inbox.kind.calls_expired': 'انتهت مدة مكالمات سُجّلت لأشخاص آخرين. العاجلة منها في المتابعة.',
+  'inbox.kind.calls_expiring':
+    'مكالمات سُجّلت لأشخاص آخرين تنتهي مدتها خلال يوم. هل ما زالت الحاجة قائمة؟',
   'inbox.kind.claim_ended': 'انتهى تولّيك للطلب',
   'inbox.kind.followed_status': 'نشر شخص تتابعه حالة جديدة',
   'inbox.kind.message': 'رسالة جديدة',

@@ -527,6 +527,7 @@ export default {
   'followUps.empty': 'No hay seguimientos pendientes',
   'followUps.emptyHint':
     'Aquí aparecen las solicitudes urgentes vencidas o sin avances, y las personas en apuros sin solicitud.',
+  'followUps.expiringCalls': 'Llamadas que vencen en un día: {{number}}',
   'followUps.kind.distress': 'Sin solicitud',
   'followUps.kind.expired': 'Vencida',
   'followUps.kind.not_arrived': 'No llegó nadie',
@@ -535,6 +536,12 @@ export default {
   'followUps.openRequest': 'Abrir una solicitud en su nombre',
   'followUps.openRequestHint':
     'La solicitud se sitúa donde está el estado. Pertenece a esta persona, que recibe un aviso y puede cancelarla.',
+  'followUps.renewCalls': 'Todas aún se necesitan',
+  'followUps.renewMessage':
+    'Cada llamada tomada por un coordinador que vence en un día sigue abierta 3 días más. Su nombre se añade al historial de cada una.',
+  'followUps.renewTitle': '¿Mantener estas llamadas en el mapa?',
+  'followUps.renewed': 'Llamadas que siguen en el mapa: {{number}}',
+  'followUps.renewing': 'Renovando las llamadas…',
   'followUps.repost': 'Volver a publicarla en su nombre',
   'followUps.snooze': 'Recordármelo en {{minutes}} min',
   'followUps.why.distress':
@@ -708,6 +715,10 @@ export default {
   'inbox.kind.assignment_expired': 'Una asignación no se respondió a tiempo',
   'inbox.kind.assignment_new': 'Tiene una nueva asignación',
   'inbox.kind.assignment_withdrawn': 'Se retiró una asignación',
+  'inbox.kind.calls_expired':
+    'Vencieron llamadas tomadas para otras personas. Las urgentes están en Seguimiento.',
+  'inbox.kind.calls_expiring':
+    'Hay llamadas tomadas para otras personas que vencen en un día. ¿Aún se necesitan?',
   'inbox.kind.claim_ended': 'La solicitud ya no está a su cargo',
   'inbox.kind.followed_status': 'Alguien a quien sigue publicó un estado nuevo',
   'inbox.kind.message': 'Mensaje nuevo',

@@ -539,6 +539,7 @@ export default {
   'followUps.empty': 'Aucun suivi à faire',
   'followUps.emptyHint':
     'Les demandes urgentes expirées ou bloquées, et les personnes en détresse sans demande, apparaissent ici.',
+  'followUps.expiringCalls': 'Appels qui expirent d’ici un jour : {{number}}',
   'followUps.kind.distress': 'Sans demande',
   'followUps.kind.expired': 'Expirée',
   'followUps.kind.not_arrived': 'Personne n’est venu',
@@ -547,6 +548,12 @@ export default {
   'followUps.openRequest': 'Ouvrir une demande en son nom',
   'followUps.openRequestHint':
     'La demande est placée au lieu de la situation. Elle appartient à cette personne, qui est prévenue et peut l’annuler.',
+  'followUps.renewCalls': 'Tous encore nécessaires',
+  'followUps.renewMessage':
+    'Chaque appel pris par un coordinateur qui expire d’ici un jour reste ouvert 3 jours de plus. Votre nom est ajouté à l’historique de chacun.',
+  'followUps.renewTitle': 'Garder ces appels sur la carte ?',
+  'followUps.renewed': 'Appels gardés sur la carte : {{number}}',
+  'followUps.renewing': 'Renouvellement des appels…',
   'followUps.repost': 'La republier en son nom',
   'followUps.snooze': 'Me le rappeler dans {{minutes}} min',
   'followUps.why.distress':
@@ -722,6 +729,10 @@ export default {
   'inbox.kind.assignment_expired': 'Une mission est restée sans réponse',
   'inbox.kind.assignment_new': 'Vous avez une nouvelle mission',
   'inbox.kind.assignment_withdrawn': 'Une mission a été retirée',
+  'inbox.kind.calls_expired':
+    'Des appels pris pour d’autres personnes ont expiré. Les urgents sont dans le suivi.',
+  'inbox.kind.calls_expiring':
+    'Des appels pris pour d’autres personnes expirent d’ici un jour. Toujours nécessaires ?',
   'inbox.kind.claim_ended': 'Votre prise en charge est terminée',
   'inbox.kind.followed_status': 'Une personne que vous suivez a publié sa situation',
   'inbox.kind.message': 'Nouveau message',

@@ -47,6 +47,7 @@ export const dashboardRows: PermissionRows = {
   },
 
   'GET /api/follow-ups': ofEvent,
+  'POST /api/expiring-calls/confirm': { ...coordinator, harmless: true },
   'POST /api/follow-ups/:id/clear': { ...coordinator, on: unconfirmed },
   'POST /api/follow-ups/:id/repost': {
     ...coordinator,
