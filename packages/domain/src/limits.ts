@@ -14,6 +14,11 @@ export const PERIODS = {
   postFade: 7 * DAY,
   tokenIdle: 90 * DAY,
   setupLink: DAY,
+  notificationKept: 90 * DAY,
+  /** The caps look back a day, but a claim can be given up long after it was made. */
+  claimKept: 30 * DAY,
+  /** For so long at least, a step that is sent again is answered as a success. */
+  operationKept: 365 * DAY,
   /** From a dismissal until the same reporter can report the same person again. */
   personReportedAgain: 3 * DAY,
   defaultMapAge: 24 * HOUR,

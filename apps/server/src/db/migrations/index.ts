@@ -19,6 +19,7 @@ import { createModeration } from './moderation';
 import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
+import { indexForPruning } from './retention';
 import { createStatuses } from './statuses';
 import { createSupplies } from './supplies';
 import { createTextMessages } from './text-messages';
@@ -50,4 +51,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   'access-changes': dateAccessChanges,
   'alert-sources': separateAlertSources,
   'expiring-calls': indexExpiringCalls,
+  retention: indexForPruning,
 };

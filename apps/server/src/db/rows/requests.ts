@@ -91,6 +91,7 @@ export interface OperationRow {
   id: string;
   user_id: string;
   request_id: string;
+  at: number;
 }
 
 export interface ContactReadingRow {

@@ -1,10 +1,19 @@
 import { listNotificationsRoute, markNotificationsReadRoute } from '@relief/domain/inbox/routes';
+import { PERIODS } from '@relief/domain/limits';
 
 import { toIso } from '../../clock';
 import { readPage } from '../../db/page';
+import { pruneRows } from '../../db/prune';
 import type { Feature } from '../../feature';
 
 export { notify, notifyAdministrators, notifyUnlessRecent } from './notify';
+
+const pruneNotifications = pruneRows('notifications', (db, now) =>
+  db
+    .selectFrom('notifications')
+    .select('id')
+    .where('at', '<', now - PERIODS.notificationKept),
+);
 
 export const inbox: Feature = {
   routes(router, { database }) {
@@ -38,6 +47,8 @@ export const inbox: Feature = {
       );
     });
   },
+
+  timers: [pruneNotifications],
 
   channel: { prefix: 'user', mayRead: async (_db, user, id) => user.id === id },
 

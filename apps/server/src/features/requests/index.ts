@@ -6,6 +6,7 @@ import {
   showVerification,
 } from './account-reactions';
 import { requestMarkers } from './markers';
+import { pruneClaims, pruneOperations } from './pruning';
 import { registerRequestReads, registerRequestWrites } from './routes';
 import { fireRequestTimers } from './timers';
 
@@ -41,7 +42,7 @@ export const requests: Feature = {
     registerRequestWrites(router, services);
     registerRequestReads(router, services);
   },
-  timers: [fireRequestTimers],
+  timers: [fireRequestTimers, pruneClaims, pruneOperations],
   reactions: {
     accountDeleted: eraseRequests,
     async accountChanged(tx, change) {

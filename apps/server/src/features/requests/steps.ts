@@ -19,7 +19,7 @@ async function recordOperation(tx: Transaction, id: string, actor: Actor, reques
   if (earlier) throw new Refusal('id_taken');
   await tx.db
     .insertInto('operations')
-    .values({ id, user_id: actor.id, request_id: requestId })
+    .values({ id, user_id: actor.id, request_id: requestId, at: tx.now })
     .execute();
   return true;
 }
