@@ -16,6 +16,7 @@ import { indexHistory } from './history';
 import { createInbox } from './inbox';
 import { createIntake } from './intake';
 import { createModeration } from './moderation';
+import { indexPlacedResponders } from './placed-responders';
 import { createPlaces } from './places';
 import { createRequests } from './requests';
 import { createResponders } from './responders';
@@ -52,4 +53,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   'alert-sources': separateAlertSources,
   'expiring-calls': indexExpiringCalls,
   retention: indexForPruning,
+  'placed-responders': indexPlacedResponders,
 };

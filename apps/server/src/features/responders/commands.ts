@@ -1,12 +1,15 @@
 import { Refusal } from '@relief/domain/errors';
 import { coarsePoint, publicPoint, type Point } from '@relief/domain/geo/point';
+import { PERIODS } from '@relief/domain/limits';
 import type { Responder } from '@relief/domain/responders/responder';
 import type { ResponderUpdate } from '@relief/domain/responders/routes';
 
-import { lockActor, type Actor } from '../../auth/actor';
+import { lockActor, lockUser, type Actor } from '../../auth/actor';
+import type { Queries } from '../../db/engine';
 import type { UserRow } from '../../db/rows/core';
 import type { ResponderRow } from '../../db/rows/responders';
 import type { Transaction } from '../../db/transaction';
+import type { Timer } from '../../feature';
 import { isActiveResponder, presentResponder, readResponderRow, responderMarker } from './view';
 
 async function save(tx: Transaction, row: ResponderRow): Promise<void> {
@@ -61,16 +64,37 @@ export async function moveResponder(
   return setResponder(tx, actor, { status: row.status, ...point });
 }
 
-/** For an account that is no longer a responder: off the map, with no position kept. */
-export async function retireResponder(tx: Transaction, user: UserRow): Promise<void> {
-  const before = await readResponderRow(tx.db, user);
-  if (before.version === 0) return;
+async function takeOffMap(tx: Transaction, before: ResponderRow): Promise<void> {
   const last = { ...before, updated_at: tx.now, version: before.version + 1 };
   const nowhere = { lat: null, lng: null, public_lat: null, public_lng: null };
   await save(tx, { ...last, ...nowhere, status: 'offline' });
-
   const marker = responderMarker(last, true);
-  if (!marker) return;
-  tx.publish.forget([user.id]);
-  tx.publish.marker({ ...marker, ...coarsePoint(marker) }, { everywhere: true });
+  if (marker) tx.publish.marker({ ...marker, ...coarsePoint(marker) }, { everywhere: true });
 }
+
+/** For an account that is no longer a responder: off the map, with no position kept. */
+export async function retireResponder(tx: Transaction, user: UserRow): Promise<void> {
+  const row = await readResponderRow(tx.db, user);
+  if (row.public_lat !== null) tx.publish.forget([user.id]);
+  if (row.version > 0) await takeOffMap(tx, row);
+}
+
+/** Where someone last went off duty is often their home. */
+export const fadeResponders: Timer = async ({ database, clock }) => {
+  const selectDue = (db: Queries) =>
+    db
+      .selectFrom('responders')
+      .selectAll()
+      .where('public_lat', 'is not', null)
+      .where('updated_at', '<=', clock() - PERIODS.postFade);
+  const due = await selectDue(database.read).limit(100).execute();
+  if (due.length === 0) return false;
+  await database.write(async (tx) => {
+    for (const { user_id: userId } of due) {
+      await lockUser(tx, userId);
+      const row = await selectDue(tx.db).where('user_id', '=', userId).executeTakeFirst();
+      if (row) await takeOffMap(tx, row);
+    }
+  });
+  return true;
+};

@@ -9,7 +9,7 @@ import { toFlag } from '../../db/rows/core';
 import type { Feature } from '../../feature';
 import { changeAccount } from '../accounts/index';
 import { recordAudit } from '../audit/index';
-import { moveResponder, retireResponder, setResponder } from './commands';
+import { fadeResponders, moveResponder, retireResponder, setResponder } from './commands';
 import { responderMarkers } from './markers';
 import { isActiveResponder, viewResponder } from './view';
 
@@ -35,6 +35,8 @@ export const responders: Feature = {
       }),
     );
   },
+  timers: [fadeResponders],
+
   reactions: {
     async accountChanged(tx, { before, after }) {
       if (isActiveResponder(before) && !isActiveResponder(after)) await retireResponder(tx, after);
