@@ -7,8 +7,14 @@ import type { Migration } from '../db/migration';
 import { MIGRATIONS } from '../db/migrations/index';
 import type { Tables } from '../db/tables';
 
-/** The first is in a backup's header. The feed starts afresh after a restore. */
-export const NOT_COPIED = new Set(['migrations', 'changes', 'unnumbered_changes']);
+/** The first is in a backup's header. The feed and any import start afresh after a restore. */
+export const NOT_COPIED = new Set([
+  'migrations',
+  'changes',
+  'unnumbered_changes',
+  'uploads',
+  'upload_pieces',
+]);
 
 /** The named migrations, in their proper order. `source` says whose they are, for the refusal. */
 export function pickMigrations(names: string[], source: string): Record<string, Migration> {

@@ -27,7 +27,9 @@ async function seed(db: Queries) {
   for (const { name, columns } of await db.introspection.getTables()) {
     if (contents[name].length > 0) continue;
     const names = sql.join(columns.map((column) => sql.id(column.name)));
-    const values = columns.map(({ dataType }) => (/text/i.test(dataType) ? 'seeded' : 1));
+    const values = columns.map(({ dataType }) =>
+      /text|blob|bytea/i.test(dataType) ? 'seeded' : 1,
+    );
     await sql`insert into ${sql.id(name)} (${names}) values (${sql.join(values)})`.execute(db);
   }
 }

@@ -30,6 +30,7 @@ import type { StatusRow } from './rows/statuses';
 import type { ShipmentRequestRow, ShipmentRow } from './rows/supplies';
 import type { TextReceiptRow } from './rows/text-messages';
 import type { MessageRow, OfferRow, ThreadMemberRow } from './rows/threads';
+import type { UploadPieceRow, UploadRow } from './rows/uploads';
 
 export interface Tables {
   migrations: { name: string };
@@ -65,6 +66,8 @@ export interface Tables {
   houses: HouseRow;
   intake_entries: IntakeEntryRow;
   text_receipts: TextReceiptRow;
+  uploads: UploadRow;
+  upload_pieces: UploadPieceRow;
   report_cases: ReportCaseRow;
   reports: ReportRow;
   hidden_posts: HiddenPostRow;

@@ -11,7 +11,7 @@ import { toActor, type Actor } from '../../auth/actor';
 import type { Database } from '../../db/database';
 import { findUserByName } from '../../features/accounts/index';
 import { createGeocoder } from '../../features/geocoding/index';
-import { emptyTally, openImport, runImport } from '../../features/imports/index';
+import { emptyTally, fileOnDisk, openImport, runImport } from '../../features/imports/index';
 import { explainError } from '../../http/error-replies';
 import { withDatabase } from './with-database';
 
@@ -55,7 +55,7 @@ async function importFile(
   await access(file).catch(() => Promise.reject(new Error('There is no such file.')));
   const options = { ...flags, columns: flags.column };
   const opened = await openImport({
-    file,
+    file: await fileOnDisk(file),
     kind,
     options,
     actor,

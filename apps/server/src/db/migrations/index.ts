@@ -25,6 +25,7 @@ import { createStatuses } from './statuses';
 import { createSupplies } from './supplies';
 import { createTextMessages } from './text-messages';
 import { createThreads } from './threads';
+import { createUploads } from './uploads';
 
 /** Applied in this order and recorded by name. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -54,4 +55,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   'expiring-calls': indexExpiringCalls,
   retention: indexForPruning,
   'placed-responders': indexPlacedResponders,
+  uploads: createUploads,
 };

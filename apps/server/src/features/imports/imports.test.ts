@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { randomBytes } from 'node:crypto';
 
+import { MINUTE } from '@relief/domain/limits';
 import { describe, expect, it } from 'vitest';
 
+import { TestCaller } from '../../testing/test-caller';
+import { TEST_PASSWORD } from '../../testing/test-users';
 import { testServer } from '../../testing/use-test-server';
 import { ADDRESS_FILE, importFile, upload } from './testing/import-file';
 import { workbookFile } from './testing/workbook-file';
@@ -142,8 +143,6 @@ describe('places', () => {
 describe('an upload', () => {
   const file = 'Haus,Nord,Ost\nTurnhalle,52.5,13.4\n';
   const columns = { name: 'Haus', lat: 'Nord', lng: 'Ost' };
-  const isOnDisk = (path: string) =>
-    existsSync(join(tmpdir(), `reliefmap-upload-${basename(path)}`));
 
   it('is previewed without being loaded, and cannot start until its columns are chosen', async () => {
     const { server, coordinator } = await scene();
@@ -170,18 +169,59 @@ describe('an upload', () => {
     ).toBe(403);
   });
 
-  it('leaves no file behind after its import, another upload or a stop of the server', async () => {
+  it('is erased after its import, another upload, half an hour, or its sender', async () => {
     const { server, coordinator } = await scene();
-    const loaded = await upload(coordinator, 'places', file);
-    await coordinator.post(`${loaded.path}/start`, { columns });
-    await expect.poll(() => isOnDisk(loaded.path)).toBe(false);
-    const [left, last] = [
-      await upload(coordinator, 'places', file),
-      await upload(coordinator, 'places', file),
-    ];
-    expect([isOnDisk(left.path), isOnDisk(last.path)]).toEqual([false, true]);
-    await server.restart();
-    expect(isOnDisk(last.path)).toBe(false);
+    async function kept() {
+      await server.advance(0);
+      const pieces = server.services.database.read.selectFrom('upload_pieces').select('upload_id');
+      return (await pieces.execute()).map(({ upload_id: id }) => `/api/imports/${id}`);
+    }
+    await importFile(coordinator, 'places', file, { columns });
+    expect(await kept()).toEqual([]);
+
+    await upload(coordinator, 'places', file);
+    const last = await upload(coordinator, 'places', file);
+    expect(await kept()).toEqual([last.path]);
+    await server.advance(31 * MINUTE);
+    expect(await kept()).toEqual([]);
+
+    await upload(coordinator, 'places', file);
+    await coordinator.must('DELETE', '/api/me', { password: TEST_PASSWORD });
+    expect(await kept()).toEqual([]);
+  });
+
+  it('is previewed, started and followed through any server, however many pieces it has', async () => {
+    const { server, coordinator } = await scene();
+    const other = new TestCaller((await testServer(server.settings)).url, coordinator.token);
+    const rows = Array.from({ length: 30 }, (_, at) => [
+      `Hall ${at}`,
+      1,
+      2,
+      randomBytes(20_000).toString('hex'),
+    ]);
+    const table = [['name', 'lat', 'lng', 'remarks'], ...rows];
+
+    for (const content of [workbookFile({ Halls: table }), table.join('\n')]) {
+      const { path } = await upload(coordinator, 'places', content);
+      expect((await other.must('POST', `${path}/preview`)).rows).toHaveLength(5);
+      await Promise.all([other, coordinator].map((via) => via.must('POST', `${path}/start`)));
+      await expect.poll(async () => (await other.get(path)).body.state).toBe('finished');
+      const { tally } = await coordinator.must('GET', path);
+      expect(tally.added + tally.known).toBe(30);
+    }
+  });
+
+  it('is shown as stopped when the server that was loading it has died', async () => {
+    const { server, coordinator } = await scene();
+    const { path } = await upload(coordinator, 'places', file);
+    await server.services.database.write(({ db }) =>
+      db.updateTable('uploads').set({ state: 'running' }).execute(),
+    );
+    await server.advance(3 * MINUTE);
+    expect(await coordinator.must('GET', path)).toMatchObject({
+      state: 'stopped',
+      cause: 'The import was stopped.',
+    });
   });
 
   it('can be stopped, and goes on from there when imported again', async () => {

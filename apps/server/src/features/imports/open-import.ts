@@ -12,6 +12,7 @@ import { placeLoader } from './kinds/places';
 import type { LoaderContext, RowLoader } from './kinds/row-loader';
 import { openTable, type Table } from './table/open-table';
 import type { TableRow } from './table/row-source';
+import type { TableFile } from './table/table-file';
 import { readTimeSettings } from './time-settings';
 
 const LOADERS: Record<ImportKind, (context: LoaderContext) => RowLoader> = {
@@ -21,7 +22,7 @@ const LOADERS: Record<ImportKind, (context: LoaderContext) => RowLoader> = {
 };
 
 export interface ImportSource extends Pick<LoaderContext, 'actor' | 'geocoder' | 't'> {
-  file: string;
+  file: TableFile;
   kind: ImportKind;
   options: ImportOptions;
 }

@@ -3,16 +3,21 @@ import { setImmediate } from 'node:timers/promises';
 import type { ImportTally, RowProblem } from '@relief/domain/imports/routes';
 
 import type { Database } from '../../db/database';
+import type { Transaction } from '../../db/transaction';
 import type { OpenImport } from './open-import';
 
 /** The longest that reading rows keeps other requests waiting. */
 const TURN_MS = 4;
+/** A batch is saved after this long, full or not, so that a slow import shows signs of life. */
+const BATCH_MS = 1000;
 
 interface ImportWatcher {
   /** Counted up as rows are stored, so it is right even when the import ends early. */
   tally: ImportTally;
   onProblem(problem: RowProblem): void;
   onProgress(fraction: number): void;
+  /** Inside each batch's transaction, with the counts as they will be. Throwing ends the import. */
+  onBatch?(tx: Transaction, tally: ImportTally): Promise<void>;
   signal?: AbortSignal;
 }
 
@@ -30,13 +35,23 @@ export async function runImport(
   const { tally } = watcher;
   const batch: unknown[] = [];
 
+  let batchStart = performance.now();
+
   async function saveBatch(): Promise<void> {
     const items = batch.splice(0);
-    if (items.length === 0) return;
-    const { added, queued } = await database.write((tx) => loader.save(tx, items));
-    tally.added += added;
-    tally.queued += queued;
-    tally.known += items.length - added - queued;
+    const counted = await database.write(async (tx) => {
+      const { added, queued } = items.length > 0 ? await loader.save(tx, items) : emptyTally();
+      const after = {
+        added: tally.added + added,
+        queued: tally.queued + queued,
+        known: tally.known + items.length - added - queued,
+        refused: tally.refused,
+      };
+      await watcher.onBatch?.(tx, after);
+      return after;
+    });
+    Object.assign(tally, counted);
+    batchStart = performance.now();
   }
 
   let turnStart = performance.now();
@@ -49,7 +64,9 @@ export async function runImport(
         tally.refused += 1;
         watcher.onProblem(result.problem);
       }
-      if (batch.length === loader.batchSize) await saveBatch();
+      if (batch.length === loader.batchSize || performance.now() - batchStart > BATCH_MS) {
+        await saveBatch();
+      }
       if (performance.now() - turnStart > TURN_MS) {
         watcher.onProgress(row.fraction);
         await setImmediate();
@@ -57,7 +74,7 @@ export async function runImport(
       }
     }
   } finally {
-    await saveBatch();
+    if (batch.length > 0) await saveBatch();
   }
   watcher.onProgress(1);
 }

@@ -1,15 +1,11 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-
 import { Refusal } from '@relief/domain/errors';
 import { IMPORT_LIMITS } from '@relief/domain/imports/vocabulary';
 import { parse } from 'csv-parse';
 
 import type { RowSource, TableRow } from './row-source';
+import type { TableFile } from './table-file';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-/** Small enough that parsing one piece holds up other requests for about a millisecond. */
-const PIECE_BYTES = 16_384;
 
 function decoderFor(encoding: string) {
   try {
@@ -23,7 +19,7 @@ function decoderFor(encoding: string) {
   }
 }
 
-async function* readText(file: string, encoding: string) {
+async function* readText(file: TableFile, encoding: string) {
   const decoder = decoderFor(encoding);
   const decode = (bytes?: Buffer) => {
     try {
@@ -32,13 +28,14 @@ async function* readText(file: string, encoding: string) {
       throw new Refusal('file_encoding', { values: { encoding: encoding.toUpperCase() } });
     }
   };
-  const { size } = await stat(file);
-  const bytes = createReadStream(file, { highWaterMark: PIECE_BYTES });
-  for await (const piece of bytes) yield { text: decode(piece), fraction: bytes.bytesRead / size };
+  let bytesRead = 0;
+  for await (const slice of file.read(0, Infinity)) {
+    yield { text: decode(slice), fraction: (bytesRead += slice.length) / file.size };
+  }
   yield { text: decode(), fraction: 1, isLast: true };
 }
 
-async function* readRows(file: string, encoding: string, delimiter: string) {
+async function* readRows(file: TableFile, encoding: string, delimiter: string) {
   // Rows are collected here, not read from the stream, which drops them when it meets an error.
   const records: string[][] = [];
   const parser = parse({
@@ -64,6 +61,6 @@ async function* readRows(file: string, encoding: string, delimiter: string) {
   }
 }
 
-export function csvSources(file: string, encoding = 'utf-8'): RowSource[] {
+export function csvSources(file: TableFile, encoding = 'utf-8'): RowSource[] {
   return SEPARATORS.map((separator) => ({ rows: () => readRows(file, encoding, separator) }));
 }

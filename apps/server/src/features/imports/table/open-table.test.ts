@@ -10,6 +10,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { recogniser } from '../columns';
 import { workbookFile } from '../testing/workbook-file';
 import { openTable } from './open-table';
+import { fileOnDisk } from './table-file';
 
 const folder = await mkdtemp(join(tmpdir(), 'tables-'));
 afterAll(() => rm(folder, { recursive: true }));
@@ -21,7 +22,7 @@ async function read(
 ) {
   const file = join(folder, crypto.randomUUID());
   await writeFile(file, content);
-  const table = await openTable(file, options, recogniser('places'));
+  const table = await openTable(await fileOnDisk(file), options, recogniser('places'));
   for await (const { number, cells } of table.rows()) rows.push([number, ...cells]);
   return { ...table, rows };
 }

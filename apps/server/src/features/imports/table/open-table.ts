@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { stripVTControlCharacters } from 'node:util';
 
@@ -8,6 +7,7 @@ import { IMPORT_LIMITS } from '@relief/domain/imports/vocabulary';
 
 import { csvSources } from './csv';
 import type { RowSource, TableRow } from './row-source';
+import type { TableFile } from './table-file';
 import { xlsxSources } from './xlsx';
 
 /** The first bytes of a zip file, and of an old .xls or a workbook with a password. */
@@ -85,11 +85,11 @@ function nameColumns(cells: string[]): string[] {
 
 /** Opens a CSV or .xlsx file, whatever its name, and finds the row with the column names. */
 export async function openTable(
-  file: string,
+  file: TableFile,
   { sheet, encoding }: ImportOptions,
   isKnown: IsKnown,
 ): Promise<Table> {
-  const signature = (await buffer(createReadStream(file, { end: 3 }))).toString('hex');
+  const signature = (await buffer(file.read(0, 4))).toString('hex');
   const isWorkbook = WORKBOOK_SIGNATURES.includes(signature);
   const all = isWorkbook ? await xlsxSources(file) : csvSources(file, encoding);
   const sheets = all.flatMap((source) => source.sheet ?? []);

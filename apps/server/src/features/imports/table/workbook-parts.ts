@@ -1,7 +1,12 @@
+import { Readable } from 'node:stream';
+
 import { Refusal } from '@relief/domain/errors';
 import { IMPORT_LIMITS, inMegabytes } from '@relief/domain/imports/vocabulary';
 import { SaxesParser } from 'saxes';
-import { openPromise } from 'yauzl';
+import { fromRandomAccessReaderPromise, RandomAccessReader } from 'yauzl';
+
+import { isOutage } from '../../../db/engine';
+import type { TableFile } from './table-file';
 
 /** A workbook has a few dozen parts, and its XML is a few levels deep. */
 const MOST_PARTS = 5000;
@@ -40,14 +45,23 @@ function parserFor(reader: XmlReader) {
   };
 }
 
+function openZip(file: TableFile) {
+  class Reader extends RandomAccessReader {
+    override _readStreamForRange(start: number, end: number): Readable {
+      return Readable.from(file.read(start, end));
+    }
+  }
+  return fromRandomAccessReaderPromise(new Reader(), file.size, { autoClose: false });
+}
+
 /**
  * Feeds one XML part of an .xlsx file to a reader piece by piece, and yields the share that has
  * been read after each. A part that is absent yields nothing.
  */
-export async function* streamPart(file: string, name: string, limit: number, reader: XmlReader) {
+export async function* streamPart(file: TableFile, name: string, limit: number, reader: XmlReader) {
   let zip;
   try {
-    zip = await openPromise(file, { autoClose: false });
+    zip = await openZip(file);
     if (zip.entryCount > MOST_PARTS) throw new Refusal('file_not_a_workbook');
     for await (const entry of zip.eachEntry()) {
       if (entry.fileName.toLowerCase() !== name.toLowerCase()) continue;
@@ -66,13 +80,13 @@ export async function* streamPart(file: string, name: string, limit: number, rea
       return;
     }
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('file_not_a_workbook');
+    throw error instanceof Refusal || isOutage(error) ? error : new Refusal('file_not_a_workbook');
   } finally {
     zip?.close();
   }
 }
 
-export async function readPart(file: string, name: string, reader: XmlReader): Promise<void> {
+export async function readPart(file: TableFile, name: string, reader: XmlReader): Promise<void> {
   const pieces = streamPart(file, name, IMPORT_LIMITS.sharedTextBytes, reader);
   while (!(await pieces.next()).done);
 }

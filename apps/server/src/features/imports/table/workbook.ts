@@ -4,6 +4,7 @@ import { Refusal } from '@relief/domain/errors';
 import { IMPORT_LIMITS } from '@relief/domain/imports/vocabulary';
 import { isDateFormat } from 'numfmt';
 
+import type { TableFile } from './table-file';
 import { readPart, type XmlReader } from './workbook-parts';
 
 /** What the sheets of an .xlsx file share. */
@@ -52,7 +53,7 @@ export function textCollector(): Required<XmlReader> & { take(): string } {
   };
 }
 
-async function readTexts(file: string): Promise<string[]> {
+async function readTexts(file: TableFile): Promise<string[]> {
   const texts: string[] = [];
   const collector = textCollector();
   await readPart(file, 'xl/sharedStrings.xml', {
@@ -62,7 +63,7 @@ async function readTexts(file: string): Promise<string[]> {
   return texts;
 }
 
-async function readDateStyles(file: string): Promise<boolean[]> {
+async function readDateStyles(file: TableFile): Promise<boolean[]> {
   const formats = new Map<string | undefined, string | undefined>();
   const styles: boolean[] = [];
   let isInCellStyles = false;
@@ -79,7 +80,7 @@ async function readDateStyles(file: string): Promise<boolean[]> {
   return styles;
 }
 
-export async function readWorkbook(file: string): Promise<Workbook> {
+export async function readWorkbook(file: TableFile): Promise<Workbook> {
   const parts = new Map<string | undefined, string>();
   await readPart(file, 'xl/_rels/workbook.xml.rels', {
     open: (_, { Id, Target }) => Target && parts.set(Id, posix.resolve('/xl', Target).slice(1)),

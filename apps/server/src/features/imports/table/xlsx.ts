@@ -3,6 +3,7 @@ import { IMPORT_LIMITS } from '@relief/domain/imports/vocabulary';
 import { format } from 'numfmt';
 
 import type { RowSource, TableRow } from './row-source';
+import type { TableFile } from './table-file';
 import { readWorkbook, textCollector, type Workbook } from './workbook';
 import { streamPart } from './workbook-parts';
 
@@ -35,7 +36,11 @@ function columnOf(reference: string): number {
   return letters.reduce((sum, letter) => sum * 26 + Number.parseInt(letter, 36) - 9, 0) - 1;
 }
 
-async function* readRows(file: string, workbook: Workbook, part: string): AsyncGenerator<TableRow> {
+async function* readRows(
+  file: TableFile,
+  workbook: Workbook,
+  part: string,
+): AsyncGenerator<TableRow> {
   const collector = textCollector();
   const finished: Omit<TableRow, 'fraction'>[] = [];
   let row = { number: 0, cells: [] as string[] };
@@ -67,7 +72,7 @@ async function* readRows(file: string, workbook: Workbook, part: string): AsyncG
   }
 }
 
-export async function xlsxSources(file: string): Promise<RowSource[]> {
+export async function xlsxSources(file: TableFile): Promise<RowSource[]> {
   const workbook = await readWorkbook(file);
   return workbook.sheets.map(({ name, part }) => ({
     sheet: name,
