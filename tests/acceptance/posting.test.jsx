@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { stores } from '../../apps/app/src/data/stores';
+import { getFix } from '../../apps/app/src/platform/location';
 import { device, setAirplaneMode } from './support/device';
 import {
   expectToLeave,
@@ -30,6 +31,8 @@ test('check 1: a viewer sees markers and no Post buttons', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /^Water · 4 people/ })).toBeOnTheScreen();
+  // An iPhone shows no marker that is given as an image.
+  expect(screen.queryByTestId('marker-sitter')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Post status' })).toBeNull();
   expect(screen.queryByRole('button', { name: 'Ask for help' })).toBeNull();
 });
@@ -106,4 +109,13 @@ test('check 9: with location refused, an unknown address leads to dragging the p
 
   await screen.findByText('Nobody has claimed this yet');
   expect(await requestsOf(citizen)).toMatchObject([{ lat: 29.76, lng: -95.37 }]);
+});
+
+test('the app asks for the location again once "Only this time" has run out', async () => {
+  Object.assign(device, {
+    locationStatus: 'denied',
+    locationHasLapsed: true,
+    position: SPRINGFIELD,
+  });
+  expect(await getFix()).toMatchObject({ ok: true, fix: SPRINGFIELD });
 });

@@ -18,6 +18,8 @@ const NATIVE_LIBRARIES = [
 const IOS_ONLY_LIBRARIES = ['@nozbe/simdjson', 'burnt'];
 /** Configures the build, and has no code that the app calls. */
 const BUILD_ONLY_LIBRARIES = ['expo-build-properties'];
+/** Made at random each time that the project is generated. */
+const XCODE_ID = /\b[\dA-F]{24}\b/g;
 
 const appFolder = join(import.meta.dirname, '..');
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
@@ -35,11 +37,11 @@ function checkProjectsMatchConfig() {
     cpSync(join(appFolder, source), join(fresh, source), { recursive: true });
   }
   run('npx', 'expo', 'prebuild', fresh, '--no-install');
-  const read = (folder, file) => readFileSync(join(folder, file));
+  const read = (folder, file) => readFileSync(join(folder, file), 'latin1').replace(XCODE_ID, '');
   const files = run('git', 'ls-files', ...PLATFORMS)
     .trim()
     .split('\n');
-  const stale = files.filter((file) => !read(appFolder, file).equals(read(fresh, file)));
+  const stale = files.filter((file) => read(appFolder, file) !== read(fresh, file));
   rmSync(fresh, { recursive: true });
   assert.deepEqual(stale, [], `Run "npx expo prebuild --no-install" to update ${stale.join(', ')}`);
   console.log(`The ${files.length} files of the native projects match app.config.js`);

@@ -7,6 +7,8 @@ function newPhone() {
     /** What the user answers when the app asks for the location. */
     allowsLocation: true,
     locationStatus: 'undetermined',
+    /** Android's "Only this time" has run out. */
+    locationHasLapsed: false,
     position: undefined,
     airplaneMode: false,
     launchUrl: null,

@@ -6,11 +6,12 @@ import { device, radio } from './device';
 const locationPermission = async () => ({
   status: device.locationStatus,
   granted: device.locationStatus === 'granted',
+  canAskAgain: device.locationStatus === 'undetermined' || device.locationHasLapsed,
 });
 
 export const location = {
   Accuracy: { High: 4 },
-  PermissionStatus: { DENIED: 'denied' },
+  hasServicesEnabledAsync: async () => true,
   getForegroundPermissionsAsync: locationPermission,
   requestForegroundPermissionsAsync() {
     device.locationStatus = device.allowsLocation ? 'granted' : 'denied';

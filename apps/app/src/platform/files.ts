@@ -16,5 +16,8 @@ export async function saveFile({ name, mimeType, content }: FileToSave): Promise
 export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync();
   const picked = assets?.[0];
-  return picked ? { name: picked.name, bytes: await new File(picked.uri).bytes() } : null;
+  if (!picked) return null;
+  // The picker hands over a copy in the cache, where a call log's names and numbers must not stay.
+  const copy = new File(picked.uri);
+  return { name: picked.name, bytes: await copy.bytes().finally(() => copy.delete()) };
 }

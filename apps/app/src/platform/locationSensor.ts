@@ -1,21 +1,28 @@
 import { SECOND } from '@relief/domain/limits';
 import * as Location from 'expo-location';
 
-import type { LocationPermission, LocationSensor } from './locationTypes';
+import type { LocationSensor } from './locationTypes';
+import { toPermission } from './phonePermission';
 
-function toPermission({ granted, status }: Location.PermissionResponse): LocationPermission {
-  if (granted) return 'granted';
-  return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
-}
+/** High turns on GPS, which is all a phone has when the network is down. */
+const accuracy = Location.Accuracy.High;
 
 export const locationSensor: LocationSensor = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermission),
-  // High turns on GPS, which is all a phone has when the network is down.
-  read: () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+  async read() {
+    // Android's dialog also appears on a phone that uses GPS alone, and declining it loses the fix.
+    const mayShowUserSettingsDialog = !(await Location.hasServicesEnabledAsync());
+    return Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog });
+  },
   watch(listener) {
     const subscription = Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 50, timeInterval: 30 * SECOND },
+      {
+        accuracy,
+        mayShowUserSettingsDialog: false,
+        distanceInterval: 50,
+        timeInterval: 30 * SECOND,
+      },
       listener,
     ).catch(() => undefined);
     return () => void subscription.then((started) => started?.remove());

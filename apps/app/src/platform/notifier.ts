@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import type { Notifier, NotifierPermission } from './notifierTypes';
+import type { Notifier } from './notifierTypes';
+import { toPermission } from './phonePermission';
 
 const CHANNEL = 'updates';
 const openers = new Map<string, () => void>();
@@ -26,12 +27,6 @@ function createChannel() {
     name: 'Relief Map',
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-/** Android reports "denied" before it has ever asked, so go by whether it still can. */
-function toPermission(response: { granted: boolean; canAskAgain: boolean }): NotifierPermission {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const notifier: Notifier = {

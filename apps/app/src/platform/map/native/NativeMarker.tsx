@@ -7,7 +7,7 @@ import { fromLatLng, toLatLng } from './region';
 
 interface NativeMarkerProps {
   marker: CanvasMarker;
-  /** Until its image is ready, the marker is drawn as a view. */
+  /** Without an image, the marker is drawn as a view. */
   image: string | undefined;
   onPress?: (id: string) => void;
   onMove?: (point: Point) => void;

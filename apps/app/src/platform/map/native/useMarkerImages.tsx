@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 
 import { faceKey, MarkerArt } from '../MarkerArt';
@@ -13,7 +13,7 @@ function Sitter({ face, onImage }: { face: MarkerFace; onImage: (uri: string) =>
   const capture = () =>
     drawing.current?.toDataURL((png) => onImage(`data:image/png;base64,${png}`));
   return (
-    <View onLayout={capture} style={styles.sitter}>
+    <View testID="marker-sitter" onLayout={capture} style={styles.sitter}>
       <MarkerArt ref={drawing} face={face} />
     </View>
   );
@@ -21,11 +21,13 @@ function Sitter({ face, onImage }: { face: MarkerFace; onImage: (uri: string) =>
 
 /**
  * Turns each distinct face into an image once, because markers made of views flicker and get cut
- * off on Android. `studio` must be rendered, hidden behind the map.
+ * off on Android. `studio` must be rendered, hidden behind the map. iOS keeps the views: there
+ * react-native-maps loads images through React Native's old bridge, and so shows nothing.
  */
 export function useMarkerImages(faces: MarkerFace[]) {
   const [images, setImages] = useState<ReadonlyMap<string, string>>(new Map());
-  const wanted = new Map(faces.map((face) => [faceKey(face), face]));
+  const drawn = Platform.OS === 'android' ? faces : [];
+  const wanted = new Map(drawn.map((face) => [faceKey(face), face]));
 
   function keep(key: string, uri: string) {
     setImages((held) => {
