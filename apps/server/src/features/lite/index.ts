@@ -6,6 +6,7 @@ import type { Feature } from '../../feature';
 import { followLanguageChoice } from './language-choice';
 import { signInScreen, signOutScreen, signUpScreen } from './pages/accounts';
 import { askScreen } from './pages/ask';
+import { editScreen } from './pages/edit';
 import { homeScreen } from './pages/home';
 import { messagesScreen } from './pages/messages';
 import { mineScreen } from './pages/mine';
@@ -23,6 +24,7 @@ const SCREENS: Screen[] = [
   statusScreen,
   mineScreen,
   requestScreen,
+  editScreen,
   messagesScreen,
   { path: `${PATHS.home}/`, show: () => PATHS.home },
   { path: `${PATHS.home}/*`, show: () => Promise.reject(new Refusal('not_found')) },

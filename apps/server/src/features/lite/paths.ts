@@ -11,6 +11,7 @@ export const PATHS = {
 } as const;
 
 export const requestPath = (id: string) => `/lite/requests/${id}`;
+export const editPath = (id: string) => `${requestPath(id)}/edit`;
 export const messagesPath = (id: string) => `${requestPath(id)}/messages`;
 
 export function withQuery(path: string, query: Values): string {

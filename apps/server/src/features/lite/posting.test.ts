@@ -155,3 +155,52 @@ test('nobody is reported safe without choosing to be', async () => {
   expect(form.markup).toContain('name="preset" value="safe"');
   expect(form.markup).not.toMatch(/name="preset"[^>]*checked/);
 });
+
+test('a request for someone else carries their name and number, and asks for a name', async () => {
+  const { server, form, stored } = await setUp();
+  const nameless = await form.submit('Send request', { ...NEED, theirPhone: '217 555 0100' });
+  expect(nameless.markup).toMatch(/<details open>.*This is required/s);
+
+  await nameless.submit('Send request', { ...NEED, theirName: 'Rosa', theirPhone: '217 555 0100' });
+  const [{ id, onBehalfOf }] = await stored();
+  const contact = await (await server.user('coordinator')).get(`/api/requests/${id}/contact`);
+  expect([onBehalfOf, contact.body]).toEqual([{ name: 'Rosa' }, { phone: '217 555 0100' }]);
+});
+
+test('an edit keeps the pin and the number unless new ones are given, and warns when raised', async () => {
+  const { server, citizen, browser, stored } = await setUp();
+  const onBehalfOf = { name: 'Rosa', phone: '217 555 0100' };
+  const { id, lat } = await citizen.askForHelp({
+    address: 'The mill',
+    needs: ['oxygen'],
+    onBehalfOf,
+  });
+  const open = () => browser.open(`/lite/requests/${id}/edit`);
+  const form = await open();
+  expect(form.markup).toMatch(/value="Rosa".*No drinking water.*value="oxygen" checked/s);
+
+  const edit = {
+    ...NEED,
+    urgency: 'life_threatening',
+    address: '',
+    theirName: 'Rosa M',
+    theirPhone: '',
+  };
+  const warned = await form.submit('Save changes', edit);
+  expect(await stored()).toMatchObject([{ urgency: 'high' }]);
+  await warned.submit('Save changes', edit);
+  expect(await stored()).toMatchObject([
+    {
+      urgency: 'life_threatening',
+      lat,
+      address: 'The mill',
+      needs: [],
+      onBehalfOf: { name: 'Rosa M' },
+    },
+  ]);
+  const contact = await (await server.user('coordinator')).get(`/api/requests/${id}/contact`);
+  expect(contact.body.phone).toBe(onBehalfOf.phone);
+
+  await (await open()).submit('Save changes', { ...edit, address: '39.5, -89.5' });
+  expect(await stored()).toMatchObject([{ lat: 39.5, lng: -89.5, address: null }]);
+});

@@ -5,8 +5,10 @@ import { html, type Content } from './html';
 import { findPlace, placeChoice, type Placing } from './place';
 import type { Visit } from './visit';
 
-interface Draft {
+export interface Draft {
   address: string;
+  /** Stands when no address is given, as in an edit. */
+  keptPlace?: Placing['place'];
   publicText: string;
   /** The words for taking a phone number out of the public text. */
   phoneRemedy: string;
@@ -25,7 +27,9 @@ type Review =
  */
 export async function review(visit: Visit, draft: Draft): Promise<Review> {
   const { t, typed, problems, reply } = visit;
-  const { place, matches } = await findPlace(visit, draft.address);
+  const { place, matches } = draft.address
+    ? await findPlace(visit, draft.address)
+    : { place: draft.keptPlace, matches: [] };
   const phones = findPhoneNumbers(draft.publicText);
   const isPhoneNew = phones.length > 0 && typed.phoneSeen !== phones.join();
   const removesPhone = isPhoneNew || 'removePhone' in typed;

@@ -65,6 +65,7 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
     '/lite?near=Springfield+IL',
     '/lite/mine',
     '/lite/status',
+    `${request}/edit`,
   ]) {
     pages.push(await browser.open(path));
   }

@@ -1,4 +1,5 @@
 import { Refusal } from '@relief/domain/errors';
+import { idParams } from '@relief/domain/fields';
 import { createFormat, type Format } from '@relief/domain/messages/format';
 import { formatLocale } from '@relief/domain/messages/languages';
 import type { Translate } from '@relief/domain/messages/translator';
@@ -67,4 +68,10 @@ export function requireUser({ user }: Visit): Actor {
 
 export function pageNumber({ query }: Visit): number {
   return z.coerce.number().int().min(0).max(999).catch(0).parse(query.page);
+}
+
+export function pathId({ request }: Visit): string {
+  const id = idParams.safeParse(request.params).data?.id;
+  if (!id) throw new Refusal('not_found');
+  return id;
 }

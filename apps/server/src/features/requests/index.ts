@@ -13,6 +13,7 @@ import { fireRequestTimers } from './timers';
 export { changeRequest, renewed } from './change';
 export { claimRequest, selectHeldRequests } from './claim';
 export { readContact } from './contact';
+export { editRequest } from './edit';
 export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
 export { ownersToTell } from './notices';
 export { reportOutcome, repost, repostRequest } from './repost';

@@ -48,4 +48,7 @@ export const lite = {
   'lite.position': 'Position',
   'lite.askedBy': 'Asked by',
   'lite.claims': 'Requests you claimed',
+  'lite.theirPlace': 'Give their name here, and their place below.',
+  'lite.newPlace': 'New place (optional)',
+  'lite.keepIfEmpty': 'Leave it empty to keep it as it is.',
 } as const;

@@ -9,9 +9,8 @@ import { html, type Content } from '../html';
 import { facts, nameOf, pager, rows, ROWS_PER_PAGE, words } from '../parts';
 import { messagesPath, requestPath } from '../paths';
 import type { Screen } from '../site';
-import { pageNumber, requireUser, type Visit } from '../visit';
+import { pageNumber, pathId, requireUser, type Visit } from '../visit';
 import { withAccount } from './accounts';
-import { requestIdOf } from './request';
 
 /** Messages are never cut, so a page holds fewer of the long ones. */
 const CHARACTERS_PER_PAGE = 1500;
@@ -55,7 +54,7 @@ export const messagesScreen: Screen = {
   path: messagesPath(':id'),
   show: withAccount(async (visit) => {
     const { t, typed, request } = visit;
-    const id = requestIdOf(visit);
+    const id = pathId(visit);
     const thread = conversation(visit, id);
     return {
       title: t('threads.title'),
@@ -73,7 +72,7 @@ export const messagesScreen: Screen = {
     };
   }),
   async submit(visit) {
-    const [user, id] = [requireUser(visit), requestIdOf(visit)];
+    const [user, id] = [requireUser(visit), pathId(visit)];
     const message = sendMessageRoute.body.parse(visit.typed);
     await visit.services.database.write((tx) => sendMessage(tx, user, id, message));
     return messagesPath(id);

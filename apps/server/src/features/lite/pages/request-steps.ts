@@ -23,7 +23,7 @@ import {
 } from '../../requests/index';
 import { hidden, postForm, radios } from '../controls';
 import { html, type Content } from '../html';
-import { requestPath } from '../paths';
+import { editPath, requestPath } from '../paths';
 import type { Visit } from '../visit';
 
 type Options = Cancellation & { operationId: string };
@@ -96,6 +96,8 @@ export function stepForms(visit: Visit, request: HelpRequest): { next: Content; 
     ],
     other: [
       direct('check_in', 'plain'),
+      allowed.includes('edit') &&
+        html`<a class="button plain" href="${editPath(request.id)}">${t('requests.editTitle')}</a>`,
       folded('fulfil', t('requests.fulfilMessage')),
       folded('release', t('requests.releaseMessage')),
       isLive(request.state) && folded('cancel', t('requests.cancelHint'), reasons),

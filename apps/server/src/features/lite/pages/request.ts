@@ -1,5 +1,3 @@
-import { Refusal } from '@relief/domain/errors';
-import { idParams } from '@relief/domain/fields';
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
 import { phoneDigits } from '@relief/domain/phone';
 import { seesPrivateDetails } from '@relief/domain/requests/actions';
@@ -13,14 +11,8 @@ import type { Page } from '../layout';
 import { definition, facts, nameOf, notice, requestTitle, urgencyBadge, words } from '../parts';
 import { messagesPath, PATHS, requestPath, withQuery } from '../paths';
 import type { Screen } from '../site';
-import { requireUser, type Visit } from '../visit';
+import { pathId, requireUser, type Visit } from '../visit';
 import { stepForms, takeStep } from './request-steps';
-
-export function requestIdOf({ request }: Visit): string {
-  const id = idParams.safeParse(request.params).data?.id;
-  if (!id) throw new Refusal('not_found');
-  return id;
-}
 
 function headline(visit: Visit, { state, standing, responder }: HelpRequest): string {
   if (!standing.activeResponder) {
@@ -91,7 +83,7 @@ function contact(visit: Visit, id: string, phone: string | null | undefined): Co
 
 async function requestPage(visit: Visit, phone?: string | null): Promise<Page> {
   const { t, format, user, services } = visit;
-  const row = await readRequest(services.database.read, requestIdOf(visit));
+  const row = await readRequest(services.database.read, pathId(visit));
   requireVisible(row, user);
   const request = await viewRequest(services.database.read, row, user);
   const { id, reference, standing } = request;
@@ -125,7 +117,7 @@ export const requestScreen: Screen = {
   path: requestPath(':id'),
   show: (visit) => requestPage(visit),
   async submit(visit) {
-    const [user, id] = [requireUser(visit), requestIdOf(visit)];
+    const [user, id] = [requireUser(visit), pathId(visit)];
     if (visit.typed.step === 'contact') {
       const { phone } = await visit.services.database.write((tx) => readContact(tx, user, id));
       return requestPage(visit, phone);
