@@ -4,7 +4,12 @@ import { createAuthenticator } from './auth/tokens';
 import type { Clock } from './clock';
 import { readMeta } from './db/meta';
 import { FEATURES, openFeatureDatabase } from './features';
-import { FeedPoller, systemResolver, type Resolver } from './features/alerts/index';
+import {
+  createAlertReader,
+  FeedPoller,
+  systemResolver,
+  type Resolver,
+} from './features/alerts/index';
 import { createGeocoder } from './features/geocoding/index';
 import { replyWithError } from './http/error-replies';
 import { acceptFileBodies } from './http/file-bodies';
@@ -46,6 +51,7 @@ export async function buildServer(
     database,
     geocoder: createGeocoder(database.read),
     alertFeeds: new FeedPoller(database, clock, app.log, resolve),
+    readAlerts: createAlertReader(database.read, clock),
     authenticate,
     feed: new Feed(database),
     mapIndex: new MapIndex(clock),

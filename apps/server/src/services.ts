@@ -4,7 +4,7 @@ import type { Authenticate } from './auth/tokens';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { MarkerSource } from './db/marker-scan';
-import type { FeedPoller } from './features/alerts/index';
+import type { AlertInForce, FeedPoller } from './features/alerts/index';
 import type { Geocoder } from './features/geocoding/index';
 import type { Feed } from './live/feed';
 import type { MapIndex } from './live/map-index/map-index';
@@ -18,6 +18,7 @@ export interface Services {
   database: Database;
   geocoder: Geocoder;
   alertFeeds: FeedPoller;
+  readAlerts: () => Promise<AlertInForce[]>;
   authenticate: Authenticate;
   feed: Feed;
   mapIndex: MapIndex;

@@ -11,7 +11,6 @@ import { Refusal } from '@relief/domain/errors';
 import { slicePage } from '../../db/page';
 import type { Feature, Timer } from '../../feature';
 import { addFeed, presentFeed, removeFeed, selectFeeds } from './feeds/commands';
-import { createAlertReader } from './in-force';
 import { outlinesInBox, outlinesOfAlert } from './outlines';
 import { announceDueAlerts } from './store';
 import { presentAlerts, presentParts } from './view';
@@ -20,6 +19,8 @@ export type { CapMessage } from './cap/message';
 export { systemResolver, type Resolver } from './feeds/address-guard';
 export { FeedPoller } from './feeds/poller';
 export { importAlertFile } from './import-file';
+export { createAlertReader, type AlertInForce } from './in-force';
+export { presentAlerts, presentParts } from './view';
 export { Unreadable } from './problem';
 export { saveAlert, type SaveOutcome } from './store';
 
@@ -30,21 +31,19 @@ const startDueFeeds: Timer = async ({ alertFeeds }) => {
 
 /** No route takes an alert: this server passes on what agencies issue, and issues none. */
 export const alerts: Feature = {
-  routes(router, { database, clock }) {
-    const readInForce = createAlertReader(database.read, clock);
-
+  routes(router, { database, readAlerts }) {
     router.handle(listAlertsRoute, async ({ query: { lat, lng, language, page } }) => {
       const point = lat === undefined || lng === undefined ? undefined : { lat, lng };
-      const { rows, more } = slicePage(presentAlerts(await readInForce(), language, point), page);
+      const { rows, more } = slicePage(presentAlerts(await readAlerts(), language, point), page);
       return { alerts: rows, more };
     });
     router.handle(getAlertRoute, async ({ params, query }) => {
-      const alert = (await readInForce()).find(({ id }) => id === params.id);
+      const alert = (await readAlerts()).find(({ id }) => id === params.id);
       if (!alert) throw new Refusal('not_found');
       return { parts: presentParts(alert, query.language), outlines: outlinesOfAlert(alert) };
     });
     router.handle(listAlertOutlinesRoute, async ({ query }) => ({
-      outlines: outlinesInBox(await readInForce(), query.bbox),
+      outlines: outlinesInBox(await readAlerts(), query.bbox),
     }));
 
     router.handle(listAlertFeedsRoute, async () => ({

@@ -5,6 +5,7 @@ import { Refusal } from '@relief/domain/errors';
 import type { Feature } from '../../feature';
 import { followLanguageChoice } from './language-choice';
 import { signInScreen, signOutScreen, signUpScreen } from './pages/accounts';
+import { alertScreen, alertsScreen } from './pages/alerts';
 import { askScreen } from './pages/ask';
 import { editScreen } from './pages/edit';
 import { homeScreen } from './pages/home';
@@ -17,6 +18,8 @@ import { serveScreens, type Screen } from './site';
 
 const SCREENS: Screen[] = [
   homeScreen,
+  alertsScreen,
+  alertScreen,
   signUpScreen,
   signInScreen,
   signOutScreen,

@@ -8,8 +8,10 @@ export const PATHS = {
   ask: '/lite/ask',
   status: '/lite/status',
   mine: '/lite/mine',
+  alerts: '/lite/alerts',
 } as const;
 
+export const alertPath = (id: string) => `${PATHS.alerts}/${id}`;
 export const requestPath = (id: string) => `/lite/requests/${id}`;
 export const editPath = (id: string) => `${requestPath(id)}/edit`;
 export const messagesPath = (id: string) => `${requestPath(id)}/messages`;

@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 
 import { testServer } from '../../testing/use-test-server';
+import { capAlert, capInfo, loadAlerts } from '../alerts/testing/cap-file';
 import { LiteBrowser } from './testing/lite-browser';
 
 const LARGEST_PAGE_BYTES = 14_000;
@@ -49,6 +50,9 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
     const message = { id: randomUUID(), body: noise(count === 0 ? 1000 : 166) };
     await helper.must('POST', `/api/requests/${id}/messages`, message);
   }
+  const words = () => ({ event: noise(200), instruction: noise(3000), description: noise(3000) });
+  await loadAlerts(server, ...Array.from({ length: 11 }, () => capAlert({}, [capInfo(words())])));
+  const [alert] = (await server.viewer.must('GET', '/api/alerts')).alerts;
   await ask(other);
   await owner.postStatus({ preset: 'injured', note: noise(280) });
   await server.settle();
@@ -66,6 +70,8 @@ test('every page stays within 14 kB when each field is full of non-Latin text', 
     '/lite/mine',
     '/lite/status',
     `${request}/edit`,
+    '/lite/alerts',
+    `/lite/alerts/${alert.id}`,
   ]) {
     pages.push(await browser.open(path));
   }

@@ -51,4 +51,6 @@ export const lite = {
   'lite.theirPlace': 'Give their name here, and their place below.',
   'lite.newPlace': 'New place (optional)',
   'lite.keepIfEmpty': 'Leave it empty to keep it as it is.',
+  'lite.alertStarts': 'Expected in {{duration}}',
+  'lite.alertEnds': 'Ends in {{duration}}',
 } as const;

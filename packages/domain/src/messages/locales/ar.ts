@@ -792,6 +792,8 @@ export default {
   'language.restart': 'أغلق التطبيق تمامًا وافتحه من جديد لتغيير اتجاه الشاشة.',
   'language.title': 'اللغة',
   'lite.accountFirst': 'لتنشر أو تتولّى طلبًا، أنشئ حسابًا. يكفي اسم وكلمة مرور.',
+  'lite.alertEnds': 'ينتهي بعد {{duration}}',
+  'lite.alertStarts': 'متوقع بعد {{duration}}',
   'lite.askedBy': 'صاحب الطلب',
   'lite.claims': 'طلبات تولّيتها',
   'lite.confirmPlace': 'أي هذه هو المكان؟',

@@ -804,6 +804,8 @@ export default {
   'language.title': 'Idioma',
   'lite.accountFirst':
     'Para publicar o tomar solicitudes, cree una cuenta. Basta un nombre y una contraseña.',
+  'lite.alertEnds': 'Termina en {{duration}}',
+  'lite.alertStarts': 'Se espera en {{duration}}',
   'lite.askedBy': 'Pedida por',
   'lite.claims': 'Solicitudes que tomó',
   'lite.confirmPlace': '¿Cuál de estos es el lugar?',

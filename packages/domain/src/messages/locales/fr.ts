@@ -821,6 +821,8 @@ export default {
   'language.title': 'Langue',
   'lite.accountFirst':
     'Pour publier ou prendre en charge, créez un compte. Un nom et un mot de passe suffisent.',
+  'lite.alertEnds': 'Se termine dans {{duration}}',
+  'lite.alertStarts': 'Attendu dans {{duration}}',
   'lite.askedBy': 'Demandé par',
   'lite.claims': 'Vos prises en charge',
   'lite.confirmPlace': 'Lequel de ces lieux est le bon ?',

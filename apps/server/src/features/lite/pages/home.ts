@@ -12,6 +12,7 @@ import { PATHS, withQuery } from '../paths';
 import { MOST_MATCHES, placeText } from '../place';
 import type { Screen } from '../site';
 import { pageNumber, type Visit } from '../visit';
+import { alertsFor } from './alerts';
 
 const RADIUS_KM = 50;
 const SHELTERS_SHOWN = 5;
@@ -106,14 +107,17 @@ export const homeScreen: Screen = {
     const center = centres.find((one) => formatCoordinates(one) === query.at) ?? centres[0];
     if (!center) {
       if (query.near) problems.set('near', t('lite.placeNotFound'));
-      return { title: t('lite.homeTitle'), body: [invitation(visit), searchForm(visit)] };
+      return {
+        title: t('lite.homeTitle'),
+        body: [invitation(visit), searchForm(visit), await alertsFor(visit)],
+      };
     }
     const others = centres.filter((one) => one !== center);
     return {
       title: t('lite.near', { place: excerpt(center.matchedAddress, EXCERPT_LENGTH) }),
       body: [
         otherCentres(visit, others),
-        pageNumber(visit) === 0 && (await shelters(visit, center)),
+        pageNumber(visit) === 0 && [await alertsFor(visit, center), await shelters(visit, center)],
         await openRequests(visit, center),
         searchForm(visit),
       ],
