@@ -2,9 +2,9 @@ import { COORDINATORS_CHANNEL, SUPPLIERS_CHANNEL } from '@relief/domain/live/cha
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { FEATURES } from './features';
-import type { PermissionRow } from './testing/permissions/row';
+import { leaks } from './testing/permissions/leaks';
 import { PERMISSION_ROWS } from './testing/permissions/rows/index';
-import { EVERYONE, SECRETS, setScene, type Caller, type Scene } from './testing/permissions/scene';
+import { EVERYONE, setScene, type Caller, type Scene } from './testing/permissions/scene';
 import { startTestServer, type TestServer } from './testing/test-server';
 import { TestSocket } from './testing/test-socket';
 
@@ -24,14 +24,6 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const usualRefusal = (caller: Caller) => (caller === 'viewer' ? 401 : 403);
-
-function leaks(content: unknown, caller: Caller, reveals: PermissionRow['reveals'] = {}) {
-  const text = JSON.stringify(content);
-  return Object.entries(SECRETS)
-    .filter(([name, secret]) => ![...secret.for, ...(reveals[name] ?? [])].includes(caller))
-    .filter(([, { pattern }]) => pattern.test(text))
-    .map(([name]) => name);
-}
 
 test('every route and private channel has a row', () => {
   const routes = server.routes.map(({ method, path }) => `${method} ${path}`);

@@ -16,7 +16,7 @@ import { statusScreen } from './pages/status';
 import { PATHS } from './paths';
 import { serveScreens, type Screen } from './site';
 
-const SCREENS: Screen[] = [
+export const SCREENS: Screen[] = [
   homeScreen,
   alertsScreen,
   alertScreen,

@@ -32,7 +32,7 @@ const ODD_TEXTS = [
 ];
 const ODD_TIMES = ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2027-02-30'];
 
-const oddValue = fc.oneof(
+export const oddValue = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.constantFrom<unknown>(...ODD_SHAPES, ...ODD_NUMBERS, ...ODD_TEXTS, ...ODD_TIMES),

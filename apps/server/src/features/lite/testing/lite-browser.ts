@@ -18,6 +18,20 @@ export class LiteBrowser {
     return browser;
   }
 
+  /** With no password to check, for tests that play many people. A viewer has no token. */
+  static of({ url, token }: { url: string; token?: string }): LiteBrowser {
+    const browser = new LiteBrowser(url);
+    if (token) browser.cookies.set('relief_session', token);
+    return browser;
+  }
+
+  /** Posts with this browser's proof, whether or not a page offers such a form. */
+  async post(path: string, fields: Fields): Promise<LitePage> {
+    const { markup } = await this.open('/lite/sign-in');
+    const proof = /name="proof" value="([^"]+)"/.exec(markup)?.[1] ?? '';
+    return this.open(path, { ...fields, proof });
+  }
+
   async open(path: string, fields?: Fields): Promise<LitePage> {
     const cookie = [...this.cookies].map((pair) => pair.join('=')).join('; ');
     const response = await fetch(this.origin + path, {
