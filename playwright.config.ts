@@ -31,8 +31,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
-  // One that passes only the second time is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // Deadlines only end a test that hangs, so they leave room for a slow, busy machine.
   timeout: 180_000,

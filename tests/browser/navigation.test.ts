@@ -1,4 +1,8 @@
+import type { Route } from '@playwright/test';
+
 import { expect, saveScreenshots, screenOf, test } from './support/fixtures';
+import { button } from './support/map';
+import { readStore } from './support/offline';
 
 test('every screen has an address, and Back and Forward follow it', async ({ server, open }) => {
   const page = await open('/', { as: await server.user('citizen') });
@@ -49,6 +53,55 @@ test('a pending account is told so, and let in once approved', async ({ server, 
 
   await (await server.user('admin')).must('POST', `/api/admin/users/${coordinator.id}/approve`);
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+});
+
+test('a slow screen shows progress, and one that fails is retried with no draft lost', async ({
+  server,
+  open,
+}) => {
+  const page = await open('/icon.svg', { as: await server.user('coordinator'), size: 'desktop' });
+  await page.evaluate(() => {
+    const session = JSON.parse(localStorage.getItem('reliefmap.session'));
+    session.state.sharedDevice = true;
+    sessionStorage.setItem('reliefmap.session', JSON.stringify(session));
+    localStorage.clear();
+  });
+  await page.goto('/take-a-call');
+  const name = page.getByRole('textbox', { name: 'Their name' });
+  await name.fill('Mrs Okafor');
+
+  const download = new Promise<Route>(
+    (resolve) => void page.route('**/assets/ReportsScreen-*', resolve),
+  );
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await expect(screenOf(page)).toContainText(/Reports.*Loading/);
+  await page.context().setOffline(true);
+  await (await download).abort();
+  await page.unrouteAll();
+  await expect(screenOf(page)).toContainText('This screen needs a connection the first time');
+  await saveScreenshots(page, 'screen-offline');
+  const asked = page.waitForEvent('requestfailed', (request) => request.method() === 'HEAD');
+  await button(page, 'Try again').click();
+  await asked;
+  await page.getByRole('tab', { name: 'Take a call' }).click();
+  await expect(name).toHaveValue('Mrs Okafor');
+
+  // As after an upgrade, which removes the old version's files.
+  await page.context().setOffline(false);
+  await page.route('**/assets/DisastersScreen-*', (route) => route.fulfill({ status: 404 }));
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(screenOf(page)).toContainText('or Relief Map was updated');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(screenOf(page)).toContainText('No events yet');
+  await page.getByRole('tab', { name: 'Take a call' }).click();
+  await expect(name).toHaveValue('Mrs Okafor');
+
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/welcome');
+  expect(await readStore(page, 'drafts')).toBe('');
+  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
 });
 
 test('the first page links to the text-only version without any script', async ({ open }) => {

@@ -6,13 +6,6 @@ export function keepForOffline(): void {
   if (!('serviceWorker' in navigator) || import.meta.env.DEV) return;
   const { serviceWorker } = navigator;
 
-  // A new version removes the old one's files. A page that then needs one starts again, which
-  // loses nothing: the outbox and drafts are in IndexedDB.
-  const firstController = serviceWorker.controller;
-  addEventListener('vite:preloadError', () => {
-    if (firstController && serviceWorker.controller !== firstController) location.reload();
-  });
-
   // A language that was fetched before the worker began has to pass through it to be kept.
   serviceWorker.addEventListener('controllerchange', () => {
     for (const { name } of performance.getEntriesByType('resource'))

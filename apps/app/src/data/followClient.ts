@@ -3,6 +3,7 @@ import { accountIdOf, tokenOf, type SessionState } from '@relief/client/session/
 import { actingType } from '@relief/domain/accounts/roles';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { passingDrafts } from '../platform/passingDrafts';
 import { refreshQueries } from './afterWrite';
 
 /** Keeps the queries in step with the connection, the account and the outbox. */
@@ -24,6 +25,7 @@ export function followClient(client: Client, queries: QueryClient): (() => void)
     client.session.store.subscribe((state, before) => {
       const earlier = accountIdOf(before) ?? 'viewer';
       if (earlier !== (accountIdOf(state) ?? 'viewer')) {
+        passingDrafts.clear();
         queries.removeQueries({
           predicate: ({ queryKey }) => String(queryKey[1]).startsWith(`${earlier} `),
         });

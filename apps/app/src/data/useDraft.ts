@@ -1,11 +1,22 @@
+import type { Client } from '@relief/client/client';
 import { accountIdOf } from '@relief/client/session/session-state';
 import { parseJson } from '@relief/client/storage/json';
 import { useEffect, useMemo, useState } from 'react';
 import * as z from 'zod';
 
+import { passingDrafts } from '../platform/passingDrafts';
 import { isSharedDevice } from './replies';
 import { stores } from './stores';
 import { useAccountId, useClient } from './useClient';
+
+async function readDraft(client: Client, key: string): Promise<string | undefined> {
+  return isSharedDevice(client) ? passingDrafts.read(key) : stores.drafts.read(key);
+}
+
+async function writeDraft(client: Client, key: string, text: string | undefined): Promise<void> {
+  if (isSharedDevice(client)) passingDrafts.write(key, text);
+  else await stores.drafts.update(key, () => text);
+}
 
 /**
  * A half-written form that survives a restart. `draft` is what was stored when the form opened.
@@ -19,8 +30,7 @@ export function useDraft<Draft>(name: string) {
 
   useEffect(() => {
     let isCurrent = true;
-    void stores.drafts
-      .read(key)
+    void readDraft(client, key)
       .catch(() => undefined)
       .then(
         (text) => isCurrent && setLoaded({ key, draft: parseJson(z.unknown(), text) as Draft }),
@@ -28,7 +38,7 @@ export function useDraft<Draft>(name: string) {
     return () => {
       isCurrent = false;
     };
-  }, [key]);
+  }, [client, key]);
 
   const actions = useMemo(() => {
     let latest: string | undefined;
@@ -38,13 +48,13 @@ export function useDraft<Draft>(name: string) {
       latest = text;
       if (isWriting || accountIdOf(client.session.state) !== accountId) return;
       isWriting = true;
-      await stores.drafts.update(key, () => text).catch(() => undefined);
+      await writeDraft(client, key, text).catch(() => undefined);
       isWriting = false;
       if (latest !== text) await store(latest);
     }
     return {
       save(draft: Draft): void {
-        if (!isSharedDevice(client)) void store(JSON.stringify(draft));
+        void store(JSON.stringify(draft));
       },
       clear(): void {
         void store(undefined);

@@ -1,18 +1,17 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useConfig } from '../data/useConfig';
+import { AlertBanner } from '../features/alerts/AlertBanner';
 import { OfflineBanner } from '../features/outbox';
 import { useT } from '../i18n/useT';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
-
-const AlertBanner = lazy(() => import('../features/alerts/AlertBanner'));
 
 /** What surrounds every screen: the system's bars, the side bar, and the standing banners. */
 export function AppFrame({ sideBar, children }: { sideBar: ReactNode; children: ReactNode }) {
@@ -27,9 +26,7 @@ export function AppFrame({ sideBar, children }: { sideBar: ReactNode; children: 
           <View aria-live="polite">
             <OfflineBanner />
             <ErrorBoundary fallback={null}>
-              <Suspense>
-                <AlertBanner />
-              </Suspense>
+              <AlertBanner />
             </ErrorBoundary>
           </View>
         </View>

@@ -1,55 +1,77 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ComponentType, lazy, type ReactNode, Suspense, useDeferredValue } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 
+import { useConnection } from '../data/useConnection';
 import { useT } from '../i18n/useT';
 import { BackActionContext } from '../platform/backAction';
 import { Page, reloadPage } from '../platform/Page';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/Screen';
+import { useLingering } from '../ui/useLingering';
 import { Gate } from './Gate';
 import type { NamedScreen } from './screens';
 import { useLinks } from './useLinks';
 import { useNavigator } from './useNavigator';
+import { useScreenCode } from './useScreenCode';
+
+/** Code that is on the device arrives sooner than this, and then shows no spinner. */
+const UNNOTICED_MILLISECONDS = 200;
 
 /** The component that React Navigation mounts for a screen. Route params become its props. */
 export function frameScreen(screen: NamedScreen) {
-  const Content = lazy(screen.load as () => Promise<{ default: ComponentType<object> }>);
   return function FramedScreen({ route }: { route: { params?: object } }) {
+    const t = useT();
+    const { back } = useNavigator();
+    const isInBar = useLinks().bar.some(({ name }) => name === screen.name);
+    const title = t(screen.link?.label ?? 'app.name');
     return (
-      <ScreenFrame screen={screen}>
-        <Content {...route.params} />
-      </ScreenFrame>
+      <Page isFocused={useIsFocused()} appName={t('app.name')}>
+        <BackActionContext value={isInBar ? undefined : back}>
+          <ErrorBoundary
+            onReset={() => void reloadPage()}
+            fallbackRender={({ resetErrorBoundary }) => (
+              <Screen title={title}>
+                <ErrorState message={t('gate.failedMessage')} onRetry={resetErrorBoundary} />
+              </Screen>
+            )}
+          >
+            <Gate screen={screen}>
+              <ScreenContent screen={screen} title={title} params={route.params} />
+            </Gate>
+          </ErrorBoundary>
+        </BackActionContext>
+      </Page>
     );
   };
 }
 
-function ScreenFrame({ screen, children }: { screen: NamedScreen; children: ReactNode }) {
-  const t = useT();
-  const { back } = useNavigator();
-  const isInBar = useLinks().bar.some(({ name }) => name === screen.name);
-  // A navigator takes orders only after its own effects, which run after those of its first screen.
-  const isMounted = useDeferredValue(true, false);
-  return (
-    <Page isFocused={useIsFocused()} appName={t('app.name')}>
-      <BackActionContext value={isInBar ? undefined : back}>
-        <ErrorBoundary FallbackComponent={FailedScreen} onReset={reloadPage}>
-          <Gate screen={screen}>
-            <Suspense fallback={<LoadingState />}>{isMounted && children}</Suspense>
-          </Gate>
-        </ErrorBoundary>
-      </BackActionContext>
-    </Page>
-  );
+interface ScreenContentProps {
+  screen: NamedScreen;
+  /** For as long as the screen cannot name itself. */
+  title: string;
+  params: object | undefined;
 }
 
-/** Its code could not be fetched, or it crashed. The other screens carry on. */
-function FailedScreen({ resetErrorBoundary }: FallbackProps) {
+function ScreenContent({ screen, title, params }: ScreenContentProps) {
   const t = useT();
+  const { online } = useConnection();
+  const { Content, hasFailed } = useScreenCode(screen);
+  const isSlow = useLingering(!Content, UNNOTICED_MILLISECONDS);
+  if (Content) return <Content {...params} />;
+  if (!hasFailed && !isSlow) return <View aria-busy style={{ flex: 1 }} />;
   return (
-    <Screen title={t('app.name')}>
-      <ErrorState message={t('gate.failedMessage')} onRetry={resetErrorBoundary} />
+    <Screen title={title}>
+      {hasFailed ? (
+        <ErrorState
+          offline={!online}
+          message={t(online ? 'gate.notFetchedMessage' : 'gate.offlineMessage')}
+          onRetry={() => void reloadPage()}
+        />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

@@ -12,4 +12,4 @@ export function Page({ children }: PageProps): ReactNode {
 }
 
 /** All of a phone app's code is installed, so drawing a failed screen again is enough. */
-export function reloadPage(): void {}
+export async function reloadPage(): Promise<void> {}

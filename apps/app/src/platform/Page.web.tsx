@@ -41,7 +41,11 @@ export function Page({ isFocused, appName, children }: PageProps) {
   );
 }
 
-/** A browser remembers that a module failed to load until the page is loaded again. */
-export function reloadPage(): void {
-  location.reload();
+/**
+ * A browser remembers that a module failed to load until the page is loaded again, and a new
+ * version has other files. With no server, reloading could leave the browser's error in its place.
+ */
+export async function reloadPage(): Promise<void> {
+  const answer = await fetch('/', { method: 'HEAD', cache: 'no-store' }).catch(() => undefined);
+  if (answer?.ok) location.reload();
 }

@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   /** The cause, in words. */
   message?: string;
-  /** The server could not be reached, and nothing is kept on this device. */
+  /** The server could not be reached. */
   offline?: boolean;
   onRetry?: () => void;
 }
@@ -20,7 +20,7 @@ export function ErrorState({ message, offline, onRetry }: ErrorStateProps) {
       <EmptyState
         icon={offline ? CloudOff : CircleAlert}
         title={t(offline ? 'ui.offlineTitle' : 'ui.errorTitle')}
-        message={offline ? t('ui.offlineMessage') : message}
+        message={message}
         action={onRetry && { label: t('ui.tryAgain'), onPress: onRetry }}
       />
     </View>

@@ -17,7 +17,7 @@ function KeepOffline({ id }: { id: string }) {
 }
 
 /** Names, on every screen, the gravest official alert that the device is inside. */
-export default function AlertBanner() {
+export function AlertBanner() {
   const t = useT();
   const { open } = useNavigator();
   const alerts = useAlertsHere().filter(({ allClear }) => !allClear);

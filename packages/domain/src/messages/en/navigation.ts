@@ -30,5 +30,9 @@ export const navigation = {
   'gate.notFoundTitle': 'There is nothing at this address',
   'gate.notFoundMessage': 'The link may be mistyped or out of date.',
   'gate.failedMessage':
-    'Check your connection and try again. Anything waiting to be sent is still on this device.',
+    'Something went wrong on this screen. Anything waiting to be sent is still on this device.',
+  'gate.notFetchedMessage':
+    'The connection dropped, or Relief Map was updated. Your drafts and anything waiting to be sent are kept.',
+  'gate.offlineMessage':
+    'This screen needs a connection the first time. Your drafts and anything waiting to be sent are kept.',
 } as const;

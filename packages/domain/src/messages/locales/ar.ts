@@ -560,9 +560,13 @@ export default {
   'format.minutes_many': '{{count}} د',
   'format.minutes_other': '{{count}} د',
   'format.underMinute': 'أقل من دقيقة',
-  'gate.failedMessage': 'تحقق من اتصالك وحاول مجددًا. كل ما ينتظر الإرسال ما زال على هذا الجهاز.',
+  'gate.failedMessage': 'حدث خطأ في هذه الشاشة. كل ما ينتظر الإرسال ما زال على هذا الجهاز.',
+  'gate.notFetchedMessage':
+    'انقطع الاتصال أو تم تحديث Relief Map. مسوداتك وكل ما ينتظر الإرسال محفوظة.',
   'gate.notFoundMessage': 'قد يكون الرابط خاطئًا أو قديمًا.',
   'gate.notFoundTitle': 'لا شيء في هذا العنوان',
+  'gate.offlineMessage':
+    'تحتاج هذه الشاشة إلى اتصال في المرة الأولى. مسوداتك وكل ما ينتظر الإرسال محفوظة.',
   'gate.otherRoleMessage': 'سجّلت الدخول بصفة: {{userType}}.',
   'gate.otherRoleTitle': 'هذه الشاشة لنوع حساب آخر',
   'gate.pendingMessage':

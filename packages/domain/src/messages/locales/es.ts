@@ -568,9 +568,13 @@ export default {
   'format.minutes_other': '{{count}} min',
   'format.underMinute': '<1 min',
   'gate.failedMessage':
-    'Revise su conexión e inténtelo de nuevo. Lo que espera envío sigue en este dispositivo.',
+    'Algo falló en esta pantalla. Lo que espera envío sigue en este dispositivo.',
+  'gate.notFetchedMessage':
+    'Se cortó la conexión o Relief Map se actualizó. Sus borradores y lo que espera envío se conservan.',
   'gate.notFoundMessage': 'Puede que el enlace esté mal escrito o sea antiguo.',
   'gate.notFoundTitle': 'No hay nada en esta dirección',
+  'gate.offlineMessage':
+    'Esta pantalla necesita conexión la primera vez. Sus borradores y lo que espera envío se conservan.',
   'gate.otherRoleMessage': 'Ha iniciado sesión como: {{userType}}.',
   'gate.otherRoleTitle': 'Esta pantalla es para otro tipo de usuario',
   'gate.pendingMessage':

@@ -580,9 +580,13 @@ export default {
   'format.minutes_other': '{{count}} min',
   'format.underMinute': '<1 min',
   'gate.failedMessage':
-    'Vérifiez votre connexion et réessayez. Ce qui attend d’être envoyé est toujours sur cet appareil.',
+    'Un problème est survenu sur cet écran. Ce qui attend d’être envoyé est toujours sur cet appareil.',
+  'gate.notFetchedMessage':
+    'La connexion a été coupée, ou Relief Map a été mis à jour. Vos brouillons et ce qui attend d’être envoyé sont conservés.',
   'gate.notFoundMessage': 'Le lien est peut-être mal saisi ou périmé.',
   'gate.notFoundTitle': 'Il n’y a rien à cette adresse',
+  'gate.offlineMessage':
+    'Cet écran demande une connexion la première fois. Vos brouillons et ce qui attend d’être envoyé sont conservés.',
   'gate.otherRoleMessage': 'Votre type de compte : {{userType}}.',
   'gate.otherRoleTitle': 'Cet écran est destiné à un autre type de compte',
   'gate.pendingMessage':
