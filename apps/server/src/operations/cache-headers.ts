@@ -3,15 +3,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 /** A shared cache may hold it for a second. A browser always asks, since it reloads on a change. */
 const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=1';
 
-/** The query of these is an address or a position that someone entered. */
-const NEVER_CACHED = /^\/(geocode|api\/nearby|api\/alerts$)/;
+/** An address or a position that someone entered. */
+const PRIVATE_PARAMETERS = ['address', 'lat'];
 
-function isPublicRead({ method, headers, routeOptions }: FastifyRequest): boolean {
+function isPublicRead({ method, headers, query, routeOptions }: FastifyRequest): boolean {
   const { route } = routeOptions.config;
   return (
     (method === 'GET' || method === 'HEAD') &&
     route?.access === 'public' &&
-    !NEVER_CACHED.test(route.path) &&
+    !PRIVATE_PARAMETERS.some((name) => name in (query as object)) &&
     !headers.authorization
   );
 }

@@ -124,3 +124,11 @@ test('a large reply is compressed, and a cache is told all that it varies by', a
     .poll(() => headersOf(`${server.url}/api/map`, { 'accept-encoding': 'gzip' }))
     .toMatchObject({ 'content-encoding': 'gzip', vary: expect.stringMatching(/accept-encoding/i) });
 });
+
+test.each(['/api/places/nearest', '/api/alerts', '/geocode/nearest-town'])(
+  'no cache may keep %s for a position',
+  async (path) => {
+    const { status, headers } = await (await testServer()).viewer.get(`${path}?lat=39.8&lng=-89.6`);
+    expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+  },
+);
