@@ -12,7 +12,7 @@ import type { Database } from '../../db/database';
 import { findUserByName } from '../../features/accounts/index';
 import { createGeocoder } from '../../features/geocoding/index';
 import { emptyTally, fileOnDisk, openImport, runImport } from '../../features/imports/index';
-import { explainError } from '../../http/error-replies';
+import { describeFailure } from '../describe-failure';
 import { withDatabase } from './with-database';
 
 const PROGRESS_EVERY_MS = 3000;
@@ -36,12 +36,12 @@ function describeTally(kind: ImportKind, { added, queued, known, refused }: Impo
 }
 
 /** The flag that mends a refusal, since its text is written for the screen as well. */
-function describeFailure(error: unknown): string {
-  if (!(error instanceof Refusal)) return error instanceof Error ? error.message : String(error);
-  const { message } = explainError(error, t);
-  if (error.code === 'column_missing')
-    return `${message} Use --column ${error.details.field}=HEADER.`;
-  return error.code === 'file_encoding' ? `${message} Use --encoding NAME.` : message;
+function describeWithFlag(error: unknown): string {
+  const message = describeFailure(error);
+  if (!(error instanceof Refusal)) return message;
+  if (error.code === 'file_encoding') return `${message} Use --encoding NAME.`;
+  if (error.code !== 'column_missing') return message;
+  return `${message} Use --column ${error.details.field}=HEADER.`;
 }
 
 async function importFile(
@@ -89,7 +89,7 @@ async function importFiles(database: Database, kind: ImportKind, files: string[]
   for (const file of files) {
     const tally = emptyTally();
     await importFile(database, kind, file, flags, actor, tally).catch((error: unknown) => {
-      failures.push(`${file}: ${describeFailure(error)}`);
+      failures.push(`${file}: ${describeWithFlag(error)}`);
       // A full disk or a lost database is no fault of the rows, and a script must notice it.
       if (!(error instanceof Refusal)) process.exitCode = 1;
     });

@@ -5,7 +5,7 @@ export const COLUMN_NAMES: Record<ImportField, string> = {
   lat: 'lat latitude latitud breite breitengrad enlem latdd y pointy geoy',
   lng: 'lng lon long longitude longitud lange langengrad boylam londd x pointx geox',
   address:
-    'address fulladdress streetaddress address1 addressline1 addr street location direccion adresse adres',
+    'address fulladdress streetaddress address1 addressline1 addr street location direccion adresse adres coordinates gps latlng latlon',
   number:
     'number housenumber houseno addrhousenumber streetnumber addnumber no nr numero hausnummer',
   street: 'street streetname addrstreet road calle rue strasse',

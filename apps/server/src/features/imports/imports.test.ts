@@ -61,6 +61,23 @@ describe('a call log', () => {
     expect((await coordinator.get(`${path}/contact`)).body.phone).toBe('713 555 0100');
   });
 
+  it('is reported as empty when it has only column names', async () => {
+    const { coordinator } = await scene();
+    const report = await importFile(coordinator, 'requests', 'description,lat,lng\n');
+    expect(JSON.stringify(report)).toContain('The file has no rows');
+  });
+
+  it('never stores a phone number that a spreadsheet has altered', async () => {
+    const { coordinator, requests } = await scene();
+    const file = (...rows: string[]) => ['id;phone;description;GPS', ...rows].join('\n');
+    const altered = file('7.0;7135550103.0;No food;29.7, -95.4', '8;4.47701E+11;Wet;29.7, -95.4');
+    const { problems } = await importFile(coordinator, 'requests', altered);
+    expect(problems).toMatchObject([{ row: 3, column: 'phone' }]);
+
+    await importFile(coordinator, 'requests', file('7;7135550103;No food;29.7, -95.4'));
+    expect((await requests()).map((row) => row.behalf_phone)).toEqual(['7135550103']);
+  });
+
   it('places an exact address, and queues whatever would be a guess', async () => {
     const { coordinator, requests } = await scene();
     await importFile(coordinator, 'addresses', ADDRESS_FILE);

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { Refusal } from '@relief/domain/errors';
 import type { ImportTally, RowProblem } from '@relief/domain/imports/routes';
 
 import type { Database } from '../../db/database';
@@ -76,5 +77,6 @@ export async function runImport(
   } finally {
     if (batch.length > 0) await saveBatch();
   }
+  if (!Object.values(tally).some(Boolean)) throw new Refusal('file_empty');
   watcher.onProgress(1);
 }

@@ -20,6 +20,8 @@ export const imports = {
   'imports.problem.coordinate':
     '"{{value}}" is not a position in degrees from -{{limit}} to {{limit}}.',
   'imports.problem.choice': '"{{value}}" is not one of: {{choices}}.',
+  'imports.problem.rounded':
+    'A spreadsheet has shortened this number to "{{value}}". Format the column as text and enter the number again.',
   'imports.problem.time': '"{{value}}" is not a date and time. Write it as 2027-03-01 14:30.',
   'imports.problem.dateOrder':
     'In "{{value}}" either the day or the month may come first. Choose the date order, or write it as 2027-03-01.',

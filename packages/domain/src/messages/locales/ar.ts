@@ -680,6 +680,8 @@ export default {
   'imports.problem.noPosition': 'ليس للصف موقع.',
   'imports.problem.nothingAsked': 'لا يذكر الصف ما المطلوب ولا من يحتاجه.',
   'imports.problem.quote': 'علامة اقتباس لم تُغلق، فامتد هذا الصف إلى الصفوف التالية.',
+  'imports.problem.rounded':
+    'اختصر برنامج الجداول هذا الرقم إلى «{{value}}». نسّق العمود كنص وأدخل الرقم من جديد.',
   'imports.problem.time':
     'القيمة «{{value}}» ليست تاريخًا ووقتًا. اكتبها هكذا: \u20662027-03-01 14:30\u2069.',
   'imports.problem.wholeNumber': 'القيمة «{{value}}» ليست عددًا صحيحًا.',

@@ -685,6 +685,8 @@ export default {
   'imports.problem.nothingAsked': 'La fila no dice qué se necesita ni quién lo necesita.',
   'imports.problem.quote':
     'Hay unas comillas sin cerrar, así que esta fila se mezcla con las siguientes.',
+  'imports.problem.rounded':
+    'Una hoja de cálculo acortó este número a «{{value}}». Dé formato de texto a la columna y escriba el número de nuevo.',
   'imports.problem.time': '«{{value}}» no es una fecha con hora. Escríbala como 2027-03-01 14:30.',
   'imports.problem.wholeNumber': '«{{value}}» no es un número entero.',
   'imports.problems': 'Filas que no se cargaron',

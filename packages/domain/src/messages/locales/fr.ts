@@ -698,6 +698,8 @@ export default {
   'imports.problem.noPosition': 'La ligne n’a pas de position.',
   'imports.problem.nothingAsked': 'La ligne ne dit ni ce qu’il faut, ni pour qui.',
   'imports.problem.quote': 'Un guillemet n’est pas fermé : cette ligne déborde sur les suivantes.',
+  'imports.problem.rounded':
+    'Un tableur a abrégé ce numéro en « {{value}} ». Mettez la colonne au format texte et saisissez de nouveau le numéro.',
   'imports.problem.time':
     '« {{value}} » n’est pas une date avec une heure. Écrivez-la comme 2027-03-01 14:30.',
   'imports.problem.wholeNumber': '« {{value}} » n’est pas un nombre entier.',

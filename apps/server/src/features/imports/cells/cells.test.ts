@@ -79,6 +79,10 @@ describe('times', () => {
     '1503689400000',
   ])('reads %s', (text) => expect(instant(text)).toBe('2017-08-25T19:30:00.000Z'));
 
+  it('reads "Sept" and an hour with no minutes', () => {
+    expect(instant('Sept. 5, 2017 2pm')).toBe('2017-09-05T19:00:00.000Z');
+  });
+
   it('does not guess whether the day or the month comes first', () => {
     expect(() => instant('01/02/2024')).toThrow('imports.problem.dateOrder');
     expect(instant('01/02/2024', { dateOrder: 'dmy' })).toBe('2024-02-01T06:00:00.000Z');

@@ -13,6 +13,7 @@ const DEGREES_MINUTES_SECONDS = new RegExp(
 /** "-95.4", "95.4-" and "(95.4)". */
 const NEGATIVE = /^-\s*(.+)$|^(.+?)\s*-$|^\((.+)\)$/;
 const THOUSANDS = /^[1-9]\d{0,2}([,. '])\d{3}(?:\1\d{3})*$/;
+const ROUNDED = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 const LONGEST_NUMBER = 60;
 
 const AXES = {
@@ -57,7 +58,8 @@ function readDegrees(axis: 'lat' | 'lng', cell: string): number | undefined {
 
 /** Undefined where either half is missing, and for 0,0, which programs write in place of none. */
 export function readPoint(latCell: string, lngCell: string): Point | undefined {
-  const [lat, lng] = [readDegrees('lat', latCell), readDegrees('lng', lngCell)];
+  const lat = readDegrees('lat', latCell);
+  const lng = readDegrees('lng', lngCell);
   if (lat === undefined || lng === undefined || (lat === 0 && lng === 0)) return undefined;
   return { lat, lng };
 }
@@ -74,6 +76,17 @@ export function readWholeNumber(field: ImportField, cell: string): number | unde
 /** Which half to name when a row has no position. */
 export function missingAxis(latCell: string): 'lat' | 'lng' {
   return readDegrees('lat', latCell) ? 'lng' : 'lat';
+}
+
+/** An id or phone number that a program saved as a fraction: "7135550103.0". */
+export function withoutZeroFraction(cell: string): string {
+  return cell.replace(/^(\+?\d+)[.,]0$/, '$1');
+}
+
+/** A spreadsheet saves a long number as "4.47701E+11", and the other digits are gone. */
+export function readPhone(cell: string): string {
+  if (!ROUNDED.test(cell)) return withoutZeroFraction(cell);
+  throw new CellProblem('phone', 'imports.problem.rounded', { value: quoted(cell) });
 }
 
 /** A house number or postcode that a spreadsheet took for an amount: "12.0" or "10,785". */

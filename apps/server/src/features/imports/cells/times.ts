@@ -33,6 +33,8 @@ interface ReportedTime {
 function tidy(cell: string): string {
   return plainDigits(cell.slice(0, LONGEST_TIME))
     .replace(/\s+/g, ' ')
+    .replace(/\bsept\b/i, 'Sep')
+    .replace(/ (\d{1,2}) ?(?=[ap]\.?m\b)/i, ' $1:00 ')
     .replace(/^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i, '');
 }
 

@@ -11,7 +11,7 @@ import { toIso } from '../../../clock';
 import { takeCalls, type LoggedCall } from '../../intake/index';
 import { CellProblem } from '../cells/cell-problem';
 import { choiceReader, isBlank, keywordOf } from '../cells/keywords';
-import { readWholeNumber } from '../cells/numbers';
+import { readPhone, readWholeNumber, withoutZeroFraction } from '../cells/numbers';
 import { readTime } from '../cells/times';
 import { readLocation } from './location';
 import {
@@ -64,7 +64,7 @@ function readContent(cell: Cells, address: string, { note, t }: LoaderContext) {
     description,
     address,
     name: filled('name'),
-    phone: filled('phone'),
+    phone: readPhone(filled('phone')),
   });
 }
 
@@ -74,7 +74,11 @@ function identify(
   call: Omit<ReturnType<typeof readContent>, 'description'> & { time: string | undefined },
   point: Point | undefined,
 ) {
-  const caller = [cell('id'), keywordOf(call.name ?? ''), phoneDigits(call.phone ?? '')];
+  const caller = [
+    withoutZeroFraction(cell('id')),
+    keywordOf(call.name ?? ''),
+    phoneDigits(call.phone ?? ''),
+  ];
   const words = [cell('description') || cell('notes'), call.address ?? ''].map(keywordOf);
   const said = [call.time, call.category, call.urgency, call.headcount, words];
   return {

@@ -2,7 +2,7 @@ import { Refusal } from '@relief/domain/errors';
 import { IMPORT_LIMITS } from '@relief/domain/imports/vocabulary';
 import { parse } from 'csv-parse';
 
-import type { RowSource, TableRow } from './row-source';
+import type { RowSource } from './row-source';
 import type { TableFile } from './table-file';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -30,7 +30,8 @@ async function* readText(file: TableFile, encoding: string) {
   };
   let bytesRead = 0;
   for await (const slice of file.read(0, Infinity)) {
-    yield { text: decode(slice), fraction: (bytesRead += slice.length) / file.size };
+    bytesRead += slice.length;
+    yield { text: decode(slice), fraction: bytesRead / file.size };
   }
   yield { text: decode(), fraction: 1, isLast: true };
 }
@@ -52,8 +53,10 @@ async function* readRows(file: TableFile, encoding: string, delimiter: string) {
     const error = await new Promise((done) =>
       isLast ? parser.end(text, () => done(parser.errored)) : parser.write(text, done),
     );
-    for (const cells of records.splice(0))
-      yield { number: (number += 1), cells, fraction } as TableRow;
+    for (const cells of records.splice(0)) {
+      number += 1;
+      yield { number, cells, fraction };
+    }
     if (error) {
       const values = { row: number + 1, limit: IMPORT_LIMITS.rowBytes };
       throw new Refusal('file_unclosed_quote', { values });

@@ -61,7 +61,8 @@ async function findHeader(sources: RowSource[], isKnown: IsKnown) {
       for await (const row of filledRows(source, 0)) {
         const score = headerScore(row.cells, isKnown);
         if (!best || score > best.score) best = { source, row, score };
-        if ((rowsRead += 1) > IMPORT_LIMITS.rowsAboveHeader) break;
+        rowsRead += 1;
+        if (rowsRead > IMPORT_LIMITS.rowsAboveHeader) break;
       }
     } catch (error) {
       // The wrong separator can make a good file unreadable. A real fault comes up again later.

@@ -29,7 +29,8 @@ function parserFor(reader: XmlReader) {
   let lastTagAt = 0;
   parser.on('opentag', ({ name, attributes }) => {
     lastTagAt = parser.position;
-    if ((depth += 1) > DEEPEST_NESTING) throw new Refusal('file_not_a_workbook');
+    depth += 1;
+    if (depth > DEEPEST_NESTING) throw new Refusal('file_not_a_workbook');
     reader.open?.(withoutPrefix(name), attributes);
   });
   parser.on('text', (text) => reader.text?.(text));
@@ -74,7 +75,8 @@ export async function* streamPart(file: TableFile, name: string, limit: number, 
       let bytesRead = 0;
       for await (const piece of await zip.openReadStreamPromise(entry)) {
         write(decoder.decode(piece, { stream: true }));
-        yield (bytesRead += piece.length) / entry.uncompressedSize;
+        bytesRead += piece.length;
+        yield bytesRead / entry.uncompressedSize;
       }
       write(null);
       return;

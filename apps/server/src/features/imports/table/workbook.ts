@@ -28,7 +28,9 @@ function isBuiltInDate(id: number): boolean {
 
 /** Collects the text of `t` and `v` elements, without the pronunciation guides of Japanese cells. */
 export function textCollector(): Required<XmlReader> & { take(): string } {
-  let [collected, isInText, isInGuide] = ['', false, false];
+  let collected = '';
+  let isInText = false;
+  let isInGuide = false;
   return {
     open(tag) {
       isInGuide ||= tag === 'rPh';
@@ -75,7 +77,9 @@ async function readDateStyles(file: TableFile): Promise<boolean[]> {
       const format = formats.get(numFmtId);
       styles.push(format ? isDateFormat(format) : isBuiltInDate(Number(numFmtId)));
     },
-    close: (tag) => (isInCellStyles &&= tag !== 'cellXfs'),
+    close(tag) {
+      if (tag === 'cellXfs') isInCellStyles = false;
+    },
   });
   return styles;
 }
@@ -97,6 +101,7 @@ export async function readWorkbook(file: TableFile): Promise<Workbook> {
   if (sheets.length === 0 || sheets.length > IMPORT_LIMITS.sheets) {
     throw new Refusal('file_not_a_workbook');
   }
-  const [texts, dateStyles] = [await readTexts(file), await readDateStyles(file)];
+  const texts = await readTexts(file);
+  const dateStyles = await readDateStyles(file);
   return { sheets, texts, dateStyles, countsFrom1904 };
 }

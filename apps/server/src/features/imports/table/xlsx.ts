@@ -50,10 +50,13 @@ async function* readRows(
     text: (text) => collector.text(text),
     open(tag, attributes) {
       collector.open(tag, attributes);
-      if (tag === 'row')
-        [row, column] = [{ number: Number(attributes.r ?? row.number + 1), cells: [] }, -1];
-      if (tag === 'c')
-        [cell, column] = [attributes, attributes.r ? columnOf(attributes.r) : column + 1];
+      if (tag === 'row') {
+        row = { number: Number(attributes.r ?? row.number + 1), cells: [] };
+        column = -1;
+      } else if (tag === 'c') {
+        cell = attributes;
+        column = attributes.r ? columnOf(attributes.r) : column + 1;
+      }
     },
     close(tag) {
       collector.close(tag);
