@@ -36,7 +36,8 @@ function problemWith({ from, to }: Import): string | undefined {
       return `is out of bounds for ${folder}`;
     }
   }
-  const [own, other] = [featureOf(from), featureOf(to)];
+  const own = featureOf(from);
+  const other = featureOf(to);
   if (own && other && own !== other && to !== other && to !== `${other}/index`) {
     return `is private to its feature; import it from ${other}`;
   }
@@ -75,7 +76,8 @@ export function findImportProblems(imports: Import[]): string[] {
   const edges = shipped
     .filter(({ typeOnly }) => !typeOnly)
     .map(({ from, to }): [string, string] => {
-      const [own, other] = [featureOf(from), featureOf(to)];
+      const own = featureOf(from);
+      const other = featureOf(to);
       return own && other && own !== other ? [own, other] : [moduleOf(from), moduleOf(to)];
     });
   const cycles = findCycles(edges).map((cycle) => `cycle: ${cycle.join(' → ')}`);

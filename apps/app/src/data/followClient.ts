@@ -47,6 +47,7 @@ export function followClient(client: Client, queries: QueryClient): (() => void)
 
 function hasNewRole(state: SessionState, before: SessionState): boolean {
   if (state.status === 'viewer' || before.status === 'viewer') return false;
-  const [now, then] = [state.user, before.user];
+  const now = state.user;
+  const then = before.user;
   return actingType(now) !== actingType(then) || now.admin !== then.admin;
 }

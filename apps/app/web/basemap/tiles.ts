@@ -17,7 +17,8 @@ function slice(data: GeoJSON) {
     index.getTile(z, x, y) ?? { features: [] };
 }
 
-const [NEAR, FAR] = [-MARGIN, EXTENT + MARGIN];
+const NEAR = -MARGIN;
+const FAR = EXTENT + MARGIN;
 /** Fills a tile, under its land. */
 const WATER: GeoJSONVTTile = {
   features: [

@@ -12,7 +12,8 @@ export function shareSignOuts(session: Session, store: Store, newId: () => strin
   let isFollowing = false;
 
   async function follow(earlier: Promise<string | undefined>) {
-    const [before, notice] = [await earlier, await read()];
+    const before = await earlier;
+    const notice = await read();
     if (notice !== before && notice?.startsWith(`${accountIdOf(session.state)} `)) {
       isFollowing = true;
       void session.dispatch({ type: 'signed_out' });

@@ -23,7 +23,10 @@ function unwrap(points: Point[]): Corner[] {
 export function polygonOf(points: Point[]): Shape | null {
   if (new Set(points.map(({ lat, lng }) => `${lat},${lng}`)).size < 3) return null;
   const corners = unwrap(points);
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
   for (const [lat, lng] of corners) {
     [west, east] = [Math.min(west, lng), Math.max(east, lng)];
     [south, north] = [Math.min(south, lat), Math.max(north, lat)];

@@ -61,7 +61,8 @@ export function boxAround({ lat, lng }: Point, radiusKm: number): Box {
 export function boxOfPoints(points: readonly Point[]): Box {
   const lngs = points.map(({ lng }) => lng).sort((first, second) => first - second);
   const lats = points.map(({ lat }) => lat).sort((first, second) => first - second);
-  let [west, east] = [lngs[0] ?? -180, lngs.at(-1) ?? 180];
+  let west = lngs[0] ?? -180;
+  let east = lngs.at(-1) ?? 180;
   let widestGap = 360 - (east - west);
   lngs.forEach((lng, index) => {
     const previous = lngs[index - 1] ?? lng;

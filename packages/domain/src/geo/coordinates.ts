@@ -33,7 +33,8 @@ export function parseCoordinates(pasted: string): Point | undefined {
   const pair = PAIR.exec(text);
   // Two whole numbers are the start of an address, as in "12 34th Street".
   if (!pair || !/[.°]/.test(text)) return undefined;
-  const [first, second] = [degreesOf(pair.slice(1, 5)), degreesOf(pair.slice(5, 9))];
+  const first = degreesOf(pair.slice(1, 5));
+  const second = degreesOf(pair.slice(5, 9));
   return /[EW]/i.test(pair[4] ?? '') ? pointOf(second, first) : pointOf(first, second);
 }
 

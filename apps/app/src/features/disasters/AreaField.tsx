@@ -19,8 +19,10 @@ const VIEW_MARGIN = 0.18;
 
 function middleOf(view: Box): Box {
   const [west, south, , north] = view;
-  const [width, height] = [boxWidth(view), north - south];
-  const [across, down] = [width * VIEW_MARGIN, height * VIEW_MARGIN];
+  const width = boxWidth(view);
+  const height = north - south;
+  const across = width * VIEW_MARGIN;
+  const down = height * VIEW_MARGIN;
   return normalizeBox([west + across, south + down, west + width - across, north - down]);
 }
 
@@ -41,10 +43,8 @@ export function AreaField({ value, onChange, error }: AreaFieldProps) {
   const choose = (box: Box) => onChange(box.map((degrees) => roundTo(degrees, 4)) as Box);
 
   function cornersOf([west, south, east, north]: Box): MapPin[] {
-    const [northWest, southEast] = [
-      { lat: north, lng: west },
-      { lat: south, lng: east },
-    ];
+    const northWest = { lat: north, lng: west };
+    const southEast = { lat: south, lng: east };
     const against = (opposite: Point) => (moved: Point) => choose(boxOfPoints([moved, opposite]));
     return [
       {

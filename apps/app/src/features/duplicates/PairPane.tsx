@@ -1,6 +1,7 @@
 import { keepBothRoute } from '@relief/domain/duplicates/routes';
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
 import { distanceKm } from '@relief/domain/geo/point';
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { cancelRequestRoute } from '@relief/domain/requests/routes';
 import { isHeld, isLive, urgencyRank } from '@relief/domain/requests/vocabulary';
@@ -18,7 +19,6 @@ import { DetailFrame } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { FieldError } from '../../ui/Field';
 import { joinFacts } from '../../ui/joinFacts';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { requestTitle, UrgencyBadge } from '../../ui/RequestRow';
 import { Row } from '../../ui/Stack';

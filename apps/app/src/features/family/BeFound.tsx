@@ -1,5 +1,6 @@
 import { getSharingRoute, listNameRoute, makeLinkRoute } from '@relief/domain/family/routes';
 import { userChannel } from '@relief/domain/live/channels';
+import { personName } from '@relief/domain/messages/person-name';
 import Share2 from 'lucide-react-native/icons/share-2';
 
 import { useRouteAction } from '../../data/useRouteAction';
@@ -14,7 +15,6 @@ import { FieldError } from '../../ui/Field';
 import { FormText } from '../../ui/form/fields';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { ListRow } from '../../ui/ListRow';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

@@ -1,4 +1,5 @@
 import type { FollowUp } from '@relief/domain/follow-ups/routes';
+import { personName } from '@relief/domain/messages/person-name';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { usePage } from '../../data/usePage';
@@ -9,7 +10,6 @@ import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { PRESET_ICONS } from '../../ui/meanings';
 import { Pager } from '../../ui/Pager';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { RequestRow } from '../../ui/RequestRow';
 import { useRowKeys } from '../../ui/useRowKeys';

@@ -1,4 +1,5 @@
 import type { OutboxItem } from '@relief/client/outbox/item';
+import { personName } from '@relief/domain/messages/person-name';
 import type { Message } from '@relief/domain/threads/routes';
 import { View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { Button } from '../../ui/Button';
 import { joinFacts } from '../../ui/joinFacts';
-import { personName } from '../../ui/personName';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import { joinThreadRoute } from '@relief/domain/threads/routes';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -15,7 +16,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Fact } from '../../ui/Fact';
 import { joinFacts } from '../../ui/joinFacts';
 import { Notice } from '../../ui/Notice';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { requestTitle } from '../../ui/RequestRow';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';

@@ -1,4 +1,5 @@
 import { userChannel } from '@relief/domain/live/channels';
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { answerOfferRoute, listOffersRoute, type Offer } from '@relief/domain/threads/routes';
 
@@ -11,7 +12,6 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/Field';
 import { joinFacts } from '../../ui/joinFacts';
-import { personName } from '../../ui/personName';
 import { Row, Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ReportLink } from '../moderation';

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import { listBlocksRoute } from '@relief/domain/moderation/routes';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { joinFacts } from '../../ui/joinFacts';
 import { ListRow } from '../../ui/ListRow';
 import { Pager } from '../../ui/Pager';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { UnblockButton } from './UnblockButton';

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import {
   dismissReportRoute,
   suspendReportedRoute,
@@ -10,7 +11,6 @@ import { useSession } from '../../data/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { joinFacts } from '../../ui/joinFacts';
-import { personName } from '../../ui/personName';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { DecisionButton } from './DecisionButton';

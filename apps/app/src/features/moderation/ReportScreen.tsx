@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import { blockRoute, getSubjectRoute, reportRoute } from '@relief/domain/moderation/routes';
 import { REPORT_REASONS, subjectSchema, type Subject } from '@relief/domain/moderation/subject';
 import Ban from 'lucide-react-native/icons/ban';
@@ -15,7 +16,6 @@ import { FieldError } from '../../ui/Field';
 import { FormChoice, FormText } from '../../ui/form/fields';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { Notice } from '../../ui/Notice';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';

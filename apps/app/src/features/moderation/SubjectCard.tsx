@@ -1,5 +1,6 @@
 import { hasRole } from '@relief/domain/accounts/roles';
 import type { Person } from '@relief/domain/accounts/user';
+import { personName } from '@relief/domain/messages/person-name';
 import type { Subject } from '@relief/domain/moderation/subject';
 import type { ReactNode } from 'react';
 
@@ -9,7 +10,6 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { personName } from '../../ui/personName';
 import { Row } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 

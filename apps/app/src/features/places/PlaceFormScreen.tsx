@@ -53,7 +53,8 @@ function PlaceForm({ place }: { place?: Place }) {
   const { back } = useNavigator();
   const { user } = useSession();
   const [id] = useState(() => place?.id ?? newId());
-  const [creating, editing] = [useRouteAction(createPlaceRoute), useRouteAction(editPlaceRoute)];
+  const creating = useRouteAction(createPlaceRoute);
+  const editing = useRouteAction(editPlaceRoute);
   const { failure, isRunning } = place ? editing : creating;
   const kinds = PLACE_KINDS.filter((kind) => mayKeepPlace(user, kind, true));
   const { control, handleSubmit } = useZodForm(

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import type { ShipmentNotice } from '@relief/domain/supplies/shipment';
 import Truck from 'lucide-react-native/icons/truck';
 
@@ -5,7 +6,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { Fact } from '../../ui/Fact';
 import { joinFacts } from '../../ui/joinFacts';
-import { personName } from '../../ui/personName';
 import { describeLoad, describeProgress } from './describeShipment';
 
 export function ShipmentLine({ shipment, to }: { shipment: ShipmentNotice; to?: string | null }) {

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import { getStatusRoute } from '@relief/domain/statuses/routes';
 import type { Status } from '@relief/domain/statuses/status';
 import Info from 'lucide-react-native/icons/info';
@@ -18,7 +19,6 @@ import { joinFacts } from '../../ui/joinFacts';
 import { DetailMap } from '../../ui/map/DetailMap';
 import { PRESET_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
-import { personName } from '../../ui/personName';
 import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
 import { Row, Stack } from '../../ui/Stack';

@@ -56,7 +56,8 @@ async function followEvent(tx: Transaction, before: RequestRow, after: RequestRo
 }
 
 async function followConcern(tx: Transaction, before: RequestRow, after: RequestRow) {
-  const [was, is] = [concernWith(before), concernWith(after)];
+  const was = concernWith(before);
+  const is = concernWith(after);
   if (was?.kind === is?.kind && was?.since === is?.since) return;
   if (was) await endEntries(tx, { kind: was.kind, record_id: after.id });
   if (!is || (is.kind === 'unconfirmed' && (await isVouchedFor(tx, after.responder_id)))) return;

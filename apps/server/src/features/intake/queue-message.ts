@@ -16,7 +16,8 @@ const coarseness = (match: GeocodeMatch | null) =>
 
 /** A newer place replaces the old one unless it is coarser, and urgency and headcount only rise. */
 function joined(row: IntakeEntryRow, fresh: IntakeEntryRow) {
-  const [before, added] = [presentEntry(row), presentEntry(fresh)];
+  const before = presentEntry(row);
+  const added = presentEntry(fresh);
   // A gateway that was offline delivers them in any order.
   const texts = [...before.texts, ...added.texts].sort((a, b) => a.at.localeCompare(b.at));
   texts.splice(1, Math.max(0, texts.length - MOST_TEXTS));

@@ -1,4 +1,3 @@
-import type { Person } from '@relief/domain/accounts/user';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { excerpt } from '@relief/domain/text';
 
@@ -38,10 +37,6 @@ export function rows(items: Content[], whenEmpty: string): Html {
   return html`<ul class="rows">
     ${items.map((item) => html`<li>${item}</li>`)}
   </ul>`;
-}
-
-export function nameOf({ t }: Visit, person: Person): string {
-  return person.former ? t('user.former') : person.displayName || t(`userType.${person.userType}`);
 }
 
 export function requestTitle({ t }: Visit, { category, headcount }: HelpRequest): string {

@@ -5,6 +5,7 @@ import {
   type Assignment,
 } from '@relief/domain/assignments/routes';
 import { COORDINATORS_CHANNEL } from '@relief/domain/live/channels';
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 
 import { useRouteAction } from '../../../data/useRouteAction';
@@ -16,7 +17,6 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { FieldError } from '../../../ui/Field';
 import { joinFacts } from '../../../ui/joinFacts';
-import { personName } from '../../../ui/personName';
 import { Text } from '../../../ui/Text';
 import { Candidates } from './Candidates';
 

@@ -1,3 +1,4 @@
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { isHeld } from '@relief/domain/requests/vocabulary';
 import Check from 'lucide-react-native/icons/check';
@@ -19,7 +20,6 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import type { Glyph } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
-import { personName } from '../../../ui/personName';
 import { Section, Stack } from '../../../ui/Stack';
 import type { ActionPlan, ScreenAction } from './planActions';
 import type { RequestActions } from './useRequestActions';

@@ -1,9 +1,9 @@
+import { personName } from '@relief/domain/messages/person-name';
 import type { HistoryEntry } from '@relief/domain/requests/request';
 
 import { useNow } from '../../../data/useNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { useT } from '../../../i18n/useT';
-import { personName } from '../../../ui/personName';
 import { Row, Section, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 

@@ -1,4 +1,5 @@
 import { userChannel } from '@relief/domain/live/channels';
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import { listContactReadingsRoute } from '@relief/domain/requests/routes';
 import { isLive } from '@relief/domain/requests/vocabulary';
@@ -12,7 +13,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useT } from '../../../i18n/useT';
 import { Fact } from '../../../ui/Fact';
 import { FieldError } from '../../../ui/Field';
-import { personName } from '../../../ui/personName';
 import { Stack } from '../../../ui/Stack';
 import { Toggle } from '../../../ui/Toggle';
 

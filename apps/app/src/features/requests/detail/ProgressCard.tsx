@@ -1,5 +1,7 @@
 import { HOUR, PERIODS } from '@relief/domain/limits';
 import type { Format } from '@relief/domain/messages/format';
+import { personName } from '@relief/domain/messages/person-name';
+import { requestHeadline } from '@relief/domain/messages/request-headline';
 import type { Translate } from '@relief/domain/messages/translator';
 import { isHeldByCrew, type HelpRequest } from '@relief/domain/requests/request';
 import { isHeld } from '@relief/domain/requests/vocabulary';
@@ -9,20 +11,12 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useT } from '../../../i18n/useT';
 import { Card } from '../../../ui/Card';
 import { joinFacts } from '../../../ui/joinFacts';
-import { personName } from '../../../ui/personName';
 import { UrgencyBadge } from '../../../ui/RequestRow';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { themedStyles } from '../../../ui/theme';
 
 const STEPS = ['open', 'claimed', 'en_route', 'fulfilled'] as const;
-
-function headline({ state, standing, responder }: HelpRequest, t: Translate): string {
-  if (standing.activeResponder && state === 'claimed') return t('requests.headline.claimedByYou');
-  if (standing.activeResponder && state === 'en_route') return t('requests.headline.enRouteYou');
-  const name = responder ? personName(responder, t) : t('requests.crew');
-  return t(`requests.headline.${state}`, { name });
-}
 
 function explanation(request: HelpRequest, t: Translate, format: Format): string {
   const { state, responder, cancelReason, standing } = request;
@@ -58,7 +52,7 @@ export function ProgressCard({ request }: { request: HelpRequest }) {
     <Card>
       <Stack gap="none">
         <Text variant="heading" role="status" aria-live="polite">
-          {headline(request, t)}
+          {requestHeadline(request, t)}
         </Text>
         <Text variant="small" muted>
           {explanation(request, t, format)}

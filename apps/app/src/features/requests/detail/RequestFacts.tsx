@@ -1,6 +1,7 @@
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
 import { distanceKm } from '@relief/domain/geo/point';
 import { MINUTE } from '@relief/domain/limits';
+import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Lock from 'lucide-react-native/icons/lock';
@@ -12,7 +13,6 @@ import { useT } from '../../../i18n/useT';
 import { Card } from '../../../ui/Card';
 import { Fact } from '../../../ui/Fact';
 import { joinFacts } from '../../../ui/joinFacts';
-import { personName } from '../../../ui/personName';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useDevicePosition } from '../../location';

@@ -35,11 +35,9 @@ function readInfo(info: XmlElement, sender: string, sent: DateTime, shapes: numb
     return read.isValid ? read.toMillis() : null;
   }
   const prose = (name: string) => childText(info, name).replace(/<br ?\/?>/gi, '\n');
-  const [startsAt, onset, expires] = [
-    time('effective') ?? sent.toMillis(),
-    time('onset'),
-    time('expires'),
-  ];
+  const startsAt = time('effective') ?? sent.toMillis();
+  const onset = time('onset');
+  const expires = time('expires');
   const web = childText(info, 'web');
   const areas = childrenOf(info, 'area').map((area) => childText(area, 'areadesc'));
   return {
@@ -77,7 +75,8 @@ function shareShapes(infos: CapInfo[]): CapInfo[] {
 }
 
 function readAlert(alert: XmlElement): CapMessage {
-  const [identifier, sender] = [childText(alert, 'identifier'), childText(alert, 'sender')];
+  const identifier = childText(alert, 'identifier');
+  const sender = childText(alert, 'sender');
   const sent = readSent(alert);
   if (!identifier || !sender || !sent) throw new Unreadable('incomplete');
   const reader = new ShapeReader();

@@ -63,7 +63,8 @@ function fill(database: Sqlite.Database): void {
   const countries = new Intl.DisplayNames('en', { type: 'region' });
   const areaIds = new Map<string, number | bigint>();
   const townIds = new Map<string, number | bigint>();
-  const [towns, zips] = [readTowns(), readZips()];
+  const towns = readTowns();
+  const zips = readZips();
 
   for (const town of [...towns, ...postalTowns(zips, towns)]) {
     const { name, population, lat, lng } = town;

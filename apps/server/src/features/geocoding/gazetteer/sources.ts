@@ -4,17 +4,12 @@ import { dirname, join } from 'node:path';
 
 import type { Point } from '@relief/domain/geo/point';
 
+import type { Town } from './town';
+
 /** The data packages are development dependencies: only building the gazetteer loads them. */
 const require = createRequire(import.meta.url);
 
-export interface SourceTown extends Point {
-  name: string;
-  district: string;
-  region: string;
-  /** The postal abbreviation of a US state or territory; empty elsewhere. */
-  stateCode: string;
-  countryCode: string;
-  population: number;
+export interface SourceTown extends Omit<Town, 'key' | 'country'> {
   /** In other languages and scripts, with some former names and nicknames among them. */
   otherNames: string[];
 }

@@ -7,6 +7,7 @@ export interface Town extends Point {
   name: string;
   district: string;
   region: string;
+  /** The postal abbreviation of a US state or territory; empty elsewhere. */
   stateCode: string;
   countryCode: string;
   country: string;

@@ -36,7 +36,8 @@ export function withLetterDropped(key: string, shortest = SHORTEST_MISTYPED_NAME
 /** Everything that the key could be a typo of; about 54 entries a letter. */
 export function correctionsOf(key: string): string[] {
   return Array.from({ length: key.length + 1 }, (_, at) => {
-    const [head, tail] = [key.slice(0, at), key.slice(at)];
+    const head = key.slice(0, at);
+    const tail = key.slice(at);
     return [
       head + tail.slice(1),
       head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),

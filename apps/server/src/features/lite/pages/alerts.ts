@@ -85,7 +85,8 @@ export const alertScreen: Screen = {
   path: alertPath(':id'),
   async show(visit) {
     const { t, services, request } = visit;
-    const [id, page] = [pathId(visit), pageNumber(visit)];
+    const id = pathId(visit);
+    const page = pageNumber(visit);
     const alert = (await services.readAlerts()).find((one) => one.id === id);
     const parts = alert ? presentParts(alert, languageFor(request).code) : [];
     const part = parts[page];

@@ -63,10 +63,8 @@ export const editScreen: Screen = {
   }),
   async submit(visit) {
     const { t, typed, services } = visit;
-    const [user, { id, lat, lng, address, urgency }] = [
-      requireUser(visit),
-      await readEditable(visit),
-    ];
+    const user = requireUser(visit);
+    const { id, lat, lng, address, urgency } = await readEditable(visit);
     const form = await readRequestForm(visit, {
       keptPlace: { lat, lng, address },
       sendLabel: t('requests.saveChanges'),

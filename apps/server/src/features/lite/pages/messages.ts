@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { personName } from '@relief/domain/messages/person-name';
 import { countCodePoints, excerpt } from '@relief/domain/text';
 import { sendMessageRoute, type Message } from '@relief/domain/threads/routes';
 
 import { readThread, sendMessage } from '../../threads/index';
 import { hidden, postForm, textArea } from '../controls';
 import { html, type Content } from '../html';
-import { facts, nameOf, pager, rows, ROWS_PER_PAGE, words } from '../parts';
+import { facts, pager, rows, ROWS_PER_PAGE, words } from '../parts';
 import { messagesPath, requestPath } from '../paths';
 import type { Screen } from '../site';
 import { pageNumber, pathId, requireUser, type Visit } from '../visit';
@@ -34,8 +35,10 @@ function splitIntoPages(messages: Message[]): Message[][] {
 async function conversation(visit: Visit, id: string): Promise<Content> {
   const { t, format, services } = visit;
   const { messages, joined } = await readThread(services.database.read, requireUser(visit), id);
-  const shortName = (person: Message['sender']) => excerpt(nameOf(visit, person), NAME_LENGTH);
-  const [pages, page] = [splitIntoPages(messages), pageNumber(visit)];
+  const shortName = (person: Message['sender']) =>
+    excerpt(personName(person, visit.t), NAME_LENGTH);
+  const pages = splitIntoPages(messages);
+  const page = pageNumber(visit);
   const items = (pages[page] ?? []).map(({ sender, sentAt, body }) => [
     facts(html`<b>${shortName(sender)}</b>`, format.ago(sentAt)),
     words(body),
@@ -72,7 +75,8 @@ export const messagesScreen: Screen = {
     };
   }),
   async submit(visit) {
-    const [user, id] = [requireUser(visit), pathId(visit)];
+    const user = requireUser(visit);
+    const id = pathId(visit);
     const message = sendMessageRoute.body.parse(visit.typed);
     await visit.services.database.write((tx) => sendMessage(tx, user, id, message));
     return messagesPath(id);

@@ -44,7 +44,9 @@ export const mineScreen: Screen = {
   path: PATHS.mine,
   show: withAccount(async (visit) => {
     const { t, services } = visit;
-    const [user, db, page] = [requireUser(visit), services.database.read, pageNumber(visit)];
+    const user = requireUser(visit);
+    const db = services.database.read;
+    const page = pageNumber(visit);
     const claims = selectHeldRequests(db, user.id).orderBy('claimed_at').orderBy('id');
     const held = await readPage(claims, page, ROWS_PER_PAGE);
     const own = await readPage(selectOwnRequests(db, user.id), page, ROWS_PER_PAGE);

@@ -25,7 +25,8 @@ const formSchema = requestContent
 /** What asking and editing share. `where` is the field for the place. */
 export function requestFields(visit: Visit, where: Content): Content {
   const { t } = visit;
-  const [everyone, few] = [t('requests.publicHint'), t('requests.privateHint')];
+  const everyone = t('requests.publicHint');
+  const few = t('requests.privateHint');
   return [
     radios(
       visit,

@@ -1,4 +1,6 @@
 import { formatCoordinates } from '@relief/domain/geo/coordinates';
+import { personName } from '@relief/domain/messages/person-name';
+import { requestHeadline } from '@relief/domain/messages/request-headline';
 import { phoneDigits } from '@relief/domain/phone';
 import { seesPrivateDetails } from '@relief/domain/requests/actions';
 import type { HelpRequest } from '@relief/domain/requests/request';
@@ -8,20 +10,11 @@ import { readContact, readRequest, requireVisible, viewRequest } from '../../req
 import { hidden, postForm } from '../controls';
 import { html, type Content } from '../html';
 import type { Page } from '../layout';
-import { definition, facts, nameOf, notice, requestTitle, urgencyBadge, words } from '../parts';
+import { definition, facts, notice, requestTitle, urgencyBadge, words } from '../parts';
 import { messagesPath, PATHS, requestPath, withQuery } from '../paths';
 import type { Screen } from '../site';
 import { pathId, requireUser, type Visit } from '../visit';
 import { stepForms, takeStep } from './request-steps';
-
-function headline(visit: Visit, { state, standing, responder }: HelpRequest): string {
-  if (!standing.activeResponder) {
-    return visit.t(`requests.headline.${state}`, {
-      name: responder ? nameOf(visit, responder) : visit.t('requests.crew'),
-    });
-  }
-  return visit.t(`requests.headline.${state === 'claimed' ? 'claimedByYou' : 'enRouteYou'}`);
-}
 
 function progress(visit: Visit, request: HelpRequest): Content {
   const { t, format, services } = visit;
@@ -29,7 +22,7 @@ function progress(visit: Visit, request: HelpRequest): Content {
   const remaining = expiresAt && format.duration(Date.parse(expiresAt) - services.clock());
   const successor = repostedAs ?? duplicateOf;
   return html`<div class="card">
-    <h2>${headline(visit, request)}</h2>
+    <h2>${requestHeadline(request, visit.t)}</h2>
     ${
       responder &&
       facts(t(responder.verified ? 'requests.volunteerVerified' : 'requests.volunteerUnverified'))
@@ -55,7 +48,7 @@ function details(visit: Visit, request: HelpRequest): Content {
   const isInsider = seesPrivateDetails(standing);
   return html`<div class="card">
     <dl>
-      ${definition(t('lite.askedBy'), nameOf(visit, author))}
+      ${definition(t('lite.askedBy'), personName(author, t))}
       ${definition(t('requests.theirName'), onBehalfOf?.name)}
       ${definition(t('location.address'), request.address)}
       ${definition(t('lite.position'), formatCoordinates(request))}
@@ -117,7 +110,8 @@ export const requestScreen: Screen = {
   path: requestPath(':id'),
   show: (visit) => requestPage(visit),
   async submit(visit) {
-    const [user, id] = [requireUser(visit), pathId(visit)];
+    const user = requireUser(visit);
+    const id = pathId(visit);
     if (visit.typed.step === 'contact') {
       const { phone } = await visit.services.database.write((tx) => readContact(tx, user, id));
       return requestPage(visit, phone);

@@ -45,7 +45,8 @@ export class LiteBrowser {
       if (value) this.cookies.set(name, value);
       else this.cookies.delete(name);
     }
-    const [markup, location] = [await response.text(), response.headers.get('location')];
+    const markup = await response.text();
+    const location = response.headers.get('location');
     return location ? this.open(location) : new LitePage(this, path, response, markup);
   }
 }

@@ -1,5 +1,5 @@
-import type { Person } from '@relief/domain/accounts/user';
-import type { Translate } from '@relief/domain/messages/translator';
+import type { Person } from '../accounts/user';
+import type { Translate } from './translator';
 
 /** What to call someone, also after their account is deleted or their post has faded. */
 export function personName(person: Person, t: Translate): string {
