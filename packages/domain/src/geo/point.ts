@@ -44,7 +44,7 @@ export function distanceKm(from: Point, to: Point): number {
   const radians = Math.PI / 180;
   const northward = Math.sin(((to.lat - from.lat) * radians) / 2);
   const eastward = Math.sin(((to.lng - from.lng) * radians) / 2);
-  const haversine =
-    northward ** 2 + Math.cos(from.lat * radians) * Math.cos(to.lat * radians) * eastward ** 2;
+  const narrowing = Math.cos(from.lat * radians) * Math.cos(to.lat * radians);
+  const haversine = northward * northward + narrowing * eastward * eastward;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }

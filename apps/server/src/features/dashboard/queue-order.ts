@@ -4,7 +4,6 @@ import { LIVE_STATES, urgencyRank } from '@relief/domain/requests/vocabulary';
 import { foldForSearch } from '@relief/domain/text';
 import TinyQueue from 'tinyqueue';
 
-import { shared } from '../../live/map-index/entry';
 import type { MirroredRequest, RequestView } from '../requests/index';
 
 interface Waiting extends Pick<MirroredRequest, 'id' | 'state' | 'category' | 'urgency'> {
@@ -14,6 +13,14 @@ interface Waiting extends Pick<MirroredRequest, 'id' | 'state' | 'category' | 'u
   since: number;
   /** Everything that a search reads, folded. */
   text: string;
+}
+
+/** Each row brings new strings; 100,000 entries should share theirs. */
+const sharedWords = new Map<string | null, string | null>();
+
+function shared<Word extends string | null>(word: Word): Word {
+  if (!sharedWords.has(word)) sharedWords.set(word, word);
+  return sharedWords.get(word) as Word;
 }
 
 function toWaiting(row: MirroredRequest): Waiting {

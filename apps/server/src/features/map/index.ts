@@ -3,11 +3,10 @@ import { getMapRoute, LAST_MAP_PAGE, listMarkersRoute } from '@relief/domain/map
 import { PAGE_SIZE } from '@relief/domain/paging';
 
 import type { Feature } from '../../feature';
-import { sendJson } from '../../http/send-json';
 import { MapView } from '../../live/map-index/map-view';
 import { MarkerList } from '../../live/map-index/marker-list';
 import { pruneChanges } from '../../live/pruning';
-import { markerReply } from './marker-reply';
+import { sendMarkers } from './marker-reply';
 import { olderMarkers, reachesPastIndex } from './older-markers';
 
 export const map: Feature = {
@@ -22,7 +21,7 @@ export const map: Feature = {
       const view = new MapView(bbox, zoom);
       if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => view.add(entry));
       const { markers, clusters } = view.draw(mapIndex.select(query), mapIndex.now());
-      return sendJson(reply, markerReply(markers, { clusters, cursor }));
+      return sendMarkers(reply, markers, { clusters, cursor });
     });
 
     router.handle(listMarkersRoute, async ({ query, reply }) => {
@@ -31,13 +30,8 @@ export const map: Feature = {
       if (reachesPastIndex(query)) await readOlder(bbox, query, (entry) => list.add(entry));
       const { markers, total } = list.read(mapIndex.select(query), mapIndex.now());
       const more = page < LAST_MAP_PAGE && total > (page + 1) * PAGE_SIZE;
-      return sendJson(
-        reply,
-        markerReply(
-          markers.map(({ json }) => json),
-          { total, more },
-        ),
-      );
+      const pieces = markers.map(({ json }) => json);
+      return sendMarkers(reply, pieces, { total, more });
     });
   },
   timers: [pruneChanges],

@@ -157,6 +157,26 @@ describe('the map', () => {
     }
   });
 
+  it('gives each of many callers at once their own box, compressed or not', async () => {
+    const server = await testServer();
+    await seedRequests(server, 1400, scattered);
+    await server.settle();
+    const readRows = async (first: number, encoding = 'identity') => {
+      const bbox = [-90, 39 + first / 80, -89, 39 + (first + 5) / 80].join();
+      const headers = { 'accept-encoding': encoding };
+      return (await fetch(`${server.url}/api/map?bbox=${bbox}`, { headers })).text();
+    };
+    const alone: string[] = [];
+    for (let row = 0; row < 10; row++) alone.push(await readRows(row));
+    const together = await Promise.all(
+      Array.from({ length: 90 }, (_, call) =>
+        readRows(call % 10, ['br', 'gzip', 'identity'][call % 3]),
+      ),
+    );
+    expect(new Set(alone).size).toBe(10);
+    expect(together.filter((text, call) => text !== alone[call % 10])).toHaveLength(0);
+  });
+
   it("gives a place's name unchanged in any script", async () => {
     const server = await testServer();
     const place = { id: randomUUID(), kind: 'shelter', name: 'Café "राम" 🏠', lat: 1, lng: 2 };

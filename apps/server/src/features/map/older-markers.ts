@@ -4,7 +4,7 @@ import { HOUR, PERIODS } from '@relief/domain/limits';
 import { matchesFilter, type MapFilter } from '@relief/domain/map/filter';
 import pLimit from 'p-limit';
 
-import { Entry } from '../../live/map-index/entry';
+import { toEntry, type Entry } from '../../live/map-index/entry';
 import type { Services } from '../../services';
 
 /** A total is true or is not given: a view over more rows than this is refused. */
@@ -35,7 +35,7 @@ export function olderMarkers({ database, mapIndex, markerSources }: Services) {
         for (const marker of markers) {
           // The index keeps an aged marker until its next sweep, and counts it until then.
           if (mapIndex.has(marker.type, marker.id)) continue;
-          if (matchesFilter(marker, filter, now)) add(new Entry(marker));
+          if (matchesFilter(marker, filter, now)) add(toEntry(marker));
         }
       }
     }

@@ -10,12 +10,12 @@ import { LIVE_STATES } from '@relief/domain/requests/vocabulary';
 import { chunks } from '../../db/chunks';
 import type { Feature } from '../../feature';
 import type { MapIndex } from '../../live/map-index/map-index';
-import { boxRegion } from '../../live/map-index/region';
+import { BoxRegion } from '../../live/map-index/region';
 
 const FRESH_SECONDS = 30;
 
-/** A piece holds up to 32 markers. */
-const PIECES_PER_TURN = 50;
+/** A piece holds up to 256 markers. */
+const PIECES_PER_TURN = 10;
 
 function toFeature(marker: Marker) {
   const { type, id, state, category, urgency, headcount, kind, name } = marker;
@@ -42,10 +42,11 @@ function toFeature(marker: Marker) {
 /** From the map's own markers, which hold nothing private. Other calls run between its parts. */
 async function buildCollection(mapIndex: MapIndex): Promise<Buffer> {
   const listed = (type: MarkerType, states: readonly string[]) =>
-    mapIndex.select({ type: [type] }, states).list(boxRegion(WORLD), mapIndex.now(), Infinity);
-  const pieces = [listed('request', LIVE_STATES), listed('place', PLACE_STATES)].flatMap(
-    (some) => some ?? [],
-  );
+    mapIndex.select({ type: [type] }, states).list(new BoxRegion(WORLD), mapIndex.now(), Infinity);
+  // As text, since the index's bytes change between turns.
+  const pieces = [listed('request', LIVE_STATES), listed('place', PLACE_STATES)]
+    .flatMap((some) => some ?? [])
+    .map((bytes) => bytes.toString());
   const parts = [Buffer.from('{"type":"FeatureCollection","features":[')];
   for (const chunk of chunks(pieces, PIECES_PER_TURN)) {
     const markers = JSON.parse(`[${chunk.join()}]`) as Marker[];

@@ -1,28 +1,27 @@
 import type { Box } from '@relief/domain/geo/box';
-import type { Point } from '@relief/domain/geo/point';
 
-/** The smallest box around some points. Unlike a `Box`, it never crosses the date line. */
+import { toDegrees } from './grid';
+
+const FAR = 1_000_000;
+
+/**
+ * The smallest box around some points, in thousandths of a degree. Unlike a `Box`, it never
+ * crosses the date line.
+ */
 export class Bounds {
-  west = Infinity;
-  south = Infinity;
-  east = -Infinity;
-  north = -Infinity;
+  west = FAR;
+  south = FAR;
+  east = -FAR;
+  north = -FAR;
 
-  includePoint({ lat, lng }: Point): void {
-    if (lng < this.west) this.west = lng;
-    if (lng > this.east) this.east = lng;
-    if (lat < this.south) this.south = lat;
-    if (lat > this.north) this.north = lat;
-  }
-
-  includeBounds(other: Bounds): void {
-    if (other.west < this.west) this.west = other.west;
-    if (other.east > this.east) this.east = other.east;
-    if (other.south < this.south) this.south = other.south;
-    if (other.north > this.north) this.north = other.north;
+  include(west: number, south: number, east: number, north: number): void {
+    if (west < this.west) this.west = west;
+    if (south < this.south) this.south = south;
+    if (east > this.east) this.east = east;
+    if (north > this.north) this.north = north;
   }
 
   toBox(): Box {
-    return [this.west, this.south, this.east, this.north];
+    return [this.west, this.south, this.east, this.north].map(toDegrees) as Box;
   }
 }

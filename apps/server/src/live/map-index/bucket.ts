@@ -1,118 +1,129 @@
-import type { Point } from '@relief/domain/geo/point';
+import type { MarkerType } from '@relief/domain/live/change';
 
-import { byPriority, type Entry } from './entry';
+import { byPriority, priorityOf, type Entry } from './entry';
+import { JsonList } from './json-list';
 import type { Region } from './region';
+import { traitsAt, type Traits } from './traits';
 
-/** A `Choice` has 32 bits. */
-export const BUCKET_SIZE = 32;
+export const LARGEST_BUCKET = 256;
 
-/** Some of a bucket's entries, one bit for each place. It holds until the bucket changes. */
-export type Choice = number;
+/** Places in a bucket, in order. It holds until the bucket changes. */
+export type Choice = number[];
+const scratch: Choice = Array.from({ length: LARGEST_BUCKET }, () => 0);
 
-/** The last moment at which a filter shows an entry: -Infinity for never, Infinity for always. */
-export type ShownUntil = (entry: Entry) => number;
-
-export const firstPlace = (choice: Choice) => 31 - Math.clz32(choice & -choice);
-export const withoutFirst = (choice: Choice): Choice => choice & (choice - 1);
-
-export function sizeOf(choice: Choice): number {
-  let size = 0;
-  for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) size += 1;
-  return size;
-}
+/** By traits, how long after its last change a filter shows an entry: from -Infinity to Infinity. */
+export type Lifetimes = readonly number[];
 
 /**
- * The few entries of one leaf. They lie all over the heap, and waiting for each to come from memory
- * would be most of a read. So the first read after a change lays their points and their JSON side
- * by side, and later reads need not look at an entry at all.
+ * The entries of one leaf, by priority. As objects they would lie all over the heap, and waiting
+ * for each to come from memory would be most of a read. So each field is a column.
  */
 export class Bucket {
-  /** By priority, once `shown` has been asked. */
-  readonly entries: Entry[] = [];
-  /** Latitude and longitude of each entry, in turn. */
-  private points: number[] = [];
-  /** The JSON of all entries with commas between, and where each one starts. */
-  private text = '';
-  private starts: number[] = [];
-  /** The answer for the filter that asked last. */
-  private lastFilter: ShownUntil | undefined = undefined;
-  private lastShown: Choice = 0;
-  /** When the first entry of that answer ages out. */
-  lastShownUntil = -Infinity;
+  readonly ids: string[] = [];
+  readonly xs: number[] = [];
+  readonly ys: number[] = [];
+  readonly traits: number[] = [];
+  readonly times: number[] = [];
+  readonly headcounts: number[] = [];
+  readonly json = new JsonList();
+
+  get size(): number {
+    return this.ids.length;
+  }
 
   add(entry: Entry): void {
-    this.entries.push(entry);
-    this.forgetLayout();
+    const place = this.placeFor(entry);
+    this.ids.splice(place, 0, entry.id);
+    this.xs.splice(place, 0, entry.x);
+    this.ys.splice(place, 0, entry.y);
+    this.traits.splice(place, 0, entry.traits.index);
+    this.times.splice(place, 0, entry.at);
+    this.headcounts.splice(place, 0, entry.headcount);
+    this.json.insert(place, entry.json);
   }
 
-  remove(entry: Entry): void {
-    this.entries.splice(this.entries.indexOf(entry), 1);
-    this.forgetLayout();
+  remove(place: number): void {
+    const { ids, xs, ys, traits, times, headcounts } = this;
+    for (const column of [ids, xs, ys, traits, times, headcounts]) column.splice(place, 1);
+    this.json.remove(place);
   }
 
-  /** What the filter shows now. Every other choice is a part of one that came from here. */
-  shown(filter: ShownUntil, now: number): Choice {
-    if (filter === this.lastFilter && now <= this.lastShownUntil) return this.lastShown;
-    if (!this.lastFilter) this.layOutPoints();
-    this.lastFilter = filter;
-    this.lastShown = 0;
-    this.lastShownUntil = Infinity;
-    this.entries.forEach((entry, place) => {
-      const until = filter(entry);
-      if (until < now) return;
-      this.lastShown |= 1 << place;
-      if (until < this.lastShownUntil) this.lastShownUntil = until;
-    });
-    return this.lastShown;
+  placeOf(type: MarkerType, id: string): number {
+    return this.ids.findIndex(
+      (each, place) => each === id && this.entry(place).traits.type === type,
+    );
   }
 
-  within(region: Region, choice: Choice): Choice {
-    let inside = 0;
-    for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) {
-      const place = firstPlace(rest);
-      if (region.contains(this.pointAt(place))) inside |= 1 << place;
+  /** What a filter shows now: in the region, if one is given. */
+  choose(lifetimes: Lifetimes, now: number, region?: Region): Choice {
+    const { xs, ys, traits, times } = this;
+    const chosen = scratch;
+    let count = 0;
+    for (let place = 0; place < xs.length; place++) {
+      const lifetime = lifetimes[traits[place] as number] as number;
+      if (lifetime < Infinity && (times[place] as number) + lifetime < now) continue;
+      // At a region's edge an `if` here would be guessed wrong for every other entry.
+      chosen[count] = place;
+      count += region ? Number(region.contains(xs[place] as number, ys[place] as number)) : 1;
     }
-    return inside;
+    return chosen.slice(0, count);
   }
 
-  pointAt(place: number): Point {
-    return { lat: this.points[2 * place] as number, lng: this.points[2 * place + 1] as number };
+  shownUntil(lifetimes: Lifetimes, place: number): number {
+    return (this.times[place] as number) + (lifetimes[this.traits[place] as number] as number);
   }
 
-  entryAt(place: number): Entry {
-    return this.entries[place] as Entry;
+  /** It holds until the bucket changes. */
+  entry(place: number): Entry {
+    return new StoredEntry(this, place);
   }
 
-  /** Adds the chosen entries' JSON to `pieces`, with neighbours in one piece. */
-  collectJson(choice: Choice, pieces: string[]): void {
-    if (!this.text) this.layOutText();
-    for (let rest = choice; rest !== 0;) {
-      const first = firstPlace(rest);
-      let end = first;
-      for (; rest !== 0 && firstPlace(rest) === end; rest = withoutFirst(rest)) end += 1;
-      pieces.push(this.jsonOf(first, end));
+  private placeFor(entry: Entry): number {
+    let [low, high] = [0, this.size];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (byPriority(this.entry(middle), entry) < 0) low = middle + 1;
+      else high = middle;
     }
+    return low;
+  }
+}
+
+class StoredEntry implements Entry {
+  readonly priority: number;
+
+  constructor(
+    private readonly bucket: Bucket,
+    private readonly place: number,
+  ) {
+    this.priority = priorityOf(this.traits, this.at);
   }
 
-  private jsonOf(first: number, end: number): string {
-    return this.text.slice(this.starts[first], (this.starts[end] as number) - 1);
+  get id(): string {
+    return this.bucket.ids[this.place] as string;
   }
 
-  private layOutPoints(): void {
-    this.points = [];
-    for (const { lat, lng } of this.entries.sort(byPriority)) this.points.push(lat, lng);
+  get x(): number {
+    return this.bucket.xs[this.place] as number;
   }
 
-  private layOutText(): void {
-    let start = 0;
-    this.text = this.entries.map(({ json }) => json).join(',');
-    this.starts = [0, ...this.entries.map(({ json }) => (start += json.length + 1))];
-    // A slice shares the memory of its string, so the text is not held twice.
-    this.entries.forEach((entry, place) => (entry.json = this.jsonOf(place, place + 1)));
+  get y(): number {
+    return this.bucket.ys[this.place] as number;
   }
 
-  private forgetLayout(): void {
-    this.lastFilter = undefined;
-    this.text = '';
+  get traits(): Traits {
+    return traitsAt(this.bucket.traits[this.place] as number);
+  }
+
+  get at(): number {
+    return this.bucket.times[this.place] as number;
+  }
+
+  get headcount(): number {
+    return this.bucket.headcounts[this.place] as number;
+  }
+
+  get json(): Buffer {
+    return this.bucket.json.slice(this.place, this.place + 1);
   }
 }

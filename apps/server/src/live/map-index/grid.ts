@@ -1,4 +1,4 @@
-import { AREA_DEGREES } from '@relief/domain/geo/area';
+import { AREA_DEGREES, areaOf } from '@relief/domain/geo/area';
 import type { Box } from '@relief/domain/geo/box';
 import type { Point } from '@relief/domain/geo/point';
 
@@ -12,23 +12,36 @@ export const AREA_LEVEL = 13;
 const STEPS_PER_AREA = 2 ** (FINEST_LEVEL - AREA_LEVEL);
 const THOUSANDTHS_PER_AREA = AREA_DEGREES * 1000;
 
-function step(degrees: number, level: number): number {
-  const finest = (Math.round(degrees * 1000) * STEPS_PER_AREA) / THOUSANDTHS_PER_AREA;
-  return finest >> (FINEST_LEVEL - level);
+/**
+ * Public points are whole thousandths of a degree. The index keeps them so, as `x` and `y`: V8
+ * stores a small integer inside its object, and any other number as an object of its own.
+ */
+export const toThousandths = (degrees: number) => Math.round(degrees * 1000) | 0;
+export const toDegrees = (thousandths: number) => thousandths / 1000;
+export const toPoint = (x: number, y: number): Point => ({ lat: toDegrees(y), lng: toDegrees(x) });
+
+function step(thousandths: number, level: number): number {
+  return ((thousandths * STEPS_PER_AREA) / THOUSANDTHS_PER_AREA) >> (FINEST_LEVEL - level);
 }
 
-export const columnOf = (lng: number, level: number) => step(lng + 180, level);
-export const rowOf = (lat: number, level: number) => step(lat + 90, level);
+export const columnOf = (x: number, level: number) => step(x + 180_000, level);
+export const rowOf = (y: number, level: number) => step(y + 90_000, level);
 
-export function cellOf({ lat, lng }: Point, level: number): number {
-  return rowOf(lat, level) * 2 ** level + columnOf(lng, level);
+export function cellOf(x: number, y: number, level: number): number {
+  return rowOf(y, level) * (1 << level) + columnOf(x, level);
+}
+
+/** The id of the area that is this cell of `AREA_LEVEL`. */
+export function areaOfCell(cell: number): string {
+  const [row, column] = [cell >> AREA_LEVEL, cell % (1 << AREA_LEVEL)];
+  return areaOf({ lat: row * AREA_DEGREES - 90, lng: column * AREA_DEGREES - 180 });
 }
 
 /** An upper bound on the cells that a box touches. */
 function cellsTouched(box: Box, level: number): number {
-  const [west, south, east, north] = box;
+  const [west, south, east, north] = box.map(toThousandths) as Box;
   const span = (from: number, to: number) => columnOf(to, level) - columnOf(from, level) + 1;
-  const columns = west <= east ? span(west, east) : span(west, 180) + span(-180, east);
+  const columns = box[0] <= box[2] ? span(west, east) : span(west, 180_000) + span(-180_000, east);
   return columns * (rowOf(north, level) - rowOf(south, level) + 1);
 }
 

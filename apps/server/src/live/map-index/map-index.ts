@@ -1,4 +1,3 @@
-import { areaOf } from '@relief/domain/geo/area';
 import { WORLD, type Box } from '@relief/domain/geo/box';
 import { distanceKm, type Point } from '@relief/domain/geo/point';
 import type { Marker, MarkerType } from '@relief/domain/live/change';
@@ -10,13 +9,15 @@ import {
   type Urgency,
 } from '@relief/domain/requests/vocabulary';
 
+import { CircleRegion, leastDistanceKm } from './circle-region';
 import { toMarker, type Entry } from './entry';
-import { AREA_LEVEL } from './grid';
+import { AREA_LEVEL, areaOfCell, toPoint } from './grid';
+import { inOrder } from './in-order';
 import { MarkerStore } from './marker-store';
-import { boxRegion, circleRegion, leastDistanceKm, type Region } from './region';
+import { BoxRegion, type Region } from './region';
 import { RequestTally, type RequestCounts } from './request-tally';
 import type { Selection } from './selection';
-import { Tally } from './tally';
+import { Tally, type Sum } from './tally';
 
 export interface Circle {
   center: Point;
@@ -42,7 +43,8 @@ export interface Slice {
 export type NearMarker = Marker & { distanceKm: number };
 
 function regionOf(within: Box | Circle = WORLD): Region {
-  return Array.isArray(within) ? boxRegion(within) : circleRegion(within.center, within.radiusKm);
+  if (Array.isArray(within)) return new BoxRegion(within);
+  return new CircleRegion(within.center, within.radiusKm);
 }
 
 export function take(entries: Iterable<Entry>, { offset = 0, limit }: Slice): Entry[] {
@@ -60,10 +62,6 @@ export class MapIndex {
   private latest = -Infinity;
 
   constructor(private readonly clock: () => number) {}
-
-  get size(): number {
-    return this.store.size;
-  }
 
   /** Never goes back, even if the clock is set back: cached tallies rely on that. */
   now(): number {
@@ -84,12 +82,7 @@ export class MapIndex {
   }
 
   has(type: MarkerType, id: string): boolean {
-    return this.store.get(type, id) !== undefined;
-  }
-
-  get(type: MarkerType, id: string): Marker | undefined {
-    const entry = this.store.get(type, id);
-    return entry && toMarker(entry);
+    return this.store.has(type, id);
   }
 
   select(filter: MapFilter, states?: readonly string[]): Selection<Tally> {
@@ -109,14 +102,8 @@ export class MapIndex {
     const areas = [...cells]
       .sort((one, other) => other[1].count - one[1].count || one[0] - other[0])
       .slice(0, limit)
-      .map(([, tally]) => ({ area: areaOf(tally.center()), ...tally.toCounts() }));
+      .map(([cell, tally]) => ({ area: areaOfCell(cell), ...tally.toCounts() }));
     return { areas, total: total.toCounts() };
-  }
-
-  /** The most urgent first, then the newest. */
-  listRequests(query: RequestQuery, slice: Slice): Marker[] {
-    const entries = this.requests(Tally, query).inOrder(regionOf(query.within), this.now());
-    return take(entries, slice).map(toMarker);
   }
 
   /** Open requests unless `states` says otherwise, by urgency and then distance. */
@@ -144,35 +131,35 @@ export class MapIndex {
   }
 
   private nearestFirst(selection: Selection<Tally>, circle: Circle): Generator<Entry> {
-    return selection.inOrder(regionOf(circle), this.now(), {
-      ofEntry: (entry) => distanceKm(circle.center, entry),
-      ofBounds: (bounds) => leastDistanceKm(circle.center, bounds),
+    return inOrder(selection, regionOf(circle), this.now(), {
+      ofEntry: ({ x, y }) => distanceKm(circle.center, toPoint(x, y)),
+      ofBounds: (bounds) => leastDistanceKm(circle.center, bounds.toBox()),
     });
   }
 
   private withDistances({ center }: Circle, entries: Entry[]): NearMarker[] {
-    return entries.map((entry) =>
-      Object.assign(toMarker(entry), { distanceKm: distanceKm(center, entry) }),
-    );
+    return entries
+      .map(toMarker)
+      .map((marker) => Object.assign(marker, { distanceKm: distanceKm(center, marker) }));
   }
 
-  private requests<T extends Tally>(Kind: new () => T, query: RequestQuery): Selection<T> {
+  private requests<T extends Sum>(Kind: new () => T, query: RequestQuery): Selection<T> {
     const { category, urgency, eventId, states = LIVE_STATES } = query;
     const filter: MapFilter = { type: ['request'], category, urgency, eventId, closed: true };
     return this.selectWith(Kind, filter, states);
   }
 
-  private selectWith<T extends Tally>(
+  private selectWith<T extends Sum>(
     Kind: new () => T,
     { type, category, urgency, age, closed, eventId }: MapFilter,
     states: readonly string[] | undefined,
   ): Selection<T> {
     const filter = { type, category, urgency, age, closed, eventId };
-    const key = [Kind === Tally, type, category, urgency, age, closed, eventId, states].join('|');
+    const key = [Kind.name, type, category, urgency, age, closed, eventId, states].join('|');
     return this.store.select(
       key,
-      (entry) =>
-        states && !states.includes(entry.state) ? -Infinity : shownUntil(entry, entry.at, filter),
+      (traits) =>
+        states && !states.includes(traits.state) ? -Infinity : shownUntil(traits, 0, filter),
       () => new Kind(),
     );
   }

@@ -2,15 +2,15 @@ import type { Box } from '@relief/domain/geo/box';
 import { CAPS } from '@relief/domain/limits';
 import type { Cluster } from '@relief/domain/map/routes';
 
-import { CRITICAL_RANK, type Entry } from './entry';
+import { isCritical, type Entry } from './entry';
 import { cellOf, clusterLevel } from './grid';
-import { boxRegion } from './region';
+import { BoxRegion } from './region';
 import type { Selection } from './selection';
 import { Tally } from './tally';
 
 function toCluster(tally: Tally): Cluster {
   const { lat, lng } = tally.center();
-  const critical = tally.first?.rank === CRITICAL_RANK;
+  const critical = tally.first !== undefined && isCritical(tally.first);
   return { lat, lng, count: tally.count, critical, bbox: tally.toBox() };
 }
 
@@ -31,15 +31,15 @@ export class MapView {
   /** For a match that the index does not hold. Memory stays flat however many there are. */
   add(entry: Entry): void {
     if (this.added.length <= this.mostItems) this.added.push(entry);
-    const key = cellOf(entry, this.level);
+    const key = cellOf(entry.x, entry.y, this.level);
     const cell = this.addedCells.get(key) ?? new Tally();
     this.addedCells.set(key, cell);
     cell.add(entry);
   }
 
   /** Each of `markers` is the JSON of one marker, or of several with commas between. */
-  draw(selection: Selection<Tally>, now: number): { markers: string[]; clusters: Cluster[] } {
-    const region = boxRegion(this.box);
+  draw(selection: Selection<Tally>, now: number): { markers: Buffer[]; clusters: Cluster[] } {
+    const region = new BoxRegion(this.box);
     const room = this.mostItems - this.added.length;
     const all = room < 0 ? undefined : selection.list(region, now, room);
     if (all) return { markers: all.concat(this.added.map(({ json }) => json)), clusters: [] };
@@ -47,10 +47,10 @@ export class MapView {
     const cells = selection.cells(region, now, this.level);
     for (const [key, added] of this.addedCells) {
       const cell = cells.get(key);
-      if (cell) cell.merge(added);
-      else cells.set(key, added);
+      if (cell) added.merge(cell);
+      cells.set(key, added);
     }
-    const markers: string[] = [];
+    const markers: Buffer[] = [];
     const clusters: Cluster[] = [];
     for (const cell of cells.values()) {
       if (cell.count === 1 && cell.first) markers.push(cell.first.json);

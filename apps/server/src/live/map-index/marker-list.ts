@@ -1,8 +1,9 @@
 import type { Box } from '@relief/domain/geo/box';
 
 import { byPriority, type Entry } from './entry';
+import { inOrder } from './in-order';
 import { take, type Slice } from './map-index';
-import { boxRegion } from './region';
+import { BoxRegion } from './region';
 import type { Selection } from './selection';
 import type { Tally } from './tally';
 
@@ -27,8 +28,8 @@ export class MarkerList {
   }
 
   read(selection: Selection<Tally>, now: number): { markers: Entry[]; total: number } {
-    const region = boxRegion(this.box);
-    const leading = take(selection.inOrder(region, now), { limit: this.end });
+    const region = new BoxRegion(this.box);
+    const leading = take(inOrder(selection, region, now), { limit: this.end });
     return {
       markers: leading.concat(this.added).sort(byPriority).slice(this.slice.offset, this.end),
       total: selection.total(region, now).count + this.addedCount,

@@ -1,9 +1,15 @@
 import { Bounds } from './bounds';
-import { Bucket, BUCKET_SIZE } from './bucket';
+import { Bucket, LARGEST_BUCKET } from './bucket';
 import type { Entry } from './entry';
-import { columnOf, FINEST_LEVEL, rowOf } from './grid';
+import { AREA_LEVEL, columnOf, FINEST_LEVEL, rowOf } from './grid';
 
 type Children = (QuadNode | undefined)[];
+
+/** A leaf that spans several areas is kept small, since counts by area must look into it. */
+const LARGEST_WIDE_BUCKET = 32;
+
+/** Told of the leaf that an entry is put in, and again whenever the entry moves. */
+export type OnPlaced = (entry: Entry, leaf: QuadNode) => void;
 
 /** Holds everything in one grid cell: in a bucket while that is little, else in four children. */
 export class QuadNode extends Bounds {
@@ -11,46 +17,60 @@ export class QuadNode extends Bounds {
   size = 0;
   /** Rises whenever something below changes, which is how a cached tally knows it is out of date. */
   revision = 0;
+  readonly level: number;
 
-  constructor(readonly level: number) {
+  constructor(private readonly parent?: QuadNode) {
     super();
+    this.level = parent ? parent.level + 1 : 0;
   }
 
-  insert(entry: Entry): void {
+  insert(entry: Entry, onPlaced: OnPlaced): void {
     this.size += 1;
     this.revision += 1;
-    this.includePoint(entry);
+    this.include(entry.x, entry.y, entry.x, entry.y);
     const { content } = this;
     if (!(content instanceof Bucket)) {
-      this.insertBelow(content, entry);
-    } else if (content.entries.length < BUCKET_SIZE) {
+      this.insertBelow(content, entry, onPlaced);
+    } else if (content.size < (this.level < AREA_LEVEL ? LARGEST_WIDE_BUCKET : LARGEST_BUCKET)) {
       content.add(entry);
+      onPlaced(entry, this);
     } else {
       this.content = Array.from<QuadNode | undefined>({ length: 4 });
-      for (const each of [...content.entries, entry]) this.insertBelow(this.content, each);
+      const entries = [...content.ids.map((_id, place) => content.entry(place)), entry];
+      for (const each of entries) this.insertBelow(this.content, each, onPlaced);
     }
   }
 
-  /** The entry must be in the tree. Bounds are left as they are: too wide is still right. */
-  remove(entry: Entry): void {
+  /** For a leaf. Bounds are left as they are: too wide is still right. */
+  remove(place: number): void {
+    (this.content as Bucket).remove(place);
+    this.shrink();
+  }
+
+  *leaves(): Generator<[QuadNode, Bucket]> {
+    if (this.content instanceof Bucket) yield [this, this.content];
+    else for (const child of this.content) if (child) yield* child.leaves();
+  }
+
+  private shrink(): void {
     this.size -= 1;
     this.revision += 1;
-    const { content } = this;
-    if (content instanceof Bucket) return content.remove(entry);
-    const quadrant = this.quadrantOf(entry);
-    const child = content[quadrant];
-    child?.remove(entry);
-    if (child?.size === 0) content[quadrant] = undefined;
+    if (!this.parent) return;
+    const siblings = this.parent.content as Children;
+    if (this.size === 0) siblings[siblings.indexOf(this)] = undefined;
+    this.parent.shrink();
   }
 
-  private insertBelow(children: Children, entry: Entry): void {
-    (children[this.quadrantOf(entry)] ??= new QuadNode(this.level + 1)).insert(entry);
+  private insertBelow(children: Children, entry: Entry, onPlaced: OnPlaced): void {
+    (children[this.quadrantOf(entry, children)] ??= new QuadNode(this)).insert(entry, onPlaced);
   }
 
-  private quadrantOf({ lat, lng, serial }: Entry): number {
-    // A crowd on one point is split by serial number, so that no bucket grows without limit.
-    if (this.level >= FINEST_LEVEL)
-      return Math.floor(serial / 4 ** (this.level - FINEST_LEVEL)) % 4;
-    return (rowOf(lat, this.level + 1) & 1) * 2 + (columnOf(lng, this.level + 1) & 1);
+  private quadrantOf({ x, y }: Entry, children: Children): number {
+    if (this.level < FINEST_LEVEL) {
+      return (rowOf(y, this.level + 1) & 1) * 2 + (columnOf(x, this.level + 1) & 1);
+    }
+    // A crowd on one point is shared out evenly, so that no bucket grows without limit.
+    const sizes = children.map((child) => child?.size ?? 0);
+    return sizes.indexOf(Math.min(...sizes));
   }
 }

@@ -7,9 +7,9 @@ import {
   type Urgency,
 } from '@relief/domain/requests/vocabulary';
 
-import { firstPlace, withoutFirst, type Bucket, type Choice } from './bucket';
-import type { Entry } from './entry';
-import { Tally } from './tally';
+import type { Bucket, Choice } from './bucket';
+import type { Sum } from './tally';
+import { TraitsTable } from './traits';
 
 export interface RequestCounts {
   count: number;
@@ -30,30 +30,36 @@ const placeOf = (word: string | undefined) => PLACE.get(word) ?? 0;
 const HEADCOUNTS = WORDS.length;
 const NO_COUNTS = Array.from({ length: HEADCOUNTS + CATEGORIES.length }, () => 0);
 
-/** A tally of requests that also counts by state, urgency and category. */
-export class RequestTally extends Tally {
+type Places = Record<'category' | 'people' | 'urgency' | 'state', number>;
+const placesByTraits = new TraitsTable<Places>((traits) => ({
+  category: placeOf(traits.category),
+  people: HEADCOUNTS + placeOf(traits.category),
+  urgency: placeOf(traits.urgency),
+  state: placeOf(traits.state),
+}));
+
+/** Counts requests by state, urgency and category. */
+export class RequestTally implements Sum {
+  count = 0;
   private readonly counters = NO_COUNTS.slice();
 
-  override add(entry: Entry): void {
-    super.add(entry);
-    const category = placeOf(entry.category);
-    this.raise(category, 1);
-    this.raise(HEADCOUNTS + category, entry.headcount);
-    this.raise(placeOf(entry.urgency), 1);
-    this.raise(placeOf(entry.state), 1);
-  }
-
-  override addChosen(bucket: Bucket, choice: Choice): void {
-    for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) {
-      this.add(bucket.entryAt(firstPlace(rest)));
+  addChosen(bucket: Bucket, choice: Choice): void {
+    this.count += choice.length;
+    const places = placesByTraits.current();
+    for (const place of choice) {
+      const { category, people, urgency, state } = places[bucket.traits[place] as number] as Places;
+      this.raise(category, 1);
+      this.raise(people, bucket.headcounts[place] as number);
+      this.raise(urgency, 1);
+      this.raise(state, 1);
     }
   }
 
-  override merge(other: this): void {
-    super.merge(other);
-    for (let place = 0; place < NO_COUNTS.length; place++) {
-      this.raise(place, other.counters[place] ?? 0);
-    }
+  merge(other: this): void {
+    this.count += other.count;
+    const { counters } = other;
+    for (let place = 0; place < counters.length; place++)
+      this.raise(place, counters[place] as number);
   }
 
   toCounts(): RequestCounts {
@@ -73,6 +79,6 @@ export class RequestTally extends Tally {
   }
 
   private raise(place: number, amount: number): void {
-    this.counters[place] = (this.counters[place] ?? 0) + amount;
+    this.counters[place] = (this.counters[place] as number) + amount;
   }
 }

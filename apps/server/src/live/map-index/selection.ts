@@ -1,47 +1,47 @@
-import type { Point } from '@relief/domain/geo/point';
-import TinyQueue from 'tinyqueue';
-
-import type { Bounds } from './bounds';
-import { Bucket, firstPlace, sizeOf, withoutFirst, type Choice, type ShownUntil } from './bucket';
-import { byPriority, type Entry } from './entry';
+import { Bucket, type Choice } from './bucket';
 import { cellOf } from './grid';
 import type { QuadNode } from './quadtree';
 import type { Region } from './region';
-import type { Tally } from './tally';
+import type { Sum } from './tally';
+import type { TraitsTable } from './traits';
 
-/** Orders a search before priority does. */
-export interface Measure {
-  ofEntry(entry: Entry): number;
-  /** Never more than the measure of an entry within the bounds. */
-  ofBounds(bounds: Bounds): number;
+interface Remembered<T> {
+  tally: T;
+  /** Of the node, when it was counted. */
+  revision: number;
+  /** When the first of its entries ages out. */
+  validUntil: number;
 }
 
-const UNMEASURED: Measure = { ofEntry: () => 0, ofBounds: () => 0 };
-
-interface Candidate {
-  measure: number;
-  /** For a node, the most pressing entry below it. */
-  entry: Entry;
-  node?: QuadNode;
+function byCell({ xs, ys }: Bucket, choice: Choice, level: number): Map<number, Choice> {
+  const cells = new Map<number, Choice>();
+  for (const place of choice) {
+    const cell = cellOf(xs[place] as number, ys[place] as number, level);
+    const places = cells.get(cell);
+    if (places) places.push(place);
+    else cells.set(cell, [place]);
+  }
+  return cells;
 }
 
 /**
- * The entries of a tree that one filter shows. It remembers a tally for each branch until something
+ * The entries of a tree that one filter shows. It remembers a tally for each node until something
  * below it changes or ages out, so a read pays for the edge of its region and for recent writes,
- * and not for what lies inside. `now` must never go back.
+ * and not for what lies inside. `now` must never go back, and what a read returns holds only until
+ * the tree changes.
  */
-export class Selection<T extends Tally> {
-  private readonly tallies = new WeakMap<QuadNode, T>();
+export class Selection<T extends Sum> {
+  private readonly remembered = new WeakMap<QuadNode, Remembered<T>>();
 
   constructor(
-    private readonly root: QuadNode,
-    private readonly shownUntil: ShownUntil,
+    readonly root: QuadNode,
+    private readonly lifetimes: TraitsTable<number>,
     private readonly newTally: () => T,
   ) {}
 
   /** The JSON of every entry in the region, in pieces, or nothing if there are more than `most`. */
-  list(region: Region, now: number, most: number): string[] | undefined {
-    const found: [Bucket, Choice][] = [];
+  list(region: Region, now: number, most: number): Buffer[] | undefined {
+    const pieces: Buffer[] = [];
     let total = 0;
     const visit = (node: QuadNode, inside: boolean): boolean => {
       const cover = inside ? 'wholly' : region.covers(node);
@@ -50,8 +50,8 @@ export class Selection<T extends Tally> {
       const { content } = node;
       if (content instanceof Bucket) {
         const choice = this.choose(content, now, wholly ? undefined : region);
-        if (choice !== 0) found.push([content, choice]);
-        return (total += sizeOf(choice)) <= most;
+        content.json.collect(choice, pieces);
+        return (total += choice.length) <= most;
       }
       if (wholly && node.size > most) {
         const { count } = this.tallyOf(node, now);
@@ -59,38 +59,30 @@ export class Selection<T extends Tally> {
       }
       return content.every((child) => !child || visit(child, wholly));
     };
-    if (!visit(this.root, false)) return undefined;
-    const pieces: string[] = [];
-    for (const [bucket, choice] of found) bucket.collectJson(choice, pieces);
-    return pieces;
+    return visit(this.root, false) ? pieces : undefined;
   }
 
-  /** A tally for each cell of the level that holds something in the region, by `cellOf`. */
+  /**
+   * A tally for each cell of the level that holds something in the region, by `cellOf`. They may be
+   * the remembered ones, so the caller must not change them.
+   */
   cells(region: Region, now: number, level: number): Map<number, T> {
     const cells = new Map<number, T>();
-    const cellAround = (point: Point) => {
-      const key = cellOf(point, level);
-      let cell = cells.get(key);
-      if (!cell) cells.set(key, (cell = this.newTally()));
-      return cell;
-    };
     const visit = (node: QuadNode, inside: boolean) => {
       const cover = inside ? 'wholly' : region.covers(node);
       if (cover === 'not') return;
       const wholly = cover === 'wholly';
       const { content } = node;
-      if (content instanceof Bucket) {
-        let rest = this.choose(content, now, wholly ? undefined : region);
-        while (rest !== 0) {
-          const place = firstPlace(rest);
-          // A bucket that spans several cells is shared out one entry at a time.
-          const sameCell = node.level >= level ? rest : 1 << place;
-          cellAround(content.pointAt(place)).addChosen(content, sameCell);
-          rest &= ~sameCell;
+      if (node.level >= level) {
+        const tally = wholly ? this.tallyOf(node, now) : this.tallyWithin(node, region, now);
+        if (tally.count > 0) cells.set(cellOf(node.west, node.south, level), tally);
+      } else if (content instanceof Bucket) {
+        const choice = this.choose(content, now, wholly ? undefined : region);
+        for (const [cell, places] of byCell(content, choice, level)) {
+          const tally = this.newTally();
+          tally.addChosen(content, places);
+          cells.set(cell, tally);
         }
-      } else if (wholly && node.level >= level) {
-        const tally = this.tallyOf(node, now);
-        if (tally.first) cellAround(tally.first).merge(tally);
       } else {
         for (const child of content) if (child) visit(child, wholly);
       }
@@ -100,64 +92,50 @@ export class Selection<T extends Tally> {
   }
 
   total(region: Region, now: number): T {
-    return this.cells(region, now, 0).get(0) ?? this.newTally();
+    return this.tallyWithin(this.root, region, now);
   }
 
-  /** Entries by measure and then by priority. It opens only the nodes that hold the next one. */
-  *inOrder(region: Region, now: number, measure = UNMEASURED): Generator<Entry> {
-    const queue = new TinyQueue<Candidate>(
-      [],
-      (one, other) => one.measure - other.measure || byPriority(one.entry, other.entry),
-    );
-    const offer = (node: QuadNode | undefined) => {
-      if (!node || region.covers(node) === 'not') return;
-      const tally = this.tallyOf(node, now);
-      if (tally.first) queue.push({ measure: measure.ofBounds(tally), entry: tally.first, node });
-    };
-    offer(this.root);
-    for (let next = queue.pop(); next; next = queue.pop()) {
-      if (!next.node) {
-        yield next.entry;
-        continue;
-      }
-      const { content } = next.node;
-      if (!(content instanceof Bucket)) {
-        content.forEach(offer);
-        continue;
-      }
-      for (let rest = this.choose(content, now, region); rest !== 0; rest = withoutFirst(rest)) {
-        const entry = content.entryAt(firstPlace(rest));
-        queue.push({ measure: measure.ofEntry(entry), entry, node: undefined });
-      }
-    }
+  tallyOf(node: QuadNode, now: number): T {
+    return this.remember(node, now).tally;
   }
 
-  private choose(bucket: Bucket, now: number, region?: Region): Choice {
-    const shown = bucket.shown(this.shownUntil, now);
-    return region ? bucket.within(region, shown) : shown;
+  choose(bucket: Bucket, now: number, region?: Region): Choice {
+    return bucket.choose(this.lifetimes.current(), now, region);
   }
 
-  private tallyOf(node: QuadNode, now: number): T {
-    const isBranch = !(node.content instanceof Bucket);
-    const known = isBranch ? this.tallies.get(node) : undefined;
-    if (known?.revision === node.revision && known.validUntil >= now) return known;
-    const tally = this.newTally();
-    tally.revision = node.revision;
-    this.addBelow(node, now, tally);
-    if (isBranch) this.tallies.set(node, tally);
+  private tallyWithin(node: QuadNode, region: Region, now: number, tally = this.newTally()): T {
+    const cover = region.covers(node);
+    const { content } = node;
+    if (cover === 'not') return tally;
+    if (cover === 'wholly') tally.merge(this.tallyOf(node, now));
+    else if (content instanceof Bucket) tally.addChosen(content, this.choose(content, now, region));
+    else for (const child of content) if (child) this.tallyWithin(child, region, now, tally);
     return tally;
   }
 
-  private addBelow({ content }: QuadNode, now: number, tally: T): void {
+  private remember(node: QuadNode, now: number): Remembered<T> {
+    const { content, revision } = node;
+    const known = this.remembered.get(node);
+    if (known?.revision === revision && known.validUntil >= now) return known;
+    const tally = this.newTally();
+    let validUntil = Infinity;
     if (content instanceof Bucket) {
-      const shown = this.choose(content, now);
-      if (shown !== 0) tally.addChosen(content, shown);
-      tally.validUntil = Math.min(tally.validUntil, content.lastShownUntil);
-      return;
+      const lifetimes = this.lifetimes.current();
+      const choice = content.choose(lifetimes, now);
+      tally.addChosen(content, choice);
+      for (const place of choice) {
+        validUntil = Math.min(validUntil, content.shownUntil(lifetimes, place));
+      }
+    } else {
+      for (const child of content) {
+        if (!child) continue;
+        const below = this.remember(child, now);
+        tally.merge(below.tally);
+        validUntil = Math.min(validUntil, below.validUntil);
+      }
     }
-    for (const child of content) {
-      if (child?.content instanceof Bucket) this.addBelow(child, now, tally);
-      else if (child) tally.merge(this.tallyOf(child, now));
-    }
+    const counted = { tally, revision, validUntil };
+    this.remembered.set(node, counted);
+    return counted;
   }
 }

@@ -1,55 +1,62 @@
 import { publicPoint, type Point } from '@relief/domain/geo/point';
 
 import { Bounds } from './bounds';
-import { firstPlace, withoutFirst, type Bucket, type Choice } from './bucket';
+import type { Bucket, Choice } from './bucket';
 import { byPriority, type Entry } from './entry';
+import { toDegrees } from './grid';
+
+/** What a `Selection` adds up. */
+export interface Sum {
+  readonly count: number;
+  addChosen(bucket: Bucket, choice: Choice): void;
+  merge(other: this): void;
+}
 
 /** What a cluster needs to know of its entries. The bounds are exact. */
-export class Tally extends Bounds {
+export class Tally extends Bounds implements Sum {
   count = 0;
   /** The entry that comes first by priority. */
   first: Entry | undefined = undefined;
-  /** For a cached tally: the revision of its node, and when its oldest entry ages out. */
-  revision = 0;
-  validUntil = Infinity;
-  private latSum = 0;
-  private lngSum = 0;
+  private xSum = 0;
+  private ySum = 0;
 
+  /** For an entry that is in no bucket. */
   add(entry: Entry): void {
-    this.addPoint(entry);
-    this.consider(entry);
+    const { x, y } = entry;
+    this.include(x, y, x, y);
+    this.addCount(1, x, y, entry);
   }
 
-  /** The same as adding each of them. There must be at least one. */
   addChosen(bucket: Bucket, choice: Choice): void {
-    for (let rest = choice; rest !== 0; rest = withoutFirst(rest)) {
-      this.addPoint(bucket.pointAt(firstPlace(rest)));
+    if (choice.length === 0) return;
+    const { xs, ys } = bucket;
+    let xSum = 0;
+    let ySum = 0;
+    for (const place of choice) {
+      const x = xs[place] as number;
+      const y = ys[place] as number;
+      xSum += x;
+      ySum += y;
+      this.include(x, y, x, y);
     }
-    this.consider(bucket.entryAt(firstPlace(choice)));
+    this.addCount(choice.length, xSum, ySum, bucket.entry(choice[0] as number));
   }
 
   merge(other: this): void {
     if (!other.first) return;
-    this.count += other.count;
-    this.latSum += other.latSum;
-    this.lngSum += other.lngSum;
-    this.validUntil = Math.min(this.validUntil, other.validUntil);
-    this.includeBounds(other);
-    this.consider(other.first);
+    this.include(other.west, other.south, other.east, other.north);
+    this.addCount(other.count, other.xSum, other.ySum, other.first);
   }
 
   center(): Point {
-    return publicPoint({ lat: this.latSum / this.count, lng: this.lngSum / this.count });
+    const { xSum, ySum, count } = this;
+    return publicPoint({ lat: toDegrees(ySum / count), lng: toDegrees(xSum / count) });
   }
 
-  private addPoint(point: Point): void {
-    this.count += 1;
-    this.latSum += point.lat;
-    this.lngSum += point.lng;
-    this.includePoint(point);
-  }
-
-  private consider(entry: Entry): void {
-    if (!this.first || byPriority(entry, this.first) < 0) this.first = entry;
+  private addCount(count: number, xSum: number, ySum: number, first: Entry): void {
+    this.count += count;
+    this.xSum += xSum;
+    this.ySum += ySum;
+    if (!this.first || byPriority(first, this.first) < 0) this.first = first;
   }
 }
