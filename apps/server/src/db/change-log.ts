@@ -1,6 +1,7 @@
 import type { Point } from '@relief/domain/geo/point';
 import type { Change, Marker, Signal } from '@relief/domain/live/change';
 import { mapChannel } from '@relief/domain/live/channels';
+import { sql } from 'kysely';
 
 import { toIso } from '../clock';
 import { chunks } from './chunks';
@@ -12,6 +13,16 @@ export const EVERY_MAP_CHANNEL = 'map:*';
 
 /** For the servers alone: a user's tokens or role changed, so their sockets are checked again. */
 export const ACCESS_CHANNEL = 'access';
+
+/** True of every row. It lets SQLite use `changes_by_record`, which starts with the stretch. */
+const IN_ANY_STRETCH = sql<boolean>`seq / 256 in (
+  with recursive stretches (stretch) as (
+    select min(seq) / 256 from changes
+    union all
+    select stretch + 1 from stretches where stretch < (select max(seq) / 256 from changes)
+  )
+  select stretch from stretches
+)`;
 
 export interface Reach {
   /** The public point that the marker has left, so that views of that place hear of it. */
@@ -51,7 +62,8 @@ export class ChangeLog {
   async write(db: Queries, kind: Engine['kind']): Promise<void> {
     for (const ids of chunks(this.forgotten)) {
       await db.deleteFrom('unnumbered_changes').where('record_id', 'in', ids).execute();
-      await db.deleteFrom('changes').where('record_id', 'in', ids).execute();
+      const logged = db.deleteFrom('changes').where('record_id', 'in', ids);
+      await (kind === 'sqlite' ? logged.where(IN_ANY_STRETCH) : logged).execute();
     }
     // SQLite has one writer, so rows commit in the order of their keys. PostgreSQL's do not, and
     // are numbered after their commit.

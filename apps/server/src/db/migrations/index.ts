@@ -6,6 +6,7 @@ import { separateAlertSources } from './alert-sources';
 import { createAlerts } from './alerts';
 import { createAssignments } from './assignments';
 import { createChangeLog } from './change-log';
+import { indexChangesByRecord } from './changes-by-record';
 import { createDisasters } from './disasters';
 import { createDuplicates } from './duplicates';
 import { indexExpiringCalls } from './expiring-calls';
@@ -56,4 +57,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   retention: indexForPruning,
   'placed-responders': indexPlacedResponders,
   uploads: createUploads,
+  'changes-by-record': indexChangesByRecord,
 };

@@ -3,17 +3,26 @@ import { roundTo } from '@relief/domain/geo/point';
 import type { ExportRecords, Period } from '@relief/domain/history/routes';
 import { HOUR } from '@relief/domain/limits';
 import { stringify } from 'csv-stringify/sync';
+import type { InferResult } from 'kysely';
 
 import { toIso } from '../../clock';
 import type { Queries } from '../../db/engine';
-import {
-  minutesToClaim,
-  minutesToFulfil,
-  requestRecords,
-  statusRecords,
-  type RequestRecord,
-  type StatusRecord,
-} from './records';
+import { minutesToFulfil, minutesUntil, recordOf } from './records';
+
+const READ_OF_BOTH = ['id', 'written_at', 'author_type', 'public_lat', 'public_lng'] as const;
+
+/** No private column is ever read. */
+const selectRequests = (db: Queries) =>
+  db
+    .selectFrom('requests')
+    .select([...READ_OF_BOTH, 'category', 'urgency', 'headcount', 'state', 'cancel_reason'])
+    .select(['for_someone_else', 'outcome', 'repost_of', 'created_at', 'claimed_at', 'closed_at']);
+
+const selectStatuses = (db: Queries) =>
+  db.selectFrom('statuses').select([...READ_OF_BOTH, 'preset']);
+
+type RequestRecord = InferResult<ReturnType<typeof selectRequests>>[number];
+type StatusRecord = InferResult<ReturnType<typeof selectStatuses>>[number];
 
 /** Every cell is a number, a time or an enum value, so none needs quoting. */
 type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null>;
@@ -37,7 +46,7 @@ const REQUEST_COLUMNS: Columns<RequestRecord> = {
   state: (row) => row.state,
   cancel_reason: (row) => row.cancel_reason,
   outcome: (row) => row.outcome,
-  minutes_to_claim: minutesToClaim,
+  minutes_to_claim: (row) => minutesUntil(row.claimed_at, row),
   minutes_to_fulfil: minutesToFulfil,
 };
 
@@ -57,6 +66,6 @@ async function* lines<Row>(disaster: Disaster, columns: Columns<Row>, pages: Asy
 /** The file, a page of rows at a time. */
 export function exportCsv(db: Queries, disaster: Disaster, records: ExportRecords, period: Period) {
   return records === 'requests'
-    ? lines(disaster, REQUEST_COLUMNS, requestRecords(db, disaster.id, period))
-    : lines(disaster, STATUS_COLUMNS, statusRecords(db, disaster.id, period));
+    ? lines(disaster, REQUEST_COLUMNS, recordOf(selectRequests(db), disaster.id, period))
+    : lines(disaster, STATUS_COLUMNS, recordOf(selectStatuses(db), disaster.id, period));
 }

@@ -4,7 +4,7 @@ import { CATEGORIES, type Category } from '@relief/domain/requests/vocabulary';
 
 import { toIso } from '../../clock';
 import type { Queries } from '../../db/engine';
-import { minutesToFulfil, requestRecords, statusRecords } from './records';
+import { minutesToFulfil, recordOf } from './records';
 
 const MOST_STEPS = 36;
 const STEP_HOURS = [1, 3, 6, 12, 24, 7 * 24, 30 * 24, 365 * 24];
@@ -71,7 +71,10 @@ export async function summarize(
   const byLocalHour: Tally = new Map();
   const byMinutes: Tally = new Map();
 
-  for await (const records of requestRecords(db, eventId, period)) {
+  const requests = db
+    .selectFrom('requests')
+    .select(['id', 'written_at', 'category', 'headcount', 'state', 'created_at', 'closed_at']);
+  for await (const records of recordOf(requests, eventId, period)) {
     for (const record of records) {
       totals.requests += 1;
       totals.people += record.headcount;
@@ -81,7 +84,9 @@ export async function summarize(
       if (minutes !== null) add(byMinutes, minutes);
     }
   }
-  for await (const records of statusRecords(db, eventId, period)) totals.statuses += records.length;
+  const statuses = db.selectFrom('statuses').select(['id', 'written_at']);
+  for await (const records of recordOf(statuses, eventId, period))
+    totals.statuses += records.length;
 
   return {
     ...totals,
