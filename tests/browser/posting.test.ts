@@ -1,6 +1,6 @@
 import { expect, saveScreenshots, screenOf, SPRINGFIELD, test } from './support/fixtures';
 import { goOffline, goOnline, waitUntilInstalled } from './support/offline';
-import { fillRequest } from './support/request-form';
+import { fillRequest, submitRequest } from './support/request-form';
 import { button, choice, DESCRIPTION, field, requestsOf } from './support/requests';
 
 const NOTICE = 'Not monitored by emergency services; call your local emergency number';
@@ -176,4 +176,37 @@ test('a half-written request survives a restart, and is gone once it is sent', a
   await expect(screenOf(page)).toContainText('Nobody has claimed this yet');
   await page.goto('/requests/new');
   await expect(field(page, 'What is happening?')).toHaveValue('');
+});
+
+test('a form names its event, and takes another or none, also offline', async ({
+  server,
+  open,
+}) => {
+  const coordinator = await server.user('coordinator');
+  const start = (name: string, bbox: number[]) =>
+    coordinator.must('POST', '/api/events', { id: crypto.randomUUID(), name, kind: 'flood', bbox });
+  const wide = await start('State flood', [-91, 38, -88, 41]);
+  await start('Sangamon flood', [-90, 39.5, -89, 40]);
+  const citizen = await server.user('citizen');
+  const page = await open('/statuses/new', { as: citizen });
+  await expect(screenOf(page)).toContainText('Event: Sangamon flood');
+  await button(page, 'Change the event').click();
+  await saveScreenshots(page, 'choose-event');
+  await choice(page, 'No event').click();
+  await expect(screenOf(page)).toContainText('Not part of an event');
+  await button(page, 'Post: Safe').click();
+  await expect
+    .poll(async () => (await citizen.get('/api/me/statuses')).body.statuses)
+    .toMatchObject([{ eventId: null }]);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/requests/new');
+  await fillRequest(page, DESCRIPTION);
+  await button(page, 'Change the event').click();
+  await choice(page, 'State flood').click();
+  await submitRequest(page);
+  await expect(screenOf(page)).toContainText('Saved on this device');
+  await page.unrouteAll();
+  await page.reload();
+  await expect.poll(() => requestsOf(citizen)).toMatchObject([{ eventId: wide.id }]);
 });

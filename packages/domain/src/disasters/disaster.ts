@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { timestamp } from '../fields';
 import { boxArea, boxContains, boxSchema, type Box } from '../geo/box';
-import type { Point } from '../geo/point';
+import { publicPoint, type Point } from '../geo/point';
 
 export const DISASTER_KINDS = [
   'hurricane',
@@ -34,4 +34,20 @@ export function smallestContaining<Item extends { bbox: Box }>(
   return disasters
     .filter(({ bbox }) => boxContains(bbox, point))
     .sort((first, second) => boxArea(first.bbox) - boxArea(second.bbox))[0];
+}
+
+/**
+ * The event of a new post: the one that its author chose, none for null, or else the smallest around
+ * it. A chosen one may close while the post waits in an outbox. The tag is public, so it comes from
+ * the public point.
+ */
+export function disasterOfPost(
+  disasters: readonly Disaster[],
+  post: Point & { eventId?: string | null },
+): Disaster | undefined {
+  if (post.eventId === null) return undefined;
+  const active = disasters.filter((disaster) => disaster.active);
+  return (
+    active.find(({ id }) => id === post.eventId) ?? smallestContaining(active, publicPoint(post))
+  );
 }

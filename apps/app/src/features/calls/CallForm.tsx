@@ -11,6 +11,7 @@ import { useIsWide } from '../../ui/useIsWide';
 import { useTrack } from '../analytics';
 import {
   DescriptionField,
+  DisasterOfForm,
   EMPTY_REQUEST,
   NeedFields,
   PersonFields,
@@ -85,6 +86,7 @@ export function CallForm({ drafts, draft, onFinish, children }: CallFormProps) {
       <SimilarToForm form={form} />
       <DescriptionField form={form} />
       <PrivateFields form={form} />
+      <DisasterOfForm form={form} />
     </Screen>
   );
 }

@@ -1,1 +1,2 @@
+export { DisasterField } from './DisasterField';
 export { useDisasters } from './useDisasters';

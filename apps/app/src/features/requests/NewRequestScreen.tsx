@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTrack } from '../analytics';
 import { offerAlerts } from '../inbox';
+import { DisasterOfForm } from './form/DisasterOfForm';
 import { usePrefill } from './form/prefill';
 import {
   DescriptionField,
@@ -125,6 +126,7 @@ function NewRequestForm({ drafts, draft, onRestart }: NewRequestFormProps) {
       <DescriptionField form={form} />
       <SimilarToForm form={form} />
       <PrivateFields form={form} />
+      <DisasterOfForm form={form} />
       <Text variant="small" muted>
         {t('requests.publicSummary')}
       </Text>

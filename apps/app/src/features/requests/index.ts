@@ -1,3 +1,4 @@
+export { DisasterOfForm } from './form/DisasterOfForm';
 export { PhoneNumberNotice } from './form/PhoneNumberNotice';
 export {
   DescriptionField,

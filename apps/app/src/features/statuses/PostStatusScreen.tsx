@@ -16,6 +16,7 @@ import { PRESET_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTrack } from '../analytics';
+import { DisasterField } from '../disasters';
 import { FormLocation } from '../location';
 import { RallyPointChoice } from '../places';
 import { PhoneNumberNotice, useEmergencyCall } from '../requests';
@@ -33,9 +34,9 @@ export default function PostStatusScreen() {
   const noteDraft = useDraft<string>('status-note');
   const form = useZodForm(statusFormSchema, { preset: 'safe', note: '', location: null });
   const { control, formState, setValue, getValues } = form;
-  const [preset, note, location, placeId] = useWatch({
+  const [preset, note, location, placeId, eventId] = useWatch({
     control,
-    name: ['preset', 'note', 'location', 'placeId'],
+    name: ['preset', 'note', 'location', 'placeId', 'eventId'],
   });
   const [distress, setDistress] = useState<StatusFormOutput>();
 
@@ -115,6 +116,7 @@ export default function PostStatusScreen() {
         actionLabel={t('statuses.removePhone')}
         onTakeOut={(_phone, remainingText) => setValue('note', remainingText)}
       />
+      <DisasterField point={location} value={eventId} onChange={(id) => setValue('eventId', id)} />
     </Screen>
   );
 }

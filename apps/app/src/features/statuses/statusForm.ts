@@ -6,14 +6,14 @@ import { locationField } from '../../ui/form/locationField';
 import type { RequestFormValues } from '../requests';
 
 export const statusFormSchema = postStatusRoute.body
-  .pick({ preset: true, note: true, placeId: true })
+  .pick({ preset: true, note: true, placeId: true, eventId: true })
   .extend({ location: locationField });
 
 export type StatusFormOutput = z.output<typeof statusFormSchema>;
 
 /** The request that "Injured" or "Need evacuation" stands for, ready to send as it is. */
 export function requestFor(
-  { preset, note, location }: StatusFormOutput,
+  { preset, note, location, eventId }: StatusFormOutput,
   t: Translate,
 ): RequestFormValues {
   const isInjured = preset === 'injured';
@@ -23,5 +23,6 @@ export function requestFor(
     urgency: 'high',
     description: note ? `${phrase} ${note}` : phrase,
     location,
+    eventId,
   };
 }

@@ -1,7 +1,6 @@
-import { smallestContaining } from '@relief/domain/disasters/disaster';
+import { disasterOfPost } from '@relief/domain/disasters/disaster';
 import { Refusal } from '@relief/domain/errors';
 import type { Point } from '@relief/domain/geo/point';
-import { publicPoint } from '@relief/domain/geo/point';
 
 import type { Queries } from '../../db/engine';
 import { presentDisaster } from './commands';
@@ -25,15 +24,11 @@ export async function loadTagger(
     })
     .execute();
   const disasters = rows.map(presentDisaster);
-  const active = disasters.filter((disaster) => disaster.active);
 
   return (post) => {
-    if (post.eventId === null) return null;
-    const chosen = disasters.find(({ id }) => id === post.eventId);
-    if (post.eventId && !chosen) return new Refusal('invalid', { field: 'eventId' });
-    // An event may close while a post waits in an outbox, which is no reason to refuse the post.
-    // The tag is public, so it comes from the public point.
-    return chosen?.active ? chosen.id : (smallestContaining(active, publicPoint(post))?.id ?? null);
+    if (post.eventId && !disasters.some(({ id }) => id === post.eventId))
+      return new Refusal('invalid', { field: 'eventId' });
+    return disasterOfPost(disasters, post)?.id ?? null;
   };
 }
 

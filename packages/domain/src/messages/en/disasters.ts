@@ -10,6 +10,12 @@ export const disasters = {
   'disasters.emptyMessage':
     'A coordinator starts an event for each disaster. You can post without one.',
   'disasters.emptyManager': 'Start an event, and new posts in its area are tagged to it.',
+  'disasters.postedUnder': 'Event: {{name}}',
+  'disasters.underNone': 'Not part of an event',
+  'disasters.change': 'Change the event',
+  'disasters.which': 'Which event is this part of?',
+  'disasters.whichHint': 'It is on the map whichever you choose.',
+  'disasters.none': 'No event',
 
   'disasters.new': 'New event',
   'disasters.name': 'Name',
