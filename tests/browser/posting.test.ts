@@ -1,3 +1,5 @@
+import { MINUTE } from '@relief/domain/limits';
+
 import { expect, saveScreenshots, screenOf, SPRINGFIELD, test } from './support/fixtures';
 import { goOffline, goOnline, waitUntilInstalled } from './support/offline';
 import { fillRequest, submitRequest } from './support/request-form';
@@ -127,10 +129,17 @@ test("a request for someone else takes their place and number, not the device's"
     needs: ['wheelchair'],
     onBehalfOf: { name: 'Ammini Joseph' },
   });
-  const contact = await (
-    await server.user('coordinator')
-  ).get(`/api/requests/${request.id}/contact`);
-  expect(contact.body).toEqual({ phone: '+91 98470 12345' });
+  const desk = await open(`/requests/${request.id}`, { as: await server.user('coordinator') });
+  await button(desk, 'Show phone number').click();
+  await expect(screenOf(desk)).toContainText('+91 98470 12345');
+
+  await server.advance(MINUTE);
+  await button(page, 'Edit').click();
+  await field(page, 'Their name').fill('Ammini Thomas');
+  await field(page, /^Number to call back/).fill('+91 98470 54321');
+  await saveScreenshots(page, 'edit-someone-else');
+  await button(page, 'Save changes').click();
+  await expect(screenOf(desk)).toContainText(/For Ammini Thomas.*\+91 98470 54321/);
 });
 
 test('"Injured" shows the notice and offers a request that is ready to send', async ({

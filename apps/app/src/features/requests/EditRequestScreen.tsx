@@ -14,7 +14,13 @@ import { EmptyState } from '../../ui/EmptyState';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
-import { DescriptionField, NeedFields, PlaceField, PrivateFields } from './form/RequestFields';
+import {
+  DescriptionField,
+  NeedFields,
+  PersonFields,
+  PlaceField,
+  PrivateFields,
+} from './form/RequestFields';
 import {
   type RequestContent,
   type RequestFormOutput,
@@ -120,6 +126,9 @@ function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
         </>
       }
     >
+      {original.onBehalfOf && (
+        <PersonFields form={form} keepsNumber={original.onBehalfOf.phone === undefined} />
+      )}
       <NeedFields form={form} />
       <PlaceField form={form} forSomeoneElse={forSomeoneElse} />
       <DescriptionField form={form} />

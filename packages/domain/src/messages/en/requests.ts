@@ -7,6 +7,7 @@ export const requests = {
   'requests.forSomeoneElse': 'For someone else',
   'requests.theirName': 'Their name',
   'requests.theirPhone': 'Number to call back (optional)',
+  'requests.keepsNumber': 'Leave empty to keep the number',
   'requests.category': 'What is needed?',
   'requests.urgency': 'How urgent?',
   'requests.headcount': 'How many people?',

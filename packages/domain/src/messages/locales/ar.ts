@@ -1246,6 +1246,7 @@ export default {
   'reports.tab.open': 'للمراجعة',
   'reports.title': 'الشكاوى',
   'reports.why': 'السبب',
+  'requests.keepsNumber': 'اتركه فارغًا للإبقاء على الرقم',
   'requestState.cancelled': 'ملغى',
   'requestState.claimed': 'تم تولّيه',
   'requestState.en_route': 'في الطريق',

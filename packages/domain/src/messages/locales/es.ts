@@ -1238,6 +1238,7 @@ export default {
   'reports.tab.open': 'Por revisar',
   'reports.title': 'Denuncias',
   'reports.why': 'Motivo',
+  'requests.keepsNumber': 'Déjelo vacío para conservarlo',
   'requestState.cancelled': 'Cancelada',
   'requestState.claimed': 'Tomada',
   'requestState.en_route': 'En camino',

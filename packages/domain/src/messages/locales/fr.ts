@@ -1257,6 +1257,7 @@ export default {
   'reports.tab.open': 'À examiner',
   'reports.title': 'Signalements',
   'reports.why': 'Motif',
+  'requests.keepsNumber': 'Laissez vide pour le conserver',
   'requestState.cancelled': 'Annulée',
   'requestState.claimed': 'Prise en charge',
   'requestState.en_route': 'En route',

@@ -1,7 +1,7 @@
 import { phoneDigits } from '@relief/domain/phone';
 import type { HelpRequest } from '@relief/domain/requests/request';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useContact } from '../../../data/useContact';
 import { useT } from '../../../i18n/useT';
@@ -26,6 +26,17 @@ export function PhoneContact({ request }: { request: HelpRequest }) {
   const contact = useContact(request, isWanted && !request.phoneWithheld);
   const phone = contact.data?.phone;
   const [callFailed, setCallFailed] = useState(false);
+
+  // An edit may have corrected the number that is on screen.
+  const editedAt = request.history.filter(({ action }) => action === 'edited').at(-1)?.at;
+  const readAgain = useEffectEvent((since: number) => {
+    const mayDiffer = request.forSomeoneElse && !request.phoneWithheld;
+    if (mayDiffer && contact.updatedAt && contact.updatedAt < since) void contact.refetch();
+  });
+  const isShown = phone !== undefined;
+  useEffect(() => {
+    if (isShown && editedAt) readAgain(Date.parse(editedAt));
+  }, [isShown, editedAt]);
 
   const read = () => (isWanted ? void contact.refetch() : setWanted(true));
 

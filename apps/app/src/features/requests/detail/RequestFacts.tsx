@@ -57,11 +57,7 @@ export function PublicFacts({ request }: { request: HelpRequest }) {
 }
 
 /** What only the owner, the active responder and coordinators are sent. */
-export function PrivateFacts({
-  request,
-}: {
-  request: RequestContent & Pick<HelpRequest, 'onBehalfOf'>;
-}) {
+export function PrivateFacts({ request }: { request: RequestContent }) {
   const t = useT();
   const { onBehalfOf, address, privateDetails, needs = [] } = request;
   return (

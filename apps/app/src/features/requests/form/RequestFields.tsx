@@ -41,8 +41,14 @@ export function WhoFields({ form }: Part) {
   );
 }
 
+interface PersonFieldsProps extends Part {
+  autoFocus?: boolean;
+  /** The server holds a number that the form is not shown. */
+  keepsNumber?: boolean;
+}
+
 /** The name and callback number of the person that a request is for. */
-export function PersonFields({ form, autoFocus }: Part & { autoFocus?: boolean }) {
+export function PersonFields({ form, autoFocus, keepsNumber }: PersonFieldsProps) {
   const t = useT();
   return (
     <>
@@ -59,6 +65,7 @@ export function PersonFields({ form, autoFocus }: Part & { autoFocus?: boolean }
         control={form.control}
         name="onBehalfOf.phone"
         label={t('requests.theirPhone')}
+        placeholder={keepsNumber ? t('requests.keepsNumber') : undefined}
         hint={t('requests.privateHint')}
         lock
         inputMode="tel"
@@ -109,7 +116,7 @@ export function DescriptionField({ form }: Part) {
 
   function movePhone(phone: string, remainingText: string) {
     const { onBehalfOf, privateDetails } = form.getValues();
-    if (onBehalfOf && !onBehalfOf.phone) form.setValue('onBehalfOf.phone', phone);
+    if (onBehalfOf?.phone === '') form.setValue('onBehalfOf.phone', phone);
     else form.setValue('privateDetails', [privateDetails, phone].filter(Boolean).join('\n'));
     form.setValue('description', remainingText);
   }

@@ -43,6 +43,21 @@ describe('the request form', () => {
     });
   });
 
+  it('corrects a name or a number, and keeps a number that it was not shown', () => {
+    const correct = (before: object, after: object) => {
+      const request = { ...SENT, onBehalfOf: before };
+      const values = { ...toFormValues(request), onBehalfOf: after };
+      return toEdit(request, requestFormSchema.parse(values)).onBehalfOf;
+    };
+    const phone = '555 0142 100';
+    expect(correct({ name: 'Ann' }, { name: 'Ann', phone: '' })).toBeUndefined();
+    expect(correct({ name: 'Ann' }, { name: 'Anna', phone: '' })).toStrictEqual({ name: 'Anna' });
+    expect(correct({ name: 'Ann' }, { name: 'Ann', phone })).toEqual({ name: 'Ann', phone });
+    const unsent = { name: 'Ann', phone };
+    expect(correct(unsent, { name: 'Anna', phone })).toEqual({ name: 'Anna', phone });
+    expect(correct(unsent, { name: 'Ann', phone: '' })).toEqual({ name: 'Ann', phone: null });
+  });
+
   it('sends both coordinates when the pin moves along one', () => {
     const location = { lat: 39.9, lng: SENT.lng, address: null };
     expect(edited({ location })).toEqual(location);

@@ -33,7 +33,8 @@ export function toRequestBody({ location, ...fields }: RequestFormOutput) {
 }
 
 /** What a request says, whether it came from the server or waits in the outbox. */
-export type RequestContent = Pick<HelpRequest, keyof typeof requestContent.shape>;
+export type RequestContent = Pick<HelpRequest, keyof typeof requestContent.shape> &
+  Pick<RequestFormOutput, 'onBehalfOf'>;
 
 export function toFormValues(request: RequestContent): RequestFormValues {
   const { category, urgency, headcount, description, lat, lng } = request;
@@ -44,8 +45,22 @@ export function toFormValues(request: RequestContent): RequestFormValues {
     description,
     privateDetails: request.privateDetails ?? '',
     needs: request.needs ?? [],
+    // The server does not give the number back, so that of a sent request stays undefined.
+    onBehalfOf: request.onBehalfOf ?? null,
     location: { lat, lng, address: request.address ?? null },
   };
+}
+
+function differs(one: unknown, other: unknown): boolean {
+  return JSON.stringify(one ?? null) !== JSON.stringify(other ?? null);
+}
+
+/** A number that the form never knew is kept when the field is left empty. */
+function correctionOf(before: RequestContent['onBehalfOf'], after: RequestContent['onBehalfOf']) {
+  if (!before || !after) return undefined;
+  const { name, phone } = after;
+  if (name === before.name && !differs(before.phone, phone)) return undefined;
+  return { onBehalfOf: phone || before.phone ? { name, phone } : { name } };
 }
 
 /** Only what the user changed, so that an edit never moves the pin or undoes another's edit. */
@@ -55,8 +70,6 @@ export function toEdit(
 ): RequestEdit {
   const saved = { ...before, needs: before.needs ?? [] };
   const moved = location.lat !== before.lat || location.lng !== before.lng;
-  const differs = (one: unknown, other: unknown) =>
-    JSON.stringify(one ?? null) !== JSON.stringify(other ?? null);
   const fields = [
     'category',
     'urgency',
@@ -68,6 +81,7 @@ export function toEdit(
   const changed = fields.filter((field) => differs(saved[field], after[field]));
   return {
     ...Object.fromEntries(changed.map((field) => [field, after[field]])),
+    ...correctionOf(before.onBehalfOf, after.onBehalfOf),
     ...(moved && { lat: location.lat, lng: location.lng }),
     ...(differs(before.address, location.address) && { address: location.address ?? null }),
   };
