@@ -23,6 +23,15 @@ test('check 2: "Safe" takes two taps, and its marker says Citizen', async ({ ser
   await button(page, 'Details').click();
   await expect(screenOf(page)).toContainText('Maria · Citizen');
   await saveScreenshots(page, 'status');
+
+  await button(page, 'Back').click();
+  await saveScreenshots(page, 'tell-family');
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Tell family').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  await expect(button(page, 'Tell family')).toBeHidden();
+  const relative = await open(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(screenOf(relative)).toContainText(/Maria.*Safe/);
 });
 
 test('check 3: a headcount of 0 shows an error and saves nothing', async ({ server, open }) => {

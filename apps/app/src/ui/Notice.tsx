@@ -3,10 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
+import { useT } from '../i18n/useT';
 import { useSpokenOnIos } from '../platform/useSpokenOnIos';
 import { type Glyph, Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, TARGET, useTheme } from './theme';
@@ -34,9 +37,13 @@ interface NoticeProps {
   /** Runs from edge to edge, for the top of a screen. */
   banner?: boolean;
   action?: { label: string; onPress: () => void };
+  /** For a banner that may be put away. */
+  onClose?: () => void;
 }
 
-export function Notice({ message, title, tone = 'neutral', icon, banner, action }: NoticeProps) {
+export function Notice(props: NoticeProps) {
+  const { message, title, tone = 'neutral', icon, banner, action, onClose } = props;
+  const t = useT();
   const { colors } = useTheme();
   const { ground, glyph, accent, ink } = TONES[tone];
   useSpokenOnIos(tone === 'danger' || tone === 'offline' ? message : undefined);
@@ -61,6 +68,9 @@ export function Notice({ message, title, tone = 'neutral', icon, banner, action 
         {action && !banner && <NoticeAction {...action} ink={ink} largest={largest} />}
       </Stack>
       {action && banner && <NoticeAction {...action} ink={ink} largest={largest} banner />}
+      {onClose && (
+        <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
+      )}
     </Row>
   );
 }
@@ -96,5 +106,6 @@ const styles = StyleSheet.create({
   action: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
   actionBelow: { maxWidth: '100%', marginTop: -space.xs, marginBottom: -space.md },
   actionBeside: { maxWidth: '40%', alignItems: 'flex-end', marginVertical: -space.sm },
+  close: { marginVertical: -space.sm, marginStart: -space.xs, marginEnd: -space.md },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -20,6 +20,7 @@ import { Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { ReportIcon } from '../moderation';
+import { statusLink } from './useShareStatus';
 import { WithdrawButton } from './WithdrawButton';
 
 export function BeFound() {
@@ -93,7 +94,7 @@ function MakeLink() {
 function Link({ secret }: { secret: string }) {
   const t = useT();
   const { server } = useSession();
-  const url = `${server}/family/status#${secret}`;
+  const url = statusLink(server, secret);
   async function share() {
     const outcome = await shareLink(url);
     if (outcome === 'copied') showToast(t('family.copied'));

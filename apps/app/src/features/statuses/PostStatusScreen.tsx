@@ -17,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTrack } from '../analytics';
 import { DisasterField } from '../disasters';
+import { useSuggestTellingFamily } from '../family';
 import { FormLocation } from '../location';
 import { RallyPointChoice } from '../places';
 import { PhoneNumberNotice, useEmergencyCall } from '../requests';
@@ -31,6 +32,7 @@ export default function PostStatusScreen() {
   const track = useTrack();
   const { online } = useConnection();
   const emergencyCall = useEmergencyCall();
+  const suggestTellingFamily = useSuggestTellingFamily();
   const noteDraft = useDraft<string>('status-note');
   const form = useZodForm(statusFormSchema, { preset: 'safe', note: '', location: null });
   const { control, formState, setValue, getValues } = form;
@@ -58,6 +60,7 @@ export default function PostStatusScreen() {
     if (!result.ok) return form.setError('root', { message: result.failure.message });
     track('post_created', { kind: 'status' });
     noteDraft.clear();
+    suggestTellingFamily(values.preset === 'safe');
     if (DISTRESS_PRESETS.includes(values.preset)) return setDistress(values);
     showToast(t(online ? 'statuses.saved' : 'statuses.savedOffline'));
     navigator.back();

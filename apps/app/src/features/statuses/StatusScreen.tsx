@@ -23,6 +23,7 @@ import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { TellFamilyButton } from '../family';
 import { HidePostButton, ReportLink } from '../moderation';
 
 interface StatusDetailProps extends Embedding {
@@ -45,7 +46,10 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
       banner={<SavedCopyNotice query={query} />}
       footer={
         status?.mine && (
-          <Button label={t('statuses.update')} onPress={() => navigator.open('PostStatus')} />
+          <>
+            {status.current && <TellFamilyButton />}
+            <Button label={t('statuses.update')} onPress={() => navigator.open('PostStatus')} />
+          </>
         )
       }
     >

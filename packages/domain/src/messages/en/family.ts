@@ -45,6 +45,8 @@ export const family = {
   'family.revokeAbout':
     'The link stops working for good, and those who came by it stop following you.',
   'family.followers': 'Following you',
+  'family.suggestLink': 'Send a link to your latest status.',
+  'family.tell': 'Tell family',
 
   'family.sharedTitle': 'Latest status',
   'family.signInToFollow': 'Sign in to follow',

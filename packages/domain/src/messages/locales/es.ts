@@ -507,8 +507,10 @@ export default {
   'family.signInToFollow': 'Inicie sesión para seguir',
   'family.silence':
     'El silencio no es una mala noticia. Tras un desastre, la luz y el teléfono suelen fallar durante días.',
+  'family.suggestLink': 'Envíe un enlace a su último estado.',
   'family.tab.find': 'Buscar a alguien',
   'family.tab.share': 'Que me encuentren',
+  'family.tell': 'Avisar a la familia',
   'family.title': 'Familia',
   'family.unfollow': 'Dejar de seguir',
   'family.unfollowNamed': 'Dejar de seguir a {{name}}',

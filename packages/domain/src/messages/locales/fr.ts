@@ -518,8 +518,10 @@ export default {
   'family.signInToFollow': 'Se connecter pour suivre',
   'family.silence':
     'Le silence n’est pas une mauvaise nouvelle. Après une catastrophe, l’électricité et le téléphone sont souvent coupés plusieurs jours.',
+  'family.suggestLink': 'Envoyez un lien vers votre situation.',
   'family.tab.find': 'Chercher quelqu’un',
   'family.tab.share': 'Être trouvable',
+  'family.tell': 'Prévenir mes proches',
   'family.title': 'Famille',
   'family.unfollow': 'Ne plus suivre',
   'family.unfollowNamed': 'Ne plus suivre {{name}}',

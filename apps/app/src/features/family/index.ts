@@ -1,0 +1,1 @@
+export { TellFamilyButton, TellFamilyNotice, useSuggestTellingFamily } from './TellFamily';
