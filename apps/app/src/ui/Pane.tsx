@@ -10,6 +10,8 @@ export interface PaneProps extends HeaderProps {
   banner?: ReactNode;
   /** The main action, pinned within reach of a thumb. */
   footer?: ReactNode;
+  /** The footer comes straight after a short body, and is pinned only under a long one. */
+  footerFollows?: boolean;
   /** Off for a body that is a map or scrolls by itself. */
   scroll?: boolean;
   /** Off for rows that run from edge to edge. */
@@ -24,6 +26,7 @@ export function Pane(props: PaneProps) {
   const {
     banner,
     footer,
+    footerFollows,
     scroll = true,
     padded = scroll,
     width = 'form',
@@ -35,6 +38,7 @@ export function Pane(props: PaneProps) {
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   // Pinned, the header and footer would leave no room for the body, so they scroll with it.
   const isPinned = !(useIsCramped() && scroll);
+  const follows = Boolean(footer && footerFollows) && scroll && isPinned;
   const top = (
     <>
       <Header level={2} {...header} maxWidth={contentWidth[width]} />
@@ -42,7 +46,7 @@ export function Pane(props: PaneProps) {
     </>
   );
   const bottom = footer ? (
-    <View style={styles.footer}>
+    <View style={[styles.footer, follows && column]}>
       <View style={[column, styles.buttons]}>{footer}</View>
     </View>
   ) : null;
@@ -55,7 +59,7 @@ export function Pane(props: PaneProps) {
           // Lets a keyboard scroll a body that holds no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
+          style={[styles.scroll, follows && styles.fitting]}
           contentContainerStyle={styles.scrolling}
         >
           {!isPinned && top}
@@ -74,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
   pane: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', alignSelf: 'center' },
   scroll: { outlineOffset: -2 },
+  fitting: { flexGrow: 0 },
   scrolling: { flexGrow: 1 },
   fixed: { flex: 1 },
   padded: { padding: space.lg, gap: space.lg },

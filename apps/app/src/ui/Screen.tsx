@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useBackAction } from '../platform/backAction';
 import { Pane, type PaneProps } from './Pane';
+import { useIsWide } from './useIsWide';
 
 export type ScreenProps = Omit<PaneProps, 'onClose' | 'level'>;
 
@@ -12,6 +13,7 @@ export type ScreenProps = Omit<PaneProps, 'onClose' | 'level'>;
  */
 export function Screen({ onBack, ...pane }: ScreenProps) {
   const back = useBackAction();
+  const isWide = useIsWide();
   const frame = useRef<View>(null);
   // The keyboard's place is given in window coordinates, and banners push the screen down.
   const [top, setTop] = useState(0);
@@ -22,7 +24,7 @@ export function Screen({ onBack, ...pane }: ScreenProps) {
       onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
-        <Pane {...pane} level={1} onBack={onBack ?? back} />
+        <Pane footerFollows={isWide} {...pane} level={1} onBack={onBack ?? back} />
       </KeyboardAvoidingView>
     </View>
   );

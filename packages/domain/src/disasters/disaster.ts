@@ -27,7 +27,7 @@ export const disasterSchema = z.object({
 });
 export type Disaster = z.infer<typeof disasterSchema>;
 
-export function smallestContaining<Item extends { bbox: Box }>(
+function smallestContaining<Item extends { bbox: Box }>(
   disasters: readonly Item[],
   point: Point,
 ): Item | undefined {

@@ -7,13 +7,14 @@ import { Fragment, useMemo } from 'react';
 import { useNow } from '../../data/useNow';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
+import { DetailFrame, MapSlot } from '../../ui/DetailFrame';
 import { EmptyState } from '../../ui/EmptyState';
 import { MapView } from '../../ui/map/MapView';
 import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
-import { Screen } from '../../ui/Screen';
 import { Divider } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/useIsWide';
 import { useDevicePosition } from '../location';
 import { AlertPartView } from './AlertPartView';
 import { lastsAt, toAreas } from './describeAlert';
@@ -23,6 +24,7 @@ const MAP_HEIGHT = 240;
 
 function AlertMap({ outlines }: { outlines: AlertOutline[] }) {
   const t = useT();
+  const isWide = useIsWide();
   const { position } = useDevicePosition();
   const areas = useMemo(() => toAreas(outlines), [outlines]);
   const corners = areas.flatMap(({ outline }) =>
@@ -30,8 +32,8 @@ function AlertMap({ outlines }: { outlines: AlertOutline[] }) {
   );
   return (
     <MapView
-      still
-      height={MAP_HEIGHT}
+      still={!isWide}
+      height={isWide ? undefined : MAP_HEIGHT}
       label={t('alerts.mapLabel')}
       areas={areas}
       here={position}
@@ -51,15 +53,11 @@ function AlertDetail({ query }: { query: ReturnType<typeof useAlert> }) {
     const action = { label: t('alerts.seeAll'), onPress: () => replace('Alerts') };
     return <EmptyState icon={Megaphone} title={t('alerts.ended')} action={action} />;
   }
-  const outlines = query.data?.outlines ?? [];
   return (
     <>
       {parts.map((part, index) => (
         <Fragment key={index}>
-          <AlertPartView
-            part={part}
-            map={index === 0 && outlines.length > 0 && <AlertMap outlines={outlines} />}
-          />
+          <AlertPartView part={part} map={index === 0 && <MapSlot />} />
           <Divider />
         </Fragment>
       ))}
@@ -73,9 +71,15 @@ function AlertDetail({ query }: { query: ReturnType<typeof useAlert> }) {
 export default function AlertScreen({ id }: { id: string }) {
   const t = useT();
   const query = useAlert(id, { live: true });
+  const now = useNow();
+  const outlines = query.data?.parts.some(lastsAt(now)) ? query.data.outlines : [];
   return (
-    <Screen title={t('alerts.one')} banner={<SavedCopyNotice query={query} />}>
+    <DetailFrame
+      title={t('alerts.one')}
+      map={outlines.length > 0 && <AlertMap outlines={outlines} />}
+      banner={<SavedCopyNotice query={query} />}
+    >
       <AlertDetail query={query} />
-    </Screen>
+    </DetailFrame>
   );
 }

@@ -11,12 +11,12 @@ import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { useLinkFragment } from '../../platform/linkFragment';
 import { Button } from '../../ui/Button';
+import { DetailFrame, MapSlot } from '../../ui/DetailFrame';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fact } from '../../ui/Fact';
 import { DetailMap } from '../../ui/map/DetailMap';
 import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
-import { Screen } from '../../ui/Screen';
 import { FollowButton, UnfollowButton } from './FollowButtons';
 import { RelativeCard } from './RelativeCard';
 
@@ -42,9 +42,10 @@ export default function SharedStatusScreen() {
   const relative = query.data;
   const isGone = secret === '' || query.failure?.kind === 'refused';
   return (
-    <Screen
+    <DetailFrame
       title={t('family.sharedTitle')}
       banner={<SavedCopyNotice query={query} />}
+      map={relative && <Place relative={relative} />}
       footer={relative && !relative.mine && <FollowAction relative={relative} secret={secret} />}
     >
       {isGone && (
@@ -56,8 +57,9 @@ export default function SharedStatusScreen() {
       )}
       {!isGone && !relative && <QueryState query={query} />}
       {relative && <RelativeCard relative={relative} />}
-      {relative && <Place relative={relative} />}
-    </Screen>
+      <MapSlot />
+      {relative?.status && <Fact muted icon={Info} text={t('map.legend.rounding')} />}
+    </DetailFrame>
   );
 }
 
@@ -66,14 +68,11 @@ function Place({ relative: { name, status } }: { relative: Relative }) {
   if (!status) return null;
   const { id, lat, lng, preset } = status;
   return (
-    <>
-      <DetailMap
-        key={id}
-        label={t('statuses.mapLabel')}
-        items={[{ id, lat, lng, label: name, look: { type: 'status', preset } }]}
-      />
-      <Fact muted icon={Info} text={t('map.legend.rounding')} />
-    </>
+    <DetailMap
+      key={id}
+      label={t('statuses.mapLabel')}
+      items={[{ id, lat, lng, label: name, look: { type: 'status', preset } }]}
+    />
   );
 }
 

@@ -41,6 +41,7 @@ export default function MessagesScreen({ id }: { id: string }) {
       subtitle={request && joinFacts(requestTitle(request, t), request.reference)}
       banner={<SavedCopyNotice query={thread} />}
       footer={canWrite && <Composer key={id} requestId={id} />}
+      footerFollows={false}
       scrollRef={scroll}
     >
       {isShutOut && <ShutOut requestId={id} mayJoin={request?.standing.coordinator === true} />}

@@ -4,7 +4,6 @@ import {
   getPlaceRoute,
   markPlaceSuppliedRoute,
 } from '@relief/domain/places/routes';
-import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Package from 'lucide-react-native/icons/package';
@@ -19,12 +18,11 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { openDirections } from '../../platform/links';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
+import { DetailFrame, type Embedding, MapSlot } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
-import { STREET_ZOOM } from '../../ui/map/mapItem';
-import { MapView } from '../../ui/map/MapView';
+import { DetailMap } from '../../ui/map/DetailMap';
 import { PLACE_ICONS } from '../../ui/meanings';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
@@ -48,10 +46,10 @@ function usePlace(id: string): RouteQuery<Place> {
   };
 }
 
-function PlaceFacts({ place, showsMap }: { place: Place; showsMap: boolean }) {
+function PlaceFacts({ place }: { place: Place }) {
   const t = useT();
   const format = useFormat();
-  const { lat, lng, suppliedAt } = place;
+  const { suppliedAt } = place;
   return (
     <>
       <Card>
@@ -68,18 +66,10 @@ function PlaceFacts({ place, showsMap }: { place: Place; showsMap: boolean }) {
           </Stack>
         </Row>
       </Card>
-      {showsMap && (
-        <MapView
-          still
-          height={200}
-          label={t('places.mapLabel')}
-          items={[placeItem(place)]}
-          focus={{ center: { lat, lng }, zoom: STREET_ZOOM - 1 }}
-        />
-      )}
+      <MapSlot />
       {place.address ? <Fact icon={MapPin} text={place.address} /> : null}
-      {describeFacilities(place, t).map((text) => (
-        <Fact key={text} icon={Info} text={text} />
+      {describeFacilities(place, t).map((fact) => (
+        <Fact key={fact.text} {...fact} />
       ))}
       {suppliedAt ? (
         <Fact icon={Package} text={t('places.supplied', { ago: format.ago(suppliedAt) })} />
@@ -144,13 +134,10 @@ function PlaceDetail({ id, ...frame }: Embedding & { id: string }) {
       {...frame}
       title={place?.name ?? t('places.one')}
       banner={<SavedCopyNotice query={query} />}
+      map={place && <DetailMap label={t('places.mapLabel')} items={[placeItem(place)]} />}
       footer={place && <PlaceActions place={place} />}
     >
-      {place ? (
-        <PlaceFacts place={place} showsMap={!frame.embedded} />
-      ) : (
-        <QueryState query={query} />
-      )}
+      {place ? <PlaceFacts place={place} /> : <QueryState query={query} />}
     </DetailFrame>
   );
 }

@@ -75,7 +75,7 @@ export default function PlacesScreen() {
           title={place.name}
           subtitle={joinFacts(
             t(`placeKind.${place.kind}`),
-            ...describeFacilities(place, t),
+            ...describeFacilities(place, t).map(({ text }) => text),
             t('places.confirmed', { ago: format.ago(place.confirmedAt) }),
           )}
           // A distance from the middle of a map would be taken for a distance from here.

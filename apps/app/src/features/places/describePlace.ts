@@ -1,5 +1,8 @@
 import type { Translate } from '@relief/domain/messages/translator';
 import type { Place } from '@relief/domain/places/place';
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Users from 'lucide-react-native/icons/users';
 
 import type { MapItem } from '../../ui/map/mapItem';
 
@@ -8,10 +11,13 @@ export function placeItem({ id, lat, lng, name, kind }: Place): MapItem {
 }
 
 /** What is known of a place's room and access; what nobody has said is left out. */
-export function describeFacilities({ capacity, pets, stepFree }: Place, t: Translate): string[] {
+export function describeFacilities({ capacity, pets, stepFree }: Place, t: Translate) {
   return [
-    capacity !== null && t('places.roomFor', { count: capacity }),
-    pets !== null && t(pets ? 'places.petsYes' : 'places.petsNo'),
-    stepFree !== null && t(stepFree ? 'places.stepFreeYes' : 'places.stepFreeNo'),
+    capacity !== null && { icon: Users, text: t('places.roomFor', { count: capacity }) },
+    pets !== null && { icon: PawPrint, text: t(pets ? 'places.petsYes' : 'places.petsNo') },
+    stepFree !== null && {
+      icon: Accessibility,
+      text: t(stepFree ? 'places.stepFreeYes' : 'places.stepFreeNo'),
+    },
   ].filter((fact) => fact !== false);
 }

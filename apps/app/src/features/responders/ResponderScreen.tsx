@@ -16,7 +16,7 @@ import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
+import { DetailFrame, type Embedding, MapSlot } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
@@ -56,16 +56,27 @@ function ResponderDetail({ id, ...frame }: Embedding & { id: string }) {
       {...frame}
       title={responder?.displayName ?? t('responders.one')}
       banner={<SavedCopyNotice query={query} />}
+      map={
+        point && (
+          <DetailMap
+            label={t('responders.mapLabel')}
+            items={[
+              {
+                id,
+                ...point,
+                label: responder.displayName,
+                look: { type: 'responder', status: responder.status },
+              },
+            ]}
+          />
+        )
+      }
       footer={
         responder &&
         !user && <Button label={t('responders.signIn')} onPress={() => navigator.open('SignIn')} />
       }
     >
-      {responder ? (
-        <ResponderFacts responder={responder} showsMap={!frame.embedded} />
-      ) : (
-        <QueryState query={query} />
-      )}
+      {responder ? <ResponderFacts responder={responder} /> : <QueryState query={query} />}
       {responder && user && user.id !== id && <SendRequest key={id} responder={responder} />}
       {responder && user?.id !== id && (
         <ReportLink subject={{ type: 'responder', id }} person={responder} />
@@ -74,13 +85,12 @@ function ResponderDetail({ id, ...frame }: Embedding & { id: string }) {
   );
 }
 
-function ResponderFacts({ responder, showsMap }: { responder: Responder; showsMap: boolean }) {
+function ResponderFacts({ responder }: { responder: Responder }) {
   const t = useT();
   const format = useFormat();
   const now = useNow();
-  const { id, displayName, status, verified, updatedAt } = responder;
+  const { status, verified, updatedAt } = responder;
   const ago = format.ago(updatedAt);
-  const point = lastPoint(responder);
   const equipment = describeEquipment(responder, t);
   return (
     <>
@@ -104,12 +114,7 @@ function ResponderFacts({ responder, showsMap }: { responder: Responder; showsMa
       {status !== 'offline' && isStale(Date.parse(updatedAt), now) && (
         <Notice tone="warning" message={t('responders.stale', { ago })} />
       )}
-      {showsMap && point && (
-        <DetailMap
-          label={t('responders.mapLabel')}
-          items={[{ id, ...point, label: displayName, look: { type: 'responder', status } }]}
-        />
-      )}
+      <MapSlot />
     </>
   );
 }

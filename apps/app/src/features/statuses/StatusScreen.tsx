@@ -12,7 +12,7 @@ import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DetailFrame, type Embedding } from '../../ui/DetailFrame';
+import { DetailFrame, type Embedding, MapSlot } from '../../ui/DetailFrame';
 import { Fact } from '../../ui/Fact';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
@@ -44,6 +44,7 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
       {...frame}
       title={t('statuses.one')}
       banner={<SavedCopyNotice query={query} />}
+      map={status && <StatusMap status={status} />}
       footer={
         status?.mine && (
           <>
@@ -53,11 +54,7 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
         )
       }
     >
-      {status ? (
-        <StatusFacts status={status} showsMap={!frame.embedded} />
-      ) : (
-        <QueryState query={query} />
-      )}
+      {status ? <StatusFacts status={status} /> : <QueryState query={query} />}
       {children}
       {status && !status.mine && <ReportLink subject={post} person={status.author} />}
       {status && <HidePostButton quiet post={post} hidden={status.hidden} />}
@@ -65,11 +62,21 @@ function StatusDetail({ id, children, ...frame }: StatusDetailProps) {
   );
 }
 
-function StatusFacts({ status, showsMap }: { status: Status; showsMap: boolean }) {
+function StatusMap({ status: { id, lat, lng, preset } }: { status: Status }) {
+  const t = useT();
+  return (
+    <DetailMap
+      label={t('statuses.mapLabel')}
+      items={[{ id, lat, lng, label: t(`preset.${preset}`), look: { type: 'status', preset } }]}
+    />
+  );
+}
+
+function StatusFacts({ status }: { status: Status }) {
   const t = useT();
   const format = useFormat();
   const navigator = useNavigator();
-  const { id, preset, author, lat, lng, placeId } = status;
+  const { preset, author, placeId } = status;
   const label = t(`preset.${preset}`);
   return (
     <>
@@ -91,12 +98,7 @@ function StatusFacts({ status, showsMap }: { status: Status; showsMap: boolean }
       </Card>
       {!status.current && <Notice tone="info" message={t('statuses.replaced')} />}
       {status.hidden && <Notice tone="warning" message={t('statuses.hidden')} />}
-      {showsMap && (
-        <DetailMap
-          label={t('statuses.mapLabel')}
-          items={[{ id, lat, lng, label, look: { type: 'status', preset } }]}
-        />
-      )}
+      <MapSlot />
       {status.address ? <Fact icon={Lock} text={status.address} /> : null}
       <Fact
         muted

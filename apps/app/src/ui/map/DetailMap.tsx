@@ -2,6 +2,7 @@ import { boxOfPoints } from '@relief/domain/geo/box';
 import { distanceKm } from '@relief/domain/geo/point';
 import { use } from 'react';
 
+import { useIsWide } from '../useIsWide';
 import { type MapItem, STREET_ZOOM } from './mapItem';
 import { MapView } from './MapView';
 import { StreetsContext } from './streets';
@@ -14,8 +15,12 @@ const TOWN_ZOOM = 10.5;
 /** Nearer than this, fitting the markers would zoom in past the streets. */
 const SAME_STREET_KM = 0.25;
 
-/** The small, still map on a detail screen: its subject first, then whatever belongs with it. */
+/**
+ * The map of a `DetailFrame`: its subject first, then whatever belongs with it. On a narrow screen
+ * it is a small picture, which does not catch a scrolling thumb.
+ */
 export function DetailMap({ label, items }: { label: string; items: [MapItem, ...MapItem[]] }) {
+  const isWide = useIsWide();
   const hasStreets = use(StreetsContext).source !== 'none';
   const [{ lat, lng }] = items;
   const center = { lat, lng };
@@ -23,9 +28,9 @@ export function DetailMap({ label, items }: { label: string; items: [MapItem, ..
   const zoom = hasStreets ? STREET_ZOOM - 1 : TOWN_ZOOM;
   return (
     <MapView
-      still
+      still={!isWide}
       ungrouped
-      height={HEIGHT}
+      height={isWide ? undefined : HEIGHT}
       label={label}
       items={items}
       focus={isSpread ? { box: boxOfPoints(items) } : { center, zoom }}

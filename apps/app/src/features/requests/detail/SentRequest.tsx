@@ -9,7 +9,7 @@ import { useNow } from '../../../data/useNow';
 import { useT } from '../../../i18n/useT';
 import { useNavigator } from '../../../navigation/useNavigator';
 import { Button } from '../../../ui/Button';
-import { DetailFrame, type Embedding } from '../../../ui/DetailFrame';
+import { DetailFrame, type Embedding, MapSlot } from '../../../ui/DetailFrame';
 import { Fact } from '../../../ui/Fact';
 import { requestTitle, UrgencyBadge } from '../../../ui/RequestRow';
 import { OfferDialog, OfferList, useOffers } from '../../messages';
@@ -92,6 +92,9 @@ export function SentRequest({
       {...frame}
       title={requestTitle(request, t)}
       actions={!isBrief && <UrgencyBadge urgency={request.urgency} />}
+      map={
+        <RequestMap request={request} responderId={isHeld(state) ? request.responderId : null} />
+      }
       footer={hasButtons && <ActionButtons request={request} plan={plan} actions={actions} />}
     >
       {lead}
@@ -100,9 +103,7 @@ export function SentRequest({
       <RequestNotices request={received} expiresIn={expiresIn} />
       {asksOutcome && <OutcomeCard requestId={id} />}
       <OfferList offers={offers} canAnswer={isLive(state)} />
-      {!frame.embedded && (
-        <RequestMap request={request} responderId={isHeld(state) ? request.responderId : null} />
-      )}
+      <MapSlot />
       <PublicFacts request={request} />
       {seesPrivateDetails(standing) ? (
         <PrivateFacts request={request} />

@@ -10,7 +10,7 @@ import { useNavigator } from '../../../navigation/useNavigator';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useConfirm } from '../../../ui/confirm';
-import { DetailFrame, type Embedding } from '../../../ui/DetailFrame';
+import { DetailFrame, type Embedding, MapSlot } from '../../../ui/DetailFrame';
 import { FieldError } from '../../../ui/Field';
 import { requestTitle, UrgencyBadge } from '../../../ui/RequestRow';
 import { Stack } from '../../../ui/Stack';
@@ -78,6 +78,7 @@ export function UnsentRequest({ item, ...frame }: Embedding & { item: OutboxItem
       {...frame}
       title={requestTitle(input.body, t)}
       actions={<UrgencyBadge urgency={input.body.urgency} />}
+      map={<RequestMap request={input.body} />}
       footer={
         <>
           <FieldError error={problem} />
@@ -110,7 +111,7 @@ export function UnsentRequest({ item, ...frame }: Embedding & { item: OutboxItem
         </Stack>
         <ProgressSteps reached={-1} />
       </Card>
-      {!frame.embedded && <RequestMap request={input.body} />}
+      <MapSlot />
       <Text selectable>{input.body.description}</Text>
       <PrivateFacts request={input.body} />
     </DetailFrame>
