@@ -19,7 +19,7 @@ export const dayFour: Day = {
     await grocer.sees(/Water for [\d,]+/);
     await grocer.picture('supplies');
     await town.countTaps('Add a store', grocer, async () => {
-      await grocer.chooses('My stores');
+      await grocer.chooses('Stores');
       await grocer.presses('Add a store');
       await grocer.types('Name', 'Main Street store');
       await grocer.findsAddress('100 Main St Springfield', /^100 MAIN ST/);
@@ -56,7 +56,7 @@ export const dayFour: Day = {
     await grocer.goesTo('Supplies');
     await grocer.sees('400 × cases of water');
     await town.countTaps('Mark a shipment delivered', aid, async () => {
-      await aid.chooses('My shipments');
+      await aid.chooses('Shipments');
       await aid.presses(/^400 × cases of water/);
       await aid.presses('Mark delivered');
     });

@@ -1,8 +1,8 @@
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
-import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { Tabs } from '../../ui/Tabs';
 import { AlertFeeds } from './AlertFeeds';
 import { AuditLog } from './AuditLog';
 import { FeedbackInbox } from './FeedbackInbox';
@@ -18,9 +18,9 @@ export default function AdminScreen({ tab }: { tab?: string }) {
   return (
     <Screen title={t('nav.admin')} padded={false}>
       <Stack padded>
-        <ChoiceChips
+        <Tabs
           label={t('admin.show')}
-          hideLabel
+
           value={shown}
           onChange={(name) => setParams({ tab: name })}
           options={TABS.map((value) => ({ value, label: t(`admin.tab.${value}`) }))}

@@ -1,7 +1,7 @@
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
-import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
 import { BeFound } from './BeFound';
 import { FindPeople } from './FindPeople';
 
@@ -13,9 +13,9 @@ export default function FamilyScreen({ tab }: { tab?: string }) {
   const shown = TABS.find((name) => name === tab) ?? 'find';
   return (
     <Screen title={t('family.title')}>
-      <ChoiceChips
+      <Tabs
         label={t('family.show')}
-        hideLabel
+
         value={shown}
         onChange={(name) => setParams({ tab: name })}
         options={TABS.map((value) => ({ value, label: t(`family.tab.${value}`) }))}

@@ -10,11 +10,11 @@ import { useSession } from '../../data/useSession';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
-import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
 import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { CaseCard } from './CaseCard';
 import { HidePostButton } from './HidePostButton';
@@ -33,9 +33,9 @@ export default function ReportsScreen({ tab }: { tab?: string }) {
   const shown = TABS.find((name) => name === tab) ?? 'open';
   return (
     <Screen title={t('reports.title')}>
-      <ChoiceChips
+      <Tabs
         label={t('reports.show')}
-        hideLabel
+
         value={shown}
         onChange={(name) => setParams({ tab: name })}
         options={TABS.map((value) => ({ value, label: t(`reports.tab.${value}`) }))}

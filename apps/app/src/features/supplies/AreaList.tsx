@@ -7,17 +7,21 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';
 
 import { useRouteQuery } from '../../data/useRouteQuery';
+import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fact } from '../../ui/Fact';
+import { Icon } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
+import { CATEGORY_ICONS } from '../../ui/meanings';
 import { QueryState } from '../../ui/QueryState';
 import { SavedCopyNotice } from '../../ui/SavedCopyNotice';
-import { Row, Section, Stack } from '../../ui/Stack';
+import { Divider, Row, Section, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { ShipmentLine } from '../shipments';
 import { requestChangesIn, scopeQuery, type Scope } from './scope';
 
@@ -34,17 +38,13 @@ export function NothingOpen() {
 
 function AreaCard({ area, incoming }: { area: AreaNeed; incoming: Shipment[] }) {
   const t = useT();
+  const format = useFormat();
   const { open } = useNavigator();
   const { count, headcount, headcountByCategory: byCategory } = area;
   const name = area.town ?? t('supplies.unnamedArea', { point: formatCoordinates(area) });
-  const needs = CATEGORIES.filter((category) => byCategory[category] > 0)
-    .sort((first, second) => byCategory[second] - byCategory[first])
-    .map((category) =>
-      t('supplies.categoryFor', {
-        category: t(`category.${category}`),
-        people: byCategory[category],
-      }),
-    );
+  const needs = CATEGORIES.filter((category) => byCategory[category] > 0).sort(
+    (first, second) => byCategory[second] - byCategory[first],
+  );
   return (
     <Card variant="outlined" gap="sm">
       <Row spread>
@@ -61,7 +61,20 @@ function AreaCard({ area, incoming }: { area: AreaNeed; incoming: Shipment[] }) 
           onPress={() => open('LogShipment', { lat: String(area.lat), lng: String(area.lng) })}
         />
       </Row>
-      <Text>{joinFacts(...needs)}</Text>
+      <Row wrap gap="xs" style={{ columnGap: space.md }}>
+        {needs.map((category) => (
+          <Row key={category} gap="xs" style={{ maxWidth: '100%' }}>
+            <Icon icon={CATEGORY_ICONS[category]} size={16} />
+            <Text variant="small">
+              {t('supplies.categoryFor', {
+                category: t(`category.${category}`),
+                people: format.number(byCategory[category]),
+              })}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      <Divider />
       {incoming.length === 0 && <Fact muted icon={Truck} text={t('supplies.nothingComing')} />}
       {incoming.map((shipment) => (
         <ShipmentLine key={shipment.id} shipment={shipment} />
@@ -85,9 +98,9 @@ export function AreaList({ scope }: { scope: Scope }) {
     <>
       <SavedCopyNotice query={query} />
       {count === 0 && <NothingOpen />}
-      <Stack padded>
+      <Stack padded style={{ paddingTop: space.xs }}>
         {count > 0 && (
-          <Text muted>
+          <Text variant="label" muted>
             {joinFacts(t('people', { count: headcount }), t('supplies.requests', { count }))}
           </Text>
         )}

@@ -16,6 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { Stack } from '../../ui/Stack';
+import { space } from '../../ui/theme';
 
 function StoreCard({ store: { id, name, suppliedAt } }: { store: Place }) {
   const t = useT();
@@ -23,7 +24,7 @@ function StoreCard({ store: { id, name, suppliedAt } }: { store: Place }) {
   const { open } = useNavigator();
   const supply = useRouteAction(markPlaceSuppliedRoute);
   return (
-    <Card variant="outlined" gap="sm">
+    <Card variant="outlined" gap="md" style={{ paddingTop: space.xs }}>
       <ListRow
         flush
         chevron

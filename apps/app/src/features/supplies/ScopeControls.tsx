@@ -26,7 +26,8 @@ export function ScopeControls({ scope, onChange }: ScopeControlsProps) {
   const town = useNearestTown(scope.center);
   const choose = () => setChoosing(true);
   const close = () => setChoosing(false);
-  const distance = format.km(scope.radiusKm);
+  const wholeKm = (km: number) => t('format.km', { distance: format.number(km) });
+  const distance = wholeKm(scope.radiusKm);
   return (
     <>
       <Row wrap>
@@ -55,7 +56,7 @@ export function ScopeControls({ scope, onChange }: ScopeControlsProps) {
           label={town ? t('supplies.radiusAround', { town: town.name }) : t('supplies.radius')}
           value={scope.radiusKm}
           onChange={(radiusKm) => onChange({ radiusKm })}
-          options={RADII_KM.map((value) => ({ value, label: format.km(value) }))}
+          options={RADII_KM.map((value) => ({ value, label: wholeKm(value) }))}
         />
         <ChoiceChips
           multiple

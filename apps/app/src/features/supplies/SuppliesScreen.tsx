@@ -9,10 +9,11 @@ import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
-import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { Stack } from '../../ui/Stack';
+import { Tabs } from '../../ui/Tabs';
+import { space } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
 import { useHereabouts } from '../location';
 import { DetailPane, LiveMapPane } from '../map';
@@ -45,9 +46,8 @@ export default function SuppliesScreen({ tab }: { tab?: string }) {
 
   const board = (
     <ScrollView>
-      <Stack padded gap="xs">
-        <ChoiceChips
-          hideLabel
+      <Stack padded gap="sm" style={{ paddingBottom: space.xs }}>
+        <Tabs
           label={t('supplies.view')}
           value={shown}
           onChange={(name) => setParams({ tab: name })}

@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+
+import type { Option } from './choice';
+import { Text } from './Text';
+import { radius, space, TARGET, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+import { useIsWide } from './useIsWide';
+
+/** More than this do not fit one line of a phone, and go three to a line. */
+const MOST_ON_A_LINE = 4;
+
+interface TabsProps<Value> {
+  /** Spoken, not shown. */
+  label: string;
+  options: readonly Pick<Option<Value>, 'value' | 'label'>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Switches between the parts of one screen. Chips, which filter or answer, look different. */
+export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value>) {
+  const styles = useStyles();
+  const inThirds = !useIsWide() && options.length > MOST_ON_A_LINE;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, inThirds && styles.third]}
+          >
+            <View style={[styles.tab, isChosen && styles.chosen]}>
+              <Text center variant="label" color={isChosen ? 'onPrimary' : 'text'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TARGET,
+    padding: space.xs,
+    borderRadius: radius.md,
+  },
+  third: { minWidth: '33%' },
+  tab: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md - space.xs,
+  },
+  chosen: { backgroundColor: colors.primary },
+}));
