@@ -41,6 +41,7 @@ test('a feed’s warning reaches someone inside it, stays offline, and goes when
   await saveScreenshots(page, 'alert-map');
   await press(page, /^Read$/);
   await expect(screenOf(page)).toContainText('Move to higher ground.');
+  await expect(banner).toHaveText(/^Flood Warning\s*Read$/);
   await inspect(page, 'alert');
 
   // Opened afresh with the server out of reach, and a few streets further on.

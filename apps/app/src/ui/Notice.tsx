@@ -37,12 +37,15 @@ interface NoticeProps {
   /** Runs from edge to edge, for the top of a screen. */
   banner?: boolean;
   action?: { label: string; onPress: () => void };
+  /** Cuts the title and the message to a line each, where the action leads to the whole. */
+  brief?: boolean;
   /** For a banner that may be put away. */
   onClose?: () => void;
 }
 
 export function Notice(props: NoticeProps) {
   const { message, title, tone = 'neutral', icon, banner, action, onClose } = props;
+  const lines = props.brief ? 1 : undefined;
   const t = useT();
   const { colors } = useTheme();
   const { ground, glyph, accent, ink } = TONES[tone];
@@ -58,11 +61,11 @@ export function Notice(props: NoticeProps) {
       <Icon icon={icon ?? glyph} color={accent} />
       <Stack grow gap="none" align="flex-start">
         {title ? (
-          <Text variant="label" color={ink} maxFontSizeMultiplier={largest}>
+          <Text variant="label" color={ink} numberOfLines={lines} maxFontSizeMultiplier={largest}>
             {title}
           </Text>
         ) : null}
-        <Text variant="small" color={ink} maxFontSizeMultiplier={largest}>
+        <Text variant="small" color={ink} numberOfLines={lines} maxFontSizeMultiplier={largest}>
           {message}
         </Text>
         {action && !banner && <NoticeAction {...action} ink={ink} largest={largest} />}
