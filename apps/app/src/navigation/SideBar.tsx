@@ -48,7 +48,7 @@ function Account() {
         </Text>
         {user && (
           <Text variant="small" color="onSidebarMuted" numberOfLines={1}>
-            {t(`userType.${actingType(user)}`)}
+            {user.admin ? t('accounts.administrator') : t(`userType.${actingType(user)}`)}
           </Text>
         )}
       </Stack>

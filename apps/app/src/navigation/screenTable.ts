@@ -44,30 +44,6 @@ export const screenTable: ScreenTable = {
     link: { icon: HandHelping, label: 'nav.respond', tab: ['responder'], side: true },
     preload: true,
   },
-  Supplies: {
-    path: 'supplies',
-    load: () => import('../features/supplies/SuppliesScreen'),
-    access: SUPPLIERS,
-    link: { icon: Package, label: 'nav.supplies', tab: ['company', 'aid'], side: true },
-  },
-  Places: {
-    path: 'places',
-    load: () => import('../features/places/PlacesScreen'),
-    link: { icon: Building2, label: 'nav.places', tab: ['citizen'], side: true },
-    preload: true,
-  },
-  History: {
-    path: 'history',
-    load: () => import('../features/history/HistoryScreen'),
-    access: ['researcher'],
-    link: { icon: ChartColumn, label: 'nav.history', tab: ['researcher'], side: true },
-  },
-  Admin: {
-    path: 'admin',
-    load: () => import('../features/admin/AdminScreen'),
-    access: ['admin'],
-    link: { icon: Shield, label: 'nav.admin', side: true },
-  },
   Dashboard: {
     path: 'dashboard',
     load: () => import('../features/dashboard/DashboardScreen'),
@@ -86,18 +62,42 @@ export const screenTable: ScreenTable = {
     link: { icon: Phone, label: 'nav.takeCall', side: true },
     preload: true,
   },
+  NeedsLocation: {
+    path: 'needs-location',
+    load: () => import('../features/intake/NeedsLocationScreen'),
+    access: ['coordinator'],
+    link: { icon: MapPinned, label: 'intake.title', side: true },
+  },
+  Supplies: {
+    path: 'supplies',
+    load: () => import('../features/supplies/SuppliesScreen'),
+    access: SUPPLIERS,
+    link: { icon: Package, label: 'nav.supplies', tab: ['company', 'aid'], side: true },
+  },
+  History: {
+    path: 'history',
+    load: () => import('../features/history/HistoryScreen'),
+    access: ['researcher'],
+    link: { icon: ChartColumn, label: 'nav.history', tab: ['researcher'], side: true },
+  },
+  Admin: {
+    path: 'admin',
+    load: () => import('../features/admin/AdminScreen'),
+    access: ['admin'],
+    link: { icon: Shield, label: 'nav.admin', side: true },
+  },
+  Places: {
+    path: 'places',
+    load: () => import('../features/places/PlacesScreen'),
+    link: { icon: Building2, label: 'nav.places', tab: ['citizen'], side: true },
+    preload: true,
+  },
   MyPosts: {
     path: 'my-posts',
     load: () => import('../features/posts/MyPostsScreen'),
     access: 'signed_in',
     link: { icon: FileText, label: 'nav.myPosts', side: true },
     preload: true,
-  },
-  NeedsLocation: {
-    path: 'needs-location',
-    load: () => import('../features/intake/NeedsLocationScreen'),
-    access: ['coordinator'],
-    link: { icon: MapPinned, label: 'intake.title', side: true },
   },
   Alerts: {
     path: 'alerts',
@@ -114,7 +114,7 @@ export const screenTable: ScreenTable = {
     path: 'family',
     load: () => import('../features/family/FamilyScreen'),
     access: 'signed_in',
-    link: { icon: Users, label: 'family.title' },
+    link: { icon: Users, label: 'family.title', side: true },
   },
   Reports: {
     path: 'reports',

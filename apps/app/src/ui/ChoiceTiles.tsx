@@ -52,11 +52,11 @@ const useStyles = themedStyles((colors) => ({
   cell: { flexGrow: 1, padding: 3 },
   tile: {
     flexGrow: 1,
-    minHeight: 66,
+    minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
     paddingHorizontal: 2,
     borderRadius: radius.md,
     borderWidth: 1,

@@ -20,6 +20,11 @@ export interface HeaderProps {
   level?: 1 | 2;
 }
 
+/** A title that wraps does so before "4 people", and not inside it. */
+function keepCountsWhole(title: string): string {
+  return title.replace(/( · \p{Nd}+) /u, '$1\u00a0');
+}
+
 export function Header(props: HeaderProps & { maxWidth?: number }) {
   const { title, subtitle, actions, onBack, onClose, level = 1, maxWidth } = props;
   const t = useT();
@@ -39,7 +44,7 @@ export function Header(props: HeaderProps & { maxWidth?: number }) {
         )}
         <View style={[styles.words, isCramped && styles.wordsAlone]}>
           <Heading level={level} variant="title">
-            {title}
+            {keepCountsWhole(title)}
           </Heading>
           {subtitle ? (
             <Text variant="small" muted>

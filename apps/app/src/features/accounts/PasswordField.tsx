@@ -2,7 +2,7 @@ import { TEXT_LENGTHS } from '@relief/domain/limits';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useFormState } from 'react-hook-form';
 
 import { useT } from '../../i18n/useT';
 import { FormText } from '../../ui/form/fields';
@@ -24,10 +24,16 @@ export function PasswordField<Values extends FieldValues>({
 }: PasswordFieldProps<Values>) {
   const t = useT();
   const [isShown, setIsShown] = useState(false);
+  // The error names the same rule as the hint.
+  const hasError = field.name in useFormState({ control: field.control }).errors;
   return (
     <FormText
       {...field}
-      hint={isNew ? t('accounts.passwordHint', { limit: TEXT_LENGTHS.passwordMinimum }) : undefined}
+      hint={
+        isNew && !hasError
+          ? t('accounts.passwordHint', { limit: TEXT_LENGTHS.passwordMinimum })
+          : undefined
+      }
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}

@@ -7,7 +7,7 @@ import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { CAN_CHOOSE_SERVER } from '../../platform/defaultServer';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
@@ -72,8 +72,15 @@ function WaysIn() {
           onPress={() => open('NewRequest')}
         />
       )}
-      <Button label={t('accounts.signUp')} onPress={() => open('SignUp')} />
-      <Button label={t('accounts.signIn')} variant="secondary" onPress={() => open('SignIn')} />
+      <ButtonRow>
+        <Button
+          grow
+          label={t('accounts.signIn')}
+          variant="secondary"
+          onPress={() => open('SignIn')}
+        />
+        <Button grow label={t('accounts.signUp')} onPress={() => open('SignUp')} />
+      </ButtonRow>
       <Button label={t('welcome.viewer')} variant="link" onPress={enter} />
       {CAN_CHOOSE_SERVER && (
         <Button

@@ -5,6 +5,7 @@ import { useT } from '../../i18n/useT';
 import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/Field';
+import { space } from '../../ui/theme';
 
 export function FollowButton({ way, name }: { way: WayIn; name: string }) {
   const t = useT();
@@ -32,7 +33,7 @@ export function UnfollowButton({ id, name }: { id: string; name: string }) {
     <>
       <Button
         variant="link"
-        style={{ alignSelf: 'flex-start' }}
+        style={{ alignSelf: 'flex-start', marginVertical: -space.md }}
         label={t('family.unfollow')}
         accessibilityLabel={t('family.unfollowNamed', { name })}
         busy={isRunning}

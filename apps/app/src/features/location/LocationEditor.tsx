@@ -41,6 +41,8 @@ interface LocationEditorProps {
   reason?: string;
   proposal?: Proposal;
   reportedAddress?: string;
+  /** A heading above already says what the address is for. */
+  hideLabel: boolean;
   autoFocus: boolean;
   /** Absent where the device's position must not be used. */
   onUseDevice?: () => void;
@@ -109,6 +111,8 @@ export function LocationEditor({ value, onChange, onUseDevice, ...props }: Locat
       {props.reason && !value && !proposal && <Notice message={props.reason} />}
       <TextField
         label={t('location.address')}
+        hideLabel={props.hideLabel}
+        placeholder={props.hideLabel ? t('location.address') : undefined}
         hint={text ? undefined : t('location.addressHint')}
         icon={Search}
         value={text}

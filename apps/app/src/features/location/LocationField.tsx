@@ -92,6 +92,7 @@ function Chooser(props: LocationFieldProps) {
             }
           : guess && { point: guess, reason: t('location.coarse') }
       }
+      hideLabel={props.label !== undefined}
       reportedAddress={props.reported?.address}
       autoFocus={state.step === 'editing' && state.askedFor && !value}
       onUseDevice={forSomeoneElse ? undefined : locateAgain}
