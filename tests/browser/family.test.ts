@@ -44,7 +44,7 @@ test('José is found by name and by link, is followed, and takes both back', asy
   await account.postStatus({ note: 'At the school with the children' });
   await expect(screenOf(sister)).toContainText('At the school with the children');
   await sister.goto(`${server.url}/inbox`);
-  await sister.getByText('Someone you follow posted a new status').click();
+  await screenOf(sister).getByText('Someone you follow posted a new status').click();
   await expect(screenOf(sister)).toContainText(/People you follow.*José Núñez.*Safe/);
 
   const aunt = await open(link.pathname + link.hash, { size: 'desktop' });

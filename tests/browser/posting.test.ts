@@ -1,7 +1,7 @@
 import { MINUTE } from '@relief/domain/limits';
 
 import { expect, saveScreenshots, screenOf, SPRINGFIELD, test } from './support/fixtures';
-import { goOffline, goOnline, waitUntilInstalled } from './support/offline';
+import { goOffline, goOnline, readStore, waitUntilInstalled } from './support/offline';
 import { fillRequest, submitRequest } from './support/request-form';
 import { button, choice, DESCRIPTION, field, requestsOf } from './support/requests';
 
@@ -184,6 +184,7 @@ test('a half-written request survives a restart, and is gone once it is sent', a
   const page = await open('/requests/new', { as: await server.user('citizen') });
   await fillRequest(page, DESCRIPTION);
   await expect(screenOf(page)).toContainText('Your location');
+  await expect.poll(() => readStore(page, 'drafts')).toContain(DESCRIPTION);
 
   await page.reload();
 

@@ -4,7 +4,7 @@ import { type ChoiceProps, describeChoice } from './choice';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, space, themedStyles } from './theme';
+import { radius, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useTextScale';
 

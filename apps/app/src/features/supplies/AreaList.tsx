@@ -63,7 +63,7 @@ function AreaCard({ area, incoming }: { area: AreaNeed; incoming: Shipment[] }) 
       </Row>
       <Row wrap gap="xs" style={{ columnGap: space.md }}>
         {needs.map((category) => (
-          <Row key={category} gap="xs" style={{ maxWidth: '100%' }}>
+          <Row key={category} gap="xs" style={{ minWidth: '47%', maxWidth: '100%' }}>
             <Icon icon={CATEGORY_ICONS[category]} size={16} />
             <Text variant="small">
               {t('supplies.categoryFor', {
