@@ -48,11 +48,10 @@ export function useTheme(): Theme {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(describe(LIGHT)),
-    dark: StyleSheet.create(describe(DARK)),
-  };
+  // Made on first use: start-up needs few components, and one scheme.
+  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    const { scheme, colors } = useTheme();
+    return (sheets[scheme] ??= StyleSheet.create(describe(colors)));
   };
 }

@@ -29,12 +29,17 @@ export function createFormat({ locale, t }: { locale: string; t: Translate }, no
       since(moment) < MINUTE
         ? t('format.justNow')
         : t('format.ago', { duration: duration(since(moment)) }),
-    km: (distance: number) => t('format.km', { distance: tenths.format(distance) }),
-    number: (value: number) => whole.format(value),
-    time: (moment: Moment) => time.format(new Date(moment)),
-    date: (moment: Moment) => date.format(new Date(moment)),
-    dateTime: (moment: Moment) => dateTime.format(new Date(moment)),
+    km: (distance: number) => t('format.km', { distance: tenths().format(distance) }),
+    number: (value: number) => whole().format(value),
+    time: (moment: Moment) => time().format(new Date(moment)),
+    date: (moment: Moment) => date().format(new Date(moment)),
+    dateTime: (moment: Moment) => dateTime().format(new Date(moment)),
   };
+}
+
+function once<Value>(create: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= create());
 }
 
 function createFormatters(locale: string) {
@@ -42,17 +47,19 @@ function createFormatters(locale: string) {
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
   return {
     locale,
-    whole: new Intl.NumberFormat(locale),
-    tenths: new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
-    time: new Intl.DateTimeFormat(locale, clock),
-    date: new Intl.DateTimeFormat(locale, { ...day, year: 'numeric' }),
-    dateTime: new Intl.DateTimeFormat(locale, { ...day, ...clock }),
+    whole: once(() => new Intl.NumberFormat(locale)),
+    tenths: once(
+      () => new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+    ),
+    time: once(() => new Intl.DateTimeFormat(locale, clock)),
+    date: once(() => new Intl.DateTimeFormat(locale, { ...day, year: 'numeric' })),
+    dateTime: once(() => new Intl.DateTimeFormat(locale, { ...day, ...clock })),
   };
 }
 
 let formatters: ReturnType<typeof createFormatters> | undefined;
 
-/** Intl objects are slow to make, and every row of a list asks for them. */
+/** Intl objects are slow to make, so each is made once, when it is first used. */
 function getFormatters(locale: string) {
   if (formatters?.locale !== locale) formatters = createFormatters(locale);
   return formatters;

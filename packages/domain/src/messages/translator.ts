@@ -12,6 +12,9 @@ export type Catalogue = Record<string, string>;
 /** A `count` value picks the plural form, and its digits are grouped. The result is plain text, never markup. */
 export type Translate = (key: MessageKey, values?: MessageValues) => string;
 
+/** Counts make the set of texts open-ended. */
+const MOST_KEPT_TEXTS = 5000;
+
 export function createTranslator(
   language: string,
   catalogue: Catalogue,
@@ -28,18 +31,25 @@ export function createTranslator(
     nsSeparator: false,
     interpolation: { escapeValue: isRightToLeft, escape: isolate },
   });
-  const numbers = new Intl.NumberFormat(`${language}-u-nu-latn`);
-  // Most texts take no values, and a list asks for the same few in every row.
-  const plainTexts = new Map<MessageKey, string>();
-  const translate: Translate = (key, values) => {
-    if (!values) {
-      if (!plainTexts.has(key)) plainTexts.set(key, instance.t(key));
-      return plainTexts.get(key) as string;
-    }
+  let numbers: Intl.NumberFormat | undefined;
+  const compose: Translate = (key, values = {}) => {
     const count = values.count as number | undefined;
     // Values go under `replace`, so that one named like an i18next option stays a value.
-    const replace = count === undefined ? values : { ...values, count: numbers.format(count) };
-    return instance.t(key, { replace, count });
+    if (count === undefined) return instance.t(key, { replace: values });
+    // Not before it is needed: a page's first Intl object is slow to make.
+    numbers ??= new Intl.NumberFormat(`${language}-u-nu-latn`);
+    return instance.t(key, { replace: { ...values, count: numbers.format(count) }, count });
+  };
+
+  // Most texts take a count or nothing, and a list or a map asks for the same few again and again.
+  const kept = new Map<string, string>();
+  const translate: Translate = (key, values) => {
+    if (values && Object.keys(values).some((name) => name !== 'count')) return compose(key, values);
+    if (kept.size >= MOST_KEPT_TEXTS) kept.clear();
+    const name = values ? `${key} ${values.count}` : key;
+    const text = kept.get(name) ?? compose(key, values);
+    kept.set(name, text);
+    return text;
   };
   return isRightToLeft ? (key, values) => asRightToLeft(translate(key, values)) : translate;
 }
