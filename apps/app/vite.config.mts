@@ -17,6 +17,19 @@ const alias = [
   { find: /^lucide-react-native\/icons\/(.+)/, replacement: 'lucide-react/dist/esm/icons/$1.mjs' },
 ];
 
+/**
+ * Left alone, each icon or control that two screens share is a file, and a screen takes dozens of
+ * round trips. These small parts travel as one.
+ */
+const CHUNK_GROUPS = [
+  { name: 'start', tags: ['$initial' as const] },
+  {
+    name: 'parts',
+    test: /lucide-react|packages[/\\]domain[/\\]|src[/\\](data|ui)[/\\]\w+\.tsx?$/,
+    minShareCount: 2,
+  },
+];
+
 const DEVELOPMENT_SERVER = 'http://127.0.0.1:8080';
 
 export default defineConfig(({ mode }) => ({
@@ -36,6 +49,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       moduleTypes,
       output: {
+        codeSplitting: { groups: CHUNK_GROUPS },
         // The service worker finds languages by their folder.
         chunkFileNames: ({ facadeModuleId }) =>
           facadeModuleId?.includes('/messages/locales/')

@@ -1,5 +1,7 @@
-/** The worker downloads the whole app, which must not compete with the first screen. */
-const QUIET_PERIOD_MS = 3000;
+import { downloadsEnded } from '../src/platform/downloads';
+
+/** The worker downloads the whole app, so it comes last. By now the page has asked for its own. */
+const START_UP_MS = 3000;
 
 /** Installs the service worker. A page on plain HTTP has none, and works online all the same. */
 export function keepForOffline(): void {
@@ -12,18 +14,9 @@ export function keepForOffline(): void {
       if (name.includes('/assets/languages/')) fetch(name).catch(() => undefined);
   });
 
-  // Each script that finishes loading restarts the wait.
-  const downloads = new PerformanceObserver((list) => {
-    if (list.getEntries().some(({ name }) => name.includes('/assets/'))) wait();
-  });
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function wait(): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => {
-      downloads.disconnect();
-      serviceWorker.register('/sw.js').catch(() => undefined);
-    }, QUIET_PERIOD_MS);
-  }
-  downloads.observe({ type: 'resource' });
-  wait();
+  setTimeout(() => {
+    downloadsEnded()
+      .then(() => serviceWorker.register('/sw.js'))
+      .catch(() => undefined);
+  }, START_UP_MS);
 }

@@ -24,7 +24,7 @@ export function AppNavigator() {
   const links = useMemo(() => arrangeLinks(screens, user, isWide), [user, isWide]);
   const [{ screen, section }, setPlace] = useState<{ screen?: string; section?: string }>({});
   const isReady = screen !== undefined;
-  usePreloadedScreens();
+  usePreloadedScreens(screen);
 
   function notePlace() {
     const name = container.getCurrentRoute()?.name ?? '';

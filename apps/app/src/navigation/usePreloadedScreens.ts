@@ -1,17 +1,42 @@
 import { SECOND } from '@relief/domain/limits';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { downloadLater, downloadUrgently } from '../platform/downloads';
+import type { ScreenName } from './screenParams';
 import { screens } from './screens';
 
-/** Long enough for the first screen to have had the connection to itself. */
+/** What it takes to ask for help or to say "Safe". */
+const URGENT: ScreenName[] = ['NewRequest', 'SignUp', 'Request', 'PostStatus'];
+
+/** Long enough for the first screen to have had the processor to itself. */
 const DELAY = 2 * SECOND;
 
-/** Over plain HTTP there is no service worker, so this is all that keeps a form usable offline. */
-export function usePreloadedScreens(): void {
+/**
+ * After the first screen come the urgent ones, ahead of the map, and then the rest. Over plain
+ * HTTP there is no service worker, so this is all that keeps a form usable offline.
+ */
+export function usePreloadedScreens(current: string | undefined): void {
+  const [first, setFirst] = useState(current);
+  if (first === undefined && current !== undefined) setFirst(current);
+
   useEffect(() => {
-    const timer = setTimeout(() => {
-      void Promise.allSettled(screens.filter(({ preload }) => preload).map(({ load }) => load()));
-    }, DELAY);
-    return () => clearTimeout(timer);
-  }, []);
+    if (first === undefined) return undefined;
+    for (const wanted of [first, ...URGENT]) {
+      const screen = screens.find(({ name }) => name === wanted);
+      if (screen) downloadUrgently(screen.load);
+    }
+
+    let isWanted = true;
+    // One at a time, which leaves the browser connections for whatever the user does meanwhile.
+    async function loadTheRest() {
+      for (const { preload, load } of screens) {
+        if (preload && isWanted) await load().catch(() => undefined);
+      }
+    }
+    const timer = setTimeout(() => void downloadLater(loadTheRest), DELAY);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [first]);
 }

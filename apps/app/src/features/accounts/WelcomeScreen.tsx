@@ -1,5 +1,3 @@
-import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { ScrollView, View } from 'react-native';
 
 import { useConnection } from '../../data/useConnection';
@@ -14,10 +12,8 @@ import { Heading, Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
 import { LanguageButton } from '../languages';
+import { MapPreview } from '../map';
 import { DemoRoles } from './DemoRoles';
-
-// The buttons work before the map's code has arrived, and also if it never does.
-const MapPreview = lazy(async () => ({ default: (await import('../map')).MapPreview }));
 
 export default function WelcomeScreen() {
   const t = useT();
@@ -25,11 +21,7 @@ export default function WelcomeScreen() {
   const isWide = useIsWide();
   const preview = (
     <View style={styles.preview}>
-      <ErrorBoundary fallback={null}>
-        <Suspense>
-          <MapPreview style={{ flex: 1 }} />
-        </Suspense>
-      </ErrorBoundary>
+      <MapPreview />
     </View>
   );
   const notice = <Notice tone="warning" banner={!isWide} message={t('notice.notMonitored')} />;

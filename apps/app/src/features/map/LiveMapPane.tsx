@@ -21,16 +21,10 @@ export function LiveMapPane({ filter = EVERYTHING, onViewChange, ...rest }: Live
       {...rest}
       live={live}
       filter={filter}
-
       onViewChange={(view) => {
         setViewport(view);
         onViewChange?.(view);
       }}
     />
   );
-}
-
-/** The public map as a live picture. */
-export function MapPreview(frame: Pick<LiveMapProps, 'height' | 'style'>) {
-  return <LiveMapPane {...frame} still />;
 }

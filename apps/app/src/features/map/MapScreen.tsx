@@ -1,17 +1,24 @@
+import { lazy, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '../../i18n/useT';
+import { downloadLater } from '../../platform/downloads';
 import { Notice } from '../../ui/Notice';
 import { useTheme } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
 import { TellFamilyNotice } from '../family';
 import { NarrowMap } from './NarrowMap';
-import { WideMap } from './WideMap';
+
+// Its list and detail panes are most of the screen's code, and a phone shows neither.
+const loadWideMap = async () => ({ default: (await import('./WideMap')).WideMap });
+const WideMap = lazy(loadWideMap);
 
 export default function MapScreen() {
   const t = useT();
   const { colors } = useTheme();
   const wide = useIsWide();
+  // The device may be turned on its side after the network has gone.
+  useEffect(() => void downloadLater(loadWideMap).catch(() => undefined), []);
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <Notice banner tone="warning" message={t('notice.notMonitored')} />

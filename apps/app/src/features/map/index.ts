@@ -1,4 +1,5 @@
-export { LiveMapPane, MapPreview } from './LiveMapPane';
+export { LiveMapPane } from './LiveMapPane';
+export { MapPreview } from './MapPreview';
 export { DetailPane } from './DetailPane';
 export { FilterChip } from './FilterChip';
 export { optionsOf } from './filterChoices';

@@ -1,12 +1,13 @@
 import { lazy, Suspense, useState } from 'react';
 
+import { downloadLater } from '../downloads';
 import { PlainMap } from './plain/PlainMap';
 import type { MapCanvasProps } from './types';
 
 type BrowserMapProps = MapCanvasProps & { onUnsupported: () => void };
 
 const BrowserMap = lazy<React.ComponentType<BrowserMapProps>>(() =>
-  import('./browser/BrowserMap').then(
+  downloadLater(() => import('./browser/BrowserMap')).then(
     (loaded) => ({ default: loaded.BrowserMap }),
     () => ({ default: PlainMap }),
   ),

@@ -1,0 +1,19 @@
+import { lazy, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { downloadLater } from '../../platform/downloads';
+
+const LiveMapPane = lazy(async () => ({
+  default: (await downloadLater(() => import('./LiveMapPane'))).LiveMapPane,
+}));
+
+/** The public map as a live picture. Its screen works before its code has arrived, or without. */
+export function MapPreview() {
+  return (
+    <ErrorBoundary fallback={null}>
+      <Suspense>
+        <LiveMapPane still />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}
