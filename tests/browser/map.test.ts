@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { HOUR } from '@relief/domain/limits';
 import type { TestServer } from '@relief/server/testing/test-server';
 
@@ -55,12 +56,39 @@ test('a marker opens its info window, by keyboard too, and leads to the details'
   }
   expect(labels.size).toBe(4);
 
+  await test.step('markers keep to the ground, during a drag and after a zoom', async () => {
+    const leftOf = async (name: string | RegExp) => (await button(page, name).boundingBox())!.x;
+    const gap = async () => (await leftOf('Safe')) - (await leftOf(/^Water/));
+    const [left, apart] = [await leftOf('Safe'), await gap()];
+    await page.mouse.move(100, 160);
+    await page.mouse.down();
+    await page.mouse.move(80, 160, { steps: 2 });
+    await expect.poll(async () => left - (await leftOf('Safe'))).toBe(20);
+    await page.mouse.up();
+    await button(page, 'Zoom out').click();
+    await expect.poll(gap).toBeLessThan(0.75 * apart);
+  });
+
   await button(page, 'Legend').click();
   await expect(page.getByRole('dialog')).toContainText('With a life-threatening request');
   await saveScreenshots(page, 'legend');
   await page.keyboard.press('Escape');
   await button(page, 'Details').click();
   await expect(page).toHaveURL(/\/requests\//);
+});
+
+test("the map's library waits until the request form has arrived", async ({ server, open }) => {
+  const { citizen } = await setScene(server);
+  const page = await open('/health', { as: citizen });
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(request.url()));
+  const form = new Promise<Route>((hold) => void page.route('**/NewRequestScreen-*', hold));
+  await page.goto('/map', { waitUntil: 'commit' });
+  await expect(button(page, 'Safe')).toBeVisible();
+  expect(asked.join()).not.toContain('BrowserMap');
+  await (await form).continue();
+  await drawnMap(page);
+  expect(asked.join()).toContain('BrowserMap');
 });
 
 test('the map and the list obey the same filters', async ({ server, open }) => {

@@ -2,7 +2,7 @@ import { LiveMap, type LiveMapState } from '@relief/client/map/live-map';
 import { snapToTiles, type MapView } from '@relief/client/map/map-query';
 import type { Box } from '@relief/domain/geo/box';
 import type { MapFilter } from '@relief/domain/map/filter';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 
 import { useT } from '../i18n/useT';
 import { toFailure } from './result';
@@ -38,8 +38,11 @@ export function useLiveMap(box: Box | null, zoom: number, filter: MapFilter) {
     const unsubscribe = current.store.subscribe((next) => {
       // Between two live views, a glimpse of an older copy would only flicker.
       if (next.isStale && !next.error && !isFirstView) return;
-      setState(next);
-      setLoadedView(view);
+      // Drawn in slices, between which a gesture or a key is answered.
+      startTransition(() => {
+        setState(next);
+        setLoadedView(view);
+      });
     });
     current.start();
     return () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { useClient } from './useClient';
 
@@ -8,7 +8,8 @@ export function useNow(everyMs = 30_000): number {
   const [now, setNow] = useState(() => serverClock.now());
 
   useEffect(() => {
-    const tick = () => setNow(serverClock.now());
+    // Every age on screen is worded again, which must not hold up a key or a gesture.
+    const tick = () => startTransition(() => setNow(serverClock.now()));
     const timer = setInterval(tick, everyMs);
     const unsubscribe = serverClock.skew.subscribe(tick);
     return () => {

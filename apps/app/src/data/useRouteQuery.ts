@@ -83,7 +83,10 @@ export function useRouteQuery<R extends Route & { reply: z.ZodType }>(
     data: reply?.value as RouteReply<R> | undefined,
     failure: error && !isLoading ? toFailure(error, t) : null,
     isLoading,
-    isRefreshing: query.isFetching && !isLoading,
+    // Only whoever reads this renders again each time that a reload begins.
+    get isRefreshing() {
+      return query.isFetching && !isLoading;
+    },
     updatedAt: reply?.savedAt,
     refetch: query.refetch,
   };

@@ -50,6 +50,7 @@ export class LiveMap {
   private isLoading = false;
   private failures = 0;
   private loadTime = 0;
+  private lastSaved: LiveMapState | undefined;
 
   constructor(
     private readonly client: Client,
@@ -182,8 +183,10 @@ export class LiveMap {
   }
 
   private save(): void {
-    const { markers, clusters, updatedAt, isStale } = this.store.getState();
-    if (isStale || updatedAt === undefined) return;
+    const state = this.store.getState();
+    const { markers, clusters, updatedAt, isStale } = state;
+    if (isStale || updatedAt === undefined || state === this.lastSaved) return;
+    this.lastSaved = state;
     void this.saved.save({ query: this.query, box: this.view.box, markers, clusters, updatedAt });
   }
 }

@@ -16,6 +16,8 @@ const savedMapSchema = z.object({
   clusters: z.array(clusterSchema),
   updatedAt: z.number(),
 });
+/** Checking every marker of every view at each pan would hold up the map. Only a view that is shown needs it. */
+const uncheckedSchema = savedMapSchema.pick({ query: true, box: true }).loose();
 export type SavedMap = z.output<typeof savedMapSchema>;
 
 /** The last few views, under one key so that panning cannot push a thread out of the cache. */
@@ -25,11 +27,11 @@ export class SavedMaps {
   /** The same view, else the newest that holds its centre, else the newest. */
   async find(query: string, box: Box): Promise<SavedMap | undefined> {
     const maps = await this.readAll();
-    return (
+    const found =
       maps.find((map) => map.query === query) ??
       maps.find((map) => boxContains(map.box, boxCenter(box))) ??
-      maps[0]
-    );
+      maps[0];
+    return savedMapSchema.safeParse(found).data;
   }
 
   async save(map: SavedMap): Promise<void> {
@@ -38,7 +40,7 @@ export class SavedMaps {
     await this.cache.write(KEY, { value, savedAt: map.updatedAt });
   }
 
-  private async readAll(): Promise<SavedMap[]> {
-    return (await this.cache.read(KEY, z.array(savedMapSchema)))?.value ?? [];
+  private async readAll(): Promise<z.output<typeof uncheckedSchema>[]> {
+    return (await this.cache.read(KEY, z.array(uncheckedSchema)))?.value ?? [];
   }
 }

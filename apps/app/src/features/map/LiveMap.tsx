@@ -3,7 +3,14 @@ import type { Marker } from '@relief/domain/live/change';
 import type { MapFilter } from '@relief/domain/map/filter';
 import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type RefObject,
+} from 'react';
 
 import { useT } from '../../i18n/useT';
 import { showToast } from '../../platform/toast';
@@ -107,8 +114,10 @@ export function LiveMap(props: LiveMapProps) {
         onPress={() => onSelect?.(null)}
         onMove={opening.settle}
         onViewChange={(view) => {
-          props.onViewChange(view);
-          setViewBox(view.box);
+          startTransition(() => {
+            props.onViewChange(view);
+            setViewBox(view.box);
+          });
           if (!opening.isGuess) remember(view);
         }}
         controls={

@@ -1,6 +1,6 @@
-import type { Ref } from 'react';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import { memo, type Ref } from 'react';
 
+import { Circle, G, Path, Svg, Text } from './svg';
 import type { MarkerFace, Pixel } from './types';
 
 /** Every marker is drawn in a square of this side, which is also its touch target. */
@@ -56,18 +56,27 @@ interface MarkerArtProps {
   ref?: Ref<Svg>;
 }
 
-export function MarkerArt({ face, size = MARKER_SIZE, ref }: MarkerArtProps) {
+function Art({ face, size = MARKER_SIZE, ref }: MarkerArtProps) {
   const { path, stroke, icon: iconSize } = SHAPES[face.shape];
   const iconY = (face.shape === 'pin' ? PIN_HEAD_Y : MIDDLE) - iconSize / 2;
   return (
-    <Svg ref={ref} width={size} height={size} viewBox="0 0 48 48" aria-hidden>
-      <G strokeLinejoin="round">
-        <G transform="translate(0 1)">
-          <Path d={path} stroke="#000" strokeOpacity={0.16} strokeWidth={stroke + 2.5} />
-        </G>
-        {face.halo && <Path d={path} stroke={face.halo} strokeWidth={stroke + 6} />}
-        <Path d={path} fill={face.fill} stroke={face.outline} strokeWidth={stroke} />
-      </G>
+    <Svg
+      ref={ref}
+      width={size}
+      height={size}
+      viewBox="0 0 48 48"
+      strokeLinejoin="round"
+      aria-hidden
+    >
+      <Path
+        d={path}
+        transform="translate(0 1)"
+        stroke="#000"
+        strokeOpacity={0.16}
+        strokeWidth={stroke + 2.5}
+      />
+      {face.halo && <Path d={path} stroke={face.halo} strokeWidth={stroke + 6} />}
+      <Path d={path} fill={face.fill} stroke={face.outline} strokeWidth={stroke} />
       {face.icon && (
         <G transform={`translate(${MIDDLE - iconSize / 2} ${iconY})`}>
           <face.icon size={iconSize} color={face.ink} strokeWidth={2.25} />
@@ -95,3 +104,9 @@ export function MarkerArt({ face, size = MARKER_SIZE, ref }: MarkerArtProps) {
     </Svg>
   );
 }
+
+/** Faces are made anew whenever the map changes, and nearly all look as they did. */
+export const MarkerArt = memo(
+  Art,
+  (before, after) => before.size === after.size && faceKey(before.face) === faceKey(after.face),
+);

@@ -2,6 +2,7 @@ import type { Point } from '@relief/domain/geo/point';
 import type { Cluster } from '@relief/domain/map/routes';
 import {
   use,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -72,7 +73,9 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const { still = false, height } = props;
   const { colors, scheme } = useTheme();
   const { size, viewport, onLayout, show, reveal } = useViewport(props.focus, inset);
-  const { markers, groups } = useCanvasMarkers({ ...props, items, clusters }, viewport, size);
+  // The camera answers a press at once. Regrouping and loading follow, in slices that give way to input.
+  const settled = useDeferredValue(viewport);
+  const { markers, groups } = useCanvasMarkers({ ...props, items, clusters }, settled, size);
   const canvasAreas = useCanvasAreas(areas);
   const [spot, setSpot] = useState<Group>();
 
@@ -83,7 +86,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
   useImperativeHandle(ref, () => ({ show: move, reveal }));
 
   const reportView = useEffectEvent((view: MapViewport) => props.onViewChange?.(view));
-  useEffect(() => reportView(viewport), [viewport]);
+  useEffect(() => reportView(settled), [settled]);
 
   // A pane that opens beside the map must not push the selected marker out of it.
   const keepSelected = useEffectEvent(() => {

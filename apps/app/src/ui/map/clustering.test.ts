@@ -56,3 +56,10 @@ test('neighbouring public points come apart by zooming, and equal ones open as a
   const [stack] = groupMarkers([request('a', 29, -95), request('b', 29, -95)], [], 18).groups;
   expect(isOneSpot(stack)).toBe(true);
 });
+
+test("a server's cluster keeps its id when a new member shifts its middle", () => {
+  const idAt = (lat: number, count: number) =>
+    groupMarkers([], [{ lat, lng: -95.5, count, critical: false, bbox: [-96, 29, -95, 30] }], 6)
+      .groups[0].id;
+  expect(idAt(29.51, 601)).toBe(idAt(29.5, 600));
+});

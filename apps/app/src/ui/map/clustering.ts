@@ -31,12 +31,19 @@ function cornersOf(member: Member): Point[] {
   return isItem(member) || !member.bbox ? [member] : boxCorners(member.bbox);
 }
 
+/** A cluster's middle shifts with each new member and its corner seldom, so a ring keeps the focus. */
+function idOf(member: Member): string {
+  if (isItem(member)) return member.id;
+  const [lng, lat] = member.bbox ?? [member.lng, member.lat];
+  return `${lat},${lng}`;
+}
+
 function groupOf(members: Member[], at: Point): Group {
   const items = members.filter(isItem);
-  const [first = at] = members;
+  const [first] = members;
   return {
     ...at,
-    id: `group:${'id' in first ? String(first.id) : `${first.lat},${first.lng}`}`,
+    id: `group:${first ? idOf(first) : ''}`,
     count: members.reduce((sum, member) => sum + (isItem(member) ? 1 : member.count), 0),
     critical: members.some((member) =>
       isItem(member) ? isCritical(member.look) : member.critical,

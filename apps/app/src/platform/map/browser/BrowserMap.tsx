@@ -7,6 +7,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../projection';
 import type { MapCanvasProps } from '../types';
 import { GRID_IMAGE, gridImage } from './baseStyle';
 import { BrowserMarkers } from './BrowserMarkers';
+import { BrowserPin } from './BrowserPin';
 import { useMapCamera } from './useMapCamera';
 import { useMapStyle } from './useMapStyle';
 
@@ -39,7 +40,14 @@ function createMap(container: HTMLElement, { camera, still, label }: MapCanvasPr
 function MapContent({ map, ...props }: MapCanvasProps & { map: MapLibreMap }) {
   useMapStyle(map, props);
   useMapCamera(map, props);
-  return <BrowserMarkers map={map} {...props} />;
+  return (
+    <>
+      <BrowserMarkers map={map} {...props} />
+      {props.pins.map((pin) => (
+        <BrowserPin key={pin.id} map={map} pin={pin} />
+      ))}
+    </>
+  );
 }
 
 export function BrowserMap(props: MapCanvasProps & { onUnsupported: () => void }) {

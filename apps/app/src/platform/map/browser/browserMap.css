@@ -22,10 +22,24 @@
   user-select: none;
 }
 .maplibregl-marker {
+  z-index: 2;
   will-change: transform;
+}
+.map-markers {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  z-index: 1;
+  will-change: transform;
+}
+.map-markers > * {
+  position: absolute;
+  contain: layout size;
 }
 .map-marker {
   display: flex;
+  width: 48px;
+  height: 48px;
   padding: 0;
   border: 0;
   border-radius: 50%;

@@ -9,7 +9,7 @@ const MOVE_MILLISECONDS = 350;
 /** Gliding further than this would load every tile on the way. */
 const LONGEST_GLIDE_ZOOMS = 4;
 
-function cameraOf(map: MapLibreMap): Camera {
+export function cameraOf(map: MapLibreMap): Camera {
   const { lat, lng } = map.getCenter();
   return { center: { lat, lng: wrapLongitude(lng) }, zoom: map.getZoom() };
 }

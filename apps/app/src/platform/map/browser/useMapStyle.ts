@@ -61,6 +61,8 @@ function areaStyle(areas: CanvasArea[]): Pick<StyleSpecification, 'sources' | 'l
         id: 'area-fill',
         type: 'fill',
         source: 'areas',
+        // A clear fill would still be blended over the whole view at every frame.
+        filter: ['>', ['get', 'fillOpacity'], 0],
         paint: { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'fillOpacity'] },
       },
       {
@@ -76,7 +78,9 @@ function areaStyle(areas: CanvasArea[]): Pick<StyleSpecification, 'sources' | 'l
 /** Stacks base map, streets and areas. MapLibre applies only what differs from the last style. */
 export function useMapStyle(map: MapLibreMap, { scheme, streets, areas }: MapCanvasProps): void {
   const street = useStreetStyle(map, streets, scheme);
-  const overlay = useMemo(() => areaStyle(areas), [areas]);
+  // As text, since each new view brings a new list of mostly the same areas, and a style is slow to set.
+  const described = useMemo(() => JSON.stringify(areas), [areas]);
+  const overlay = useMemo(() => areaStyle(JSON.parse(described) as CanvasArea[]), [described]);
 
   useEffect(() => {
     const base = baseStyle(GROUND_COLORS[scheme]);

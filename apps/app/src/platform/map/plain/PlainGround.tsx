@@ -1,6 +1,5 @@
-import Svg, { Path, Polygon } from 'react-native-svg';
-
 import { pixelsPerDegree, toPixel } from '../projection';
+import { Path, Polygon, Svg } from '../svg';
 import type { Camera, CanvasArea, Size } from '../types';
 
 const GRID_PIXELS = 64;

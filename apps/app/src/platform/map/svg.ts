@@ -1,0 +1,1 @@
+export { Circle, G, Path, Polygon, Svg, Text } from 'react-native-svg';
