@@ -4,13 +4,13 @@ import { publicPoint } from '@relief/domain/geo/point';
 import type { Marker } from '@relief/domain/live/change';
 import { getRequestRoute } from '@relief/domain/requests/routes';
 import { getStatusRoute } from '@relief/domain/statuses/routes';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useRouteQuery } from '../../data/useRouteQuery';
 import type { MapHandle } from '../../ui/map/MapView';
 import { LiveMapPane } from '../map';
 import type { Selection } from './selection';
-import type { WorkListProps } from './WorkList';
+import type { Choices } from './useChoices';
 
 function boxOfArea(id: string): Box {
   const { lat, lng } = areaCenter(id);
@@ -40,9 +40,18 @@ function usePostMarker(selection: Selection): Marker | undefined {
   }, [request, status]);
 }
 
-export function DashboardMap({ dashboard, selection, onSelect }: WorkListProps) {
-  const { eventId, event } = dashboard;
-  const { category, urgency, area } = dashboard.queue.filters;
+interface DashboardMapProps {
+  event: Choices['event'];
+  filters: Choices['queue']['filters'];
+  selection: Selection;
+  onSelect: (selection: Selection) => void;
+}
+
+/** It loads its own markers, and has no use for the dashboard's counts and rows. */
+export const DashboardMap = memo(function DashboardMap(props: DashboardMapProps) {
+  const { event, selection, onSelect } = props;
+  const { category, urgency, area } = props.filters;
+  const eventId = event?.id;
   const map = useRef<MapHandle>(null);
   const [pressed, setPressed] = useState<Marker | null>(null);
   const post = usePostMarker(selection);
@@ -71,4 +80,4 @@ export function DashboardMap({ dashboard, selection, onSelect }: WorkListProps) 
       }}
     />
   );
-}
+});

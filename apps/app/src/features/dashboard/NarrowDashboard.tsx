@@ -80,7 +80,7 @@ export function NarrowDashboard({ dashboard, selection }: Omit<WorkListProps, 'o
       />
       {tab === 'queue' && (
         <View style={styles.search}>
-          <SearchBox queue={queue} />
+          <SearchBox dashboard={dashboard} />
           <FilterChips dashboard={dashboard} />
         </View>
       )}

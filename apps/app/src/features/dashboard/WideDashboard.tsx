@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useConnection } from '../../data/useConnection';
@@ -29,8 +29,6 @@ import { WorkTabs } from './WorkTabs';
 
 /** From this many pixels there is room for a chart under the queue. */
 const TALL_FROM = 860;
-/** From this many pixels there is room for the map between the list and the detail. */
-const MAP_FROM = 1150;
 
 function SidePane({ dashboard, selection, onSelect }: WorkListProps) {
   const t = useT();
@@ -58,11 +56,13 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
   const t = useT();
   const navigator = useNavigator();
   const { online } = useConnection();
-  const { width, height } = useWindowDimensions();
-  const [isTall, hasMap] = [height >= TALL_FROM, width >= MAP_FROM];
+  const isTall = useWindowDimensions().height >= TALL_FROM;
   const [choosesEvent, setChoosesEvent] = useState(false);
   const { tab, counts, queue, batch } = dashboard;
-  const onSelect = (next: Selection) => navigator.setParams({ ...NOTHING, ...next });
+  const onSelect = useCallback(
+    (next: Selection) => navigator.setParams({ ...NOTHING, ...next }),
+    [navigator],
+  );
   const work = { dashboard, selection, onSelect };
   useKeys({ Escape: batch.isOn ? batch.stop : () => onSelect(NOTHING) });
 
@@ -108,15 +108,20 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
           {online && counts.data && !counts.failure ? t('dashboard.live') : ''}
         </Text>
         <View style={styles.search}>
-          <SearchBox queue={queue} onSubmit={(request) => onSelect({ request })} />
+          <SearchBox dashboard={dashboard} onSubmit={(request) => onSelect({ request })} />
         </View>
         <FilterChips dashboard={dashboard} />
       </Row>
       <Divider />
       <SavedCopyNotice query={counts} />
       <Totals counts={counts.data} />
-      <SplitView start={lists} end={hasMap && <SidePane {...work} />}>
-        {hasMap ? <DashboardMap {...work} /> : <SidePane {...work} />}
+      <SplitView start={lists} end={<SidePane {...work} />}>
+        <DashboardMap
+          event={dashboard.event}
+          filters={queue.filters}
+          selection={selection}
+          onSelect={onSelect}
+        />
       </SplitView>
       {choosesEvent && <EventDialog dashboard={dashboard} onClose={() => setChoosesEvent(false)} />}
     </>

@@ -6,7 +6,8 @@ import { space } from '../../ui/theme';
 import { useDuplicates } from '../duplicates';
 import { useFollowUps } from '../follow-ups';
 import { useIntakeQueue } from '../intake';
-import type { Dashboard, Tab } from './useDashboard';
+import type { Tab } from './useChoices';
+import type { Dashboard } from './useDashboard';
 
 const TABS = { columnGap: 6, paddingStart: space.lg, paddingVertical: space.xs };
 

@@ -1,30 +1,28 @@
-import { dashboardCountsRoute } from '@relief/domain/dashboard/routes';
-import { useState } from 'react';
+import { dashboardCountsRoute, queueRoute } from '@relief/domain/dashboard/routes';
+import { useDeferredValue, useMemo } from 'react';
 
 import { coordinatorSources } from '../../data/coordinatorSources';
-import { usePreference } from '../../data/usePreference';
 import { useRouteQuery } from '../../data/useRouteQuery';
-import { useDisasters } from '../disasters';
-import { useBatch } from './assign/useBatch';
-import { useQueueSearch } from './queue/useQueueSearch';
+import type { Choices } from './useChoices';
 
-export type Tab = 'queue' | 'followUps' | 'duplicates' | 'intake';
-
-/** All that the wide and the narrow layout share, so that turning a tablet loses nothing. */
-export function useDashboard() {
-  const events = useDisasters().data?.events ?? [];
-  const [chosenEventId, chooseEvent] = usePreference<string | null>('dashboardEvent', null);
-  // The choice may have been made on another server.
-  const event = events.find(({ id }) => id === chosenEventId);
-  const eventId = event?.id;
-  const [tab, setTab] = useState<Tab>('queue');
+/**
+ * The choices, with the server's answers to them. A new answer changes the result only in a
+ * background render, which gives way to any key or gesture.
+ */
+export function useDashboard(choices: Choices) {
+  const { eventId, queue } = choices;
   const counts = useRouteQuery(
     dashboardCountsRoute,
     { query: { eventId } },
     { keepPrevious: true, live: coordinatorSources(['request', 'responder'], eventId) },
   );
-  const queue = useQueueSearch(eventId, () => setTab('queue'));
-  return { events, event, eventId, chooseEvent, tab, setTab, counts, queue, batch: useBatch() };
+  const results = useRouteQuery(
+    queueRoute,
+    { query: queue.query },
+    { keepPrevious: true, live: coordinatorSources(['request', 'assignment'], eventId) },
+  );
+  const answers = useDeferredValue({ counts, results, searched: queue.query.search ?? '' });
+  return useMemo(() => ({ ...choices, ...answers }), [choices, answers]);
 }
 
 export type Dashboard = ReturnType<typeof useDashboard>;

@@ -22,10 +22,11 @@ interface QueueListProps {
   onSelect: (requestId: string) => void;
 }
 
-export function QueueList({ dashboard: { queue, batch }, selectedId, onSelect }: QueueListProps) {
+export function QueueList({ dashboard, selectedId, onSelect }: QueueListProps) {
+  const { queue, results, batch } = dashboard;
   const t = useT();
   const format = useFormat();
-  const { data } = queue.results;
+  const { data } = results;
   const entries = data?.entries ?? [];
   const rowRef = useRowKeys({
     items: entries,
@@ -41,7 +42,7 @@ export function QueueList({ dashboard: { queue, batch }, selectedId, onSelect }:
   useLayoutEffect(() => void (latestPress.current = press));
   const onPress = useCallback((entry: QueueEntry) => latestPress.current(entry), []);
 
-  if (!data) return <QueryState query={queue.results} />;
+  if (!data) return <QueryState query={results} />;
   if (data.total === 0) {
     return queue.isNarrowed ? (
       <EmptyState

@@ -23,7 +23,7 @@ interface QueueRowProps {
   onPress: (entry: QueueEntry) => void;
 }
 
-/** The dashboard renders at each key and each new count, and its fifty rows would be most of that. */
+/** The dashboard renders at each new count, and its fifty rows would be most of that. */
 export const QueueRow = memo(function QueueRow(props: QueueRowProps) {
   const { entry, index, refFor, checked, selected, onPress } = props;
   const { marker } = entry;

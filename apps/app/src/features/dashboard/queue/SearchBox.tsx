@@ -3,35 +3,38 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useT } from '../../../i18n/useT';
 import { useKeys } from '../../../platform/useKeys';
 import { IconButton } from '../../../ui/IconButton';
 import { TextField } from '../../../ui/TextField';
-import type { QueueSearch } from './useQueueSearch';
+import type { Dashboard } from '../useDashboard';
 
 interface SearchBoxProps {
-  queue: QueueSearch;
+  dashboard: Dashboard;
   /** Enter opens the first match, once the matches for what was typed are in. */
   onSubmit?: (requestId: string) => void;
 }
 
-export function SearchBox({ queue, onSubmit }: SearchBoxProps) {
+export function SearchBox({ dashboard: { queue, results, searched }, onSubmit }: SearchBoxProps) {
   const t = useT();
+  const text = useStore(queue.typed);
   const input = useRef<TextInput>(null);
   const [submits, setSubmits] = useState(0);
   const answered = useRef(0);
   useKeys({ 'Mod+k': () => input.current?.focus() });
 
   const openFirst = useEffectEvent(() => {
-    const first = queue.results.data?.entries[0];
+    const first = results.data?.entries[0];
     if (first) onSubmit?.(first.marker.id);
   });
+  const isCurrent = searched === text.trim() && !results.isRefreshing;
   useEffect(() => {
-    if (answered.current === submits || !queue.isCurrent) return;
+    if (answered.current === submits || !isCurrent) return;
     answered.current = submits;
     openFirst();
-  }, [submits, queue.isCurrent]);
+  }, [submits, isCurrent]);
 
   const label = t('dashboard.search');
   return (
@@ -41,7 +44,7 @@ export function SearchBox({ queue, onSubmit }: SearchBoxProps) {
       hideLabel
       icon={Search}
       placeholder={t('dashboard.searchExample')}
-      value={queue.text}
+      value={text}
       onChangeText={queue.type}
       onSubmitEditing={() => setSubmits(submits + 1)}
       maxLength={TEXT_LENGTHS.search}
@@ -50,7 +53,7 @@ export function SearchBox({ queue, onSubmit }: SearchBoxProps) {
       returnKeyType="search"
       selectTextOnFocus
       accessory={
-        queue.text ? (
+        text ? (
           <IconButton icon={X} label={t('ui.clear', { label })} onPress={() => queue.type('')} />
         ) : null
       }

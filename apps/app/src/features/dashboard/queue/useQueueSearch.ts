@@ -1,10 +1,9 @@
-import { queueRoute, type QueueQuery } from '@relief/domain/dashboard/routes';
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import type { QueueQuery } from '@relief/domain/dashboard/routes';
+import { startTransition, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { createStore } from 'zustand/vanilla';
 
-import { coordinatorSources } from '../../../data/coordinatorSources';
 import { usePage } from '../../../data/usePage';
-import { useRouteQuery } from '../../../data/useRouteQuery';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -14,11 +13,16 @@ type Filters = Required<Pick<QueueQuery, FilterName>>;
 
 const NO_FILTERS: Filters = { category: [], urgency: [], area: [], state: [] };
 
-/** What is typed and chosen, and the page of the queue that matches it. */
+/** What is typed and chosen, and the query for the page of the queue that matches it. */
 export function useQueueSearch(eventId: string | undefined, onNarrowed: () => void) {
-  const [text, setText] = useState('');
+  // In a store, so that a key renders the search box and nothing else.
+  const [typed] = useState(() => createStore(() => ''));
+  const [search, setSearch] = useState('');
+  const searchAfterPause = useDebouncedCallback(
+    () => startTransition(() => setSearch(typed.getState().trim())),
+    TYPING_PAUSE_MS,
+  );
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [search] = useDebounce(text.trim(), TYPING_PAUSE_MS);
   const listed = (name: FilterName) => filters[name].join(',') || undefined;
   const criteria = {
     eventId,
@@ -29,22 +33,16 @@ export function useQueueSearch(eventId: string | undefined, onNarrowed: () => vo
     state: listed('state'),
   };
   const paging = usePage(JSON.stringify(criteria));
-  const results = useRouteQuery(
-    queueRoute,
-    { query: { ...criteria, page: paging.page } },
-    { keepPrevious: true, live: coordinatorSources(['request', 'assignment'], eventId) },
-  );
 
   return {
-    text,
+    typed,
     filters,
     paging,
-    results,
+    query: { ...criteria, page: paging.page },
     isNarrowed: Boolean(search) || FILTER_NAMES.some(listed),
-    /** False while the results shown are those of earlier words. */
-    isCurrent: search === text.trim() && !results.isRefreshing,
-    type: (typed: string) => {
-      setText(typed);
+    type: (text: string) => {
+      typed.setState(text);
+      searchAfterPause();
       onNarrowed();
     },
     filter: (part: Partial<Filters>) => {
@@ -52,7 +50,8 @@ export function useQueueSearch(eventId: string | undefined, onNarrowed: () => vo
       onNarrowed();
     },
     clear: () => {
-      setText('');
+      typed.setState('');
+      setSearch('');
       setFilters(NO_FILTERS);
     },
   };
