@@ -29,6 +29,19 @@ async function setScene(server: TestServer) {
   return { coordinator, citizen, alex, jo, water, food, rescue };
 }
 
+test('at 900 px the list, the map and the detail are side by side', async ({ server, open }) => {
+  const { coordinator } = await setScene(server);
+  const page = await open('/dashboard', { as: coordinator, viewport: { width: 900, height: 760 } });
+  await row(page, 'Transport').click();
+  const map = page.getByRole('region', { name: /^Map/ });
+  const panes = [row(page, 'Transport'), map, button(page, 'Assign to Alex')];
+  const [list, ground, detail] = await Promise.all(panes.map((pane) => pane.boundingBox()));
+  expect(ground.x).toBeGreaterThanOrEqual(list.x + list.width);
+  expect(detail.x).toBeGreaterThanOrEqual(ground.x + ground.width);
+  expect(ground.width).toBeGreaterThan(250);
+  await saveScreenshots(page, 'dashboard');
+});
+
 for (const size of BOTH_SIZES) {
   test(`check 7: a declined assignment is open again and marked as declined (${size})`, async ({
     server,

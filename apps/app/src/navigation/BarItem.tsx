@@ -13,12 +13,15 @@ import { useNavigator } from './useNavigator';
 const INKS = {
   tab: { current: 'text', other: 'textMuted' },
   side: { current: 'onSidebar', other: 'onSidebarMuted' },
+  rail: { current: 'onSidebar', other: 'onSidebarMuted' },
 } as const;
+
+export type Bar = keyof typeof INKS;
 
 interface BarItemProps {
   link: NamedLink;
   isCurrent: boolean;
-  bar: 'tab' | 'side';
+  bar: Bar;
 }
 
 export function BarItem({ link, isCurrent, bar }: BarItemProps) {
@@ -40,7 +43,8 @@ export function BarItem({ link, isCurrent, bar }: BarItemProps) {
       <Icon icon={link.icon} size={bar === 'tab' ? 22 : 20} color={ink} />
       <Text
         color={ink}
-        variant={bar === 'tab' ? 'caption' : 'body'}
+        variant={bar === 'side' ? 'body' : 'caption'}
+        center={bar === 'rail'}
         grow={bar === 'side'}
         numberOfLines={bar === 'tab' ? 1 : undefined}
         maxFontSizeMultiplier={bar === 'tab' ? 1.15 : 2}
@@ -49,7 +53,7 @@ export function BarItem({ link, isCurrent, bar }: BarItemProps) {
         {label}
       </Text>
       {unread > 0 && (
-        <View style={[styles.count, bar === 'tab' && styles.countOnIcon]}>
+        <View style={[styles.count, bar !== 'side' && styles.countOnIcon]}>
           <Text variant="caption" color="onFill" maxFontSizeMultiplier={1.3}>
             {unread > 99 ? '99+' : unread}
           </Text>
@@ -81,6 +85,15 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
   },
   sideCurrent: { backgroundColor: colors.sidebarSelected },
+  rail: {
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+  },
+  railCurrent: { backgroundColor: colors.sidebarSelected },
   count: {
     minWidth: 18,
     alignItems: 'center',

@@ -1,13 +1,13 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useT } from '../i18n/useT';
-import { BarItem } from './BarItem';
+import { BarItem, type Bar } from './BarItem';
 import { useLinks } from './useLinks';
 
 interface BarItemsProps {
   /** The section on screen, or beneath the screen. */
   section: string | undefined;
-  bar: 'tab' | 'side';
+  bar: Bar;
   style: StyleProp<ViewStyle>;
 }
 

@@ -10,27 +10,38 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useIsRoomy } from '../ui/useIsWide';
 import { BarItems } from './BarItems';
 import { useNavigator } from './useNavigator';
 
 export function SideBar({ section }: { section: string | undefined }) {
   const t = useT();
   const styles = useStyles();
+  const isRail = !useIsRoomy();
   return (
-    <View role="navigation" style={styles.bar}>
-      <Text variant="title" color="onSidebar" style={styles.name}>
+    <View role="navigation" style={[styles.bar, isRail && styles.rail]}>
+      <Text
+        variant={isRail ? 'label' : 'title'}
+        color="onSidebar"
+        center={isRail}
+        style={[styles.name, isRail && styles.tight]}
+      >
         {t('app.name')}
       </Text>
       <ScrollView>
-        <BarItems section={section} bar="side" style={styles.items} />
+        <BarItems
+          section={section}
+          bar={isRail ? 'rail' : 'side'}
+          style={[styles.items, isRail && styles.tight]}
+        />
       </ScrollView>
-      <Account />
+      <Account isRail={isRail} />
     </View>
   );
 }
 
 /** On a shared laptop it matters whose name the next action will carry. */
-function Account() {
+function Account({ isRail }: { isRail: boolean }) {
   const t = useT();
   const styles = useStyles();
   const { user } = useSession();
@@ -39,14 +50,14 @@ function Account() {
     <Touchable
       label={user ? t('menu.profileOf', { name: user.displayName }) : t('accounts.signIn')}
       onPress={() => (user ? open('Profile') : open('SignIn'))}
-      style={styles.account}
+      style={[styles.account, isRail && styles.stacked]}
     >
       <Icon icon={user ? CircleUser : LogIn} color="onSidebarMuted" />
-      <Stack grow gap="none">
+      <Stack grow={!isRail} gap="none" style={styles.who}>
         <Text variant="label" color="onSidebar" numberOfLines={1}>
           {user?.displayName ?? t('accounts.signIn')}
         </Text>
-        {user && (
+        {user && !isRail && (
           <Text variant="small" color="onSidebarMuted" numberOfLines={1}>
             {user.admin ? t('accounts.administrator') : t(`userType.${actingType(user)}`)}
           </Text>
@@ -60,6 +71,15 @@ const useStyles = themedStyles((colors) => ({
   bar: { width: 208, backgroundColor: colors.sidebar },
   name: { flexShrink: 0, paddingHorizontal: space.lg + space.xs, paddingVertical: space.lg },
   items: { paddingHorizontal: space.sm, paddingVertical: 2 },
+  rail: { width: 96 },
+  tight: { paddingHorizontal: space.xs },
+  stacked: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+  },
+  who: { maxWidth: '100%' },
   account: {
     minHeight: 64,
     flexDirection: 'row',
