@@ -34,7 +34,7 @@ export interface Reach {
 /** Collects a command's changes, and writes them in its transaction. */
 export class ChangeLog {
   private rows: ChangeColumns[] = [];
-  private readonly forgotten: string[] = [];
+  private readonly forgotten: { typeField: string; ids: string[] }[] = [];
 
   constructor(private readonly now: number) {}
 
@@ -52,17 +52,22 @@ export class ChangeLog {
     this.add(ACCESS_CHANNEL, { type: 'access', id: userId });
   }
 
-  /** Removes all that has been logged of these records so far. */
-  forget(recordIds: readonly string[]): void {
-    const ids = new Set(recordIds);
-    this.rows = this.rows.filter((row) => !ids.has(row.record_id));
-    for (const id of ids) this.forgotten.push(id);
+  /** Removes all that has been logged of these records so far. Another type may have the same id. */
+  forget(type: Marker['type'], recordIds: readonly string[]): void {
+    const typeField = `"type":"${type}"`;
+    const named = new Set(recordIds);
+    this.rows = this.rows.filter(
+      (row) => !(named.has(row.record_id) && row.payload.includes(typeField)),
+    );
+    for (const ids of chunks(recordIds)) this.forgotten.push({ typeField, ids });
   }
 
   async write(db: Queries, kind: Engine['kind']): Promise<void> {
-    for (const ids of chunks(this.forgotten)) {
-      await db.deleteFrom('unnumbered_changes').where('record_id', 'in', ids).execute();
-      const logged = db.deleteFrom('changes').where('record_id', 'in', ids);
+    for (const { typeField, ids } of this.forgotten) {
+      const rowsOf = (log: 'changes' | 'unnumbered_changes') =>
+        db.deleteFrom(log).where('record_id', 'in', ids).where('payload', 'like', `%${typeField}%`);
+      await rowsOf('unnumbered_changes').execute();
+      const logged = rowsOf('changes');
       await (kind === 'sqlite' ? logged.where(IN_ANY_STRETCH) : logged).execute();
     }
     // SQLite has one writer, so rows commit in the order of their keys. PostgreSQL's do not, and

@@ -80,3 +80,19 @@ test('a call that expired unanswered can still be reposted after its coordinator
   const repost = await second.must('POST', `/api/requests/${call.id}/repost`, { id: randomUUID() });
   expect(repost).toMatchObject({ state: 'open', address: '1 Elm St' });
 });
+
+test("deleting a status that has a request's id leaves that request in the feed", async () => {
+  const server = await testServer();
+  const [owner, stranger] = [await server.user(), await server.user()];
+  const { cursor } = await server.viewer.must('GET', '/api/changes?channel=map:all');
+  const { id } = await owner.askForHelp();
+  await stranger.postStatus({ id });
+  await stranger.must('DELETE', '/api/me', { password });
+  await server.settle();
+
+  const { changes } = await server.viewer.must(
+    'GET',
+    `/api/changes?channel=map:all&cursor=${cursor}`,
+  );
+  expect(changes).toContainEqual(expect.objectContaining({ type: 'request', id, state: 'open' }));
+});

@@ -55,7 +55,7 @@ export async function setHidden(tx: Transaction, actor: Actor, hiding: Hiding): 
   if (hidden) await closeCases(tx, { subject_type: type, subject_id: id }, 'hidden');
   if (post.row.hidden === toFlag(hidden)) return;
 
-  if (hidden && post.isInFeed) tx.publish.forget([id]);
+  if (hidden && post.isInFeed) tx.publish.forget(type, [id]);
   await post.setHidden(toFlag(hidden));
   const key = { post_type: type, post_id: id };
   if (hidden) {

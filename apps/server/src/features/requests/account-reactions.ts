@@ -43,7 +43,10 @@ export async function eraseRequests(tx: Transaction, { user }: Announcements['ac
   const own = tx.db.selectFrom('requests').selectAll().where('user_id', '=', user.id);
   const rows = await tx.lock(own).execute();
   const erasable = rows.filter((row) => !passesToCoordinators(row));
-  tx.publish.forget(erasable.map((row) => row.id));
+  tx.publish.forget(
+    'request',
+    erasable.map((row) => row.id),
+  );
   for (const row of erasable) {
     const cancels = isLive(row.state);
     await changeRequest(tx, row, {

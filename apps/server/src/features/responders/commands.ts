@@ -75,7 +75,7 @@ async function takeOffMap(tx: Transaction, before: ResponderRow): Promise<void> 
 /** For an account that is no longer a responder: off the map, with no position kept. */
 export async function retireResponder(tx: Transaction, user: UserRow): Promise<void> {
   const row = await readResponderRow(tx.db, user);
-  if (row.public_lat !== null) tx.publish.forget([user.id]);
+  if (row.public_lat !== null) tx.publish.forget('responder', [user.id]);
   if (row.version > 0) await takeOffMap(tx, row);
 }
 

@@ -102,7 +102,10 @@ export const fadeStatuses: Timer = async ({ database, clock }) => {
 
 export async function eraseStatuses(tx: Transaction, { user }: Announcements['accountDeleted']) {
   const rows = await tx.lock(selectStatuses(tx.db).where('user_id', '=', user.id)).execute();
-  tx.publish.forget(rows.map((row) => row.id));
+  tx.publish.forget(
+    'status',
+    rows.map((row) => row.id),
+  );
   for (const row of rows) {
     const { lat, lng } = coarsePoint(row);
     const point = { lat, lng, public_lat: lat, public_lng: lng };
