@@ -69,7 +69,7 @@ for (const size of BOTH_SIZES) {
     await server.advance(48 * HOUR);
     await page.goto('/inbox');
     await page.getByText('Calls taken for other people expire').last().click();
-    await expect(screenOf(page)).toContainText('Calls that expire within a day: 2');
+    await expect(screenOf(page)).toContainText('Calls about to expire: 2');
     await saveScreenshots(page, 'expiring-calls');
     await button(page, 'All still needed').click();
     await page.getByRole('dialog').getByRole('button', { name: 'All still needed' }).click();

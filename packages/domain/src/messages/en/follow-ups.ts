@@ -25,7 +25,7 @@ export const followUps = {
   'followUps.empty': 'Nobody to follow up',
   'followUps.emptyHint':
     'Urgent requests that expire or stall, and people in distress with no request, appear here.',
-  'followUps.expiringCalls': 'Calls that expire within a day: {{number}}',
+  'followUps.expiringCalls': 'Calls about to expire: {{number}}',
   'followUps.renewCalls': 'All still needed',
   'followUps.renewTitle': 'Keep these calls on the map?',
   'followUps.renewMessage':
