@@ -10,17 +10,24 @@ import { useLiveRefetch, type LiveSource } from './useLiveRefetch';
 /** Wide enough to hold the public point, also when it is coarsened. */
 const WATCHED_RADIUS_KM = 1;
 
-/** Reads one record's route again whenever the map, or `privateChannel`, reports a change to it. */
+interface WatchOptions {
+  /** Watched as well, for a record that is not on the map. */
+  privateChannel?: string;
+  /** Wider for a record that moves. */
+  radiusKm?: number;
+}
+
+/** Reads one record's route again whenever the map reports a change to it. */
 export function useRecordWatch(
   route: Route,
   id: string,
   position: Point | undefined,
-  privateChannel?: string,
+  { privateChannel, radiusKm = WATCHED_RADIUS_KM }: WatchOptions = {},
 ): void {
   const when: LiveSource['when'] = (change) => change.id === id;
   const sources: LiveSource[] = [];
   if (position) {
-    const box = boxAround(publicPoint(position), WATCHED_RADIUS_KM);
+    const box = boxAround(publicPoint(position), radiusKm);
     sources.push({ channel: ALL_MAPS_CHANNEL, box, when });
   }
   if (privateChannel) sources.push({ channel: privateChannel, when });

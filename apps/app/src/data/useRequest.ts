@@ -16,7 +16,7 @@ export function useRequest(id: string) {
   const query = useRouteQuery(getRequestRoute, input, { enabled: !unsent, persist: true });
   // A hidden request is not on the map.
   const privateChannel = query.data?.hidden ? requestChannel(id) : undefined;
-  useRecordWatch(getRequestRoute, id, query.data, privateChannel);
+  useRecordWatch(getRequestRoute, id, query.data, { privateChannel });
 
   return { ...query, unsent, steps: items.filter(isStep) };
 }

@@ -1,14 +1,11 @@
-import { boxAround } from '@relief/domain/geo/box';
-import { publicPoint } from '@relief/domain/geo/point';
-import { ALL_MAPS_CHANNEL } from '@relief/domain/live/channels';
 import { isStale, type Responder } from '@relief/domain/responders/responder';
 import { getResponderRoute } from '@relief/domain/responders/routes';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Toolbox from 'lucide-react-native/icons/toolbox';
 
-import { useChanges } from '../../data/useChanges';
 import { useNow } from '../../data/useNow';
+import { useRecordWatch } from '../../data/useRecordWatch';
 import { useRouteQuery } from '../../data/useRouteQuery';
 import { useSession } from '../../data/useSession';
 import { useFormat } from '../../i18n/useFormat';
@@ -46,11 +43,7 @@ function ResponderDetail({ id, ...frame }: Embedding & { id: string }) {
   const query = useRouteQuery(getResponderRoute, { params: { id } });
   const responder = query.data;
   const point = responder && lastPoint(responder);
-  useChanges(
-    point ? ALL_MAPS_CHANNEL : null,
-    (changes) => changes.some((change) => change.id === id) && void query.refetch(),
-    { box: point && boxAround(publicPoint(point), WATCHED_RADIUS_KM) },
-  );
+  useRecordWatch(getResponderRoute, id, point, { radiusKm: WATCHED_RADIUS_KM });
   return (
     <DetailFrame
       {...frame}

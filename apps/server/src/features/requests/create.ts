@@ -2,7 +2,6 @@ import { actingType } from '@relief/domain/accounts/roles';
 import { Refusal } from '@relief/domain/errors';
 import { publicPoint } from '@relief/domain/geo/point';
 import { CAPS } from '@relief/domain/limits';
-import { createReference } from '@relief/domain/requests/reference';
 import type { NewRequest } from '@relief/domain/requests/routes';
 
 import type { Actor } from '../../auth/actor';
@@ -11,6 +10,7 @@ import { toFlag } from '../../db/rows/core';
 import type { RequestRow } from '../../db/rows/requests';
 import type { Created, Transaction } from '../../db/transaction';
 import { loadTagger } from '../disasters/index';
+import { unusedReferences } from './references';
 import { isTakenCall, requestMarker, timerOf } from './rows';
 
 export interface Submission {
@@ -107,22 +107,6 @@ async function countOpen(tx: Transaction, authorIds: string[]): Promise<Map<stri
     .groupBy('user_id')
     .execute();
   return new Map(rows.map((row) => [row.user_id, row.count]));
-}
-
-/** Neither a request nor a text that waits to become one has any of these. */
-export async function unusedReferences(tx: Transaction, count: number): Promise<string[]> {
-  const references = new Set<string>();
-  while (references.size < count) {
-    while (references.size < count) references.add(createReference(Math.random));
-    const takenIn = (table: 'requests' | 'intake_entries') =>
-      tx.db
-        .selectFrom(table)
-        .select('reference')
-        .where('reference', 'in', [...references]);
-    const taken = await takenIn('requests').unionAll(takenIn('intake_entries')).execute();
-    for (const { reference } of taken) references.delete(reference ?? '');
-  }
-  return [...references];
 }
 
 const authorIdsOf = (submissions: Submission[]) => [

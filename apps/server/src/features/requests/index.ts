@@ -17,7 +17,8 @@ export { editRequest } from './edit';
 export { mirrorLiveRequests, type MirroredRequest, type RequestView } from './mirror';
 export { ownersToTell } from './notices';
 export { reportOutcome, repost, repostRequest } from './repost';
-export { createRequest, createRequests, unusedReferences, type Submission } from './create';
+export { createRequest, createRequests, type Submission } from './create';
+export { unusedReferences } from './references';
 export {
   isTakenCall,
   lockRequest,
