@@ -10,6 +10,7 @@ import { requestBody, TestCaller } from '@relief/server/testing/test-caller';
 import { TestSocket } from '@relief/server/testing/test-socket';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
+import manifest from '../../package.json' with { type: 'json' };
 import { signUp } from './sign-up';
 
 async function serve(data: string, ...flags: string[]) {
@@ -64,6 +65,10 @@ describe('one clear line', () => {
     expect(line).toContain(`cannot use the database at ${place}: connect ECONNREFUSED`);
     expect(line).not.toContain('secret');
   });
+});
+
+test('--version names the release', async () => {
+  expect((await runCommand(['--version'])).stdout.trim()).toBe(manifest.version);
 });
 
 test('SIGTERM lets a call in progress finish, closes sockets and leaves one file', async () => {

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import manifest from '../../package.json' with { type: 'json' };
 import { addAdminCommands } from './admin';
 import { addBackupCommands } from './backup';
 import { addDemoCommand } from './demo';
@@ -13,6 +14,7 @@ export function createProgram(): Command {
   const program = new Command('reliefmap').description(
     'A live, open map of statuses, help requests and responders in a disaster',
   );
+  program.version(manifest.version);
   // A suggestion would be a second line, and a failure prints one.
   program.showSuggestionAfterError(false);
   addServeCommand(program);
