@@ -45,6 +45,27 @@ test('the side bar replaces the tabs, and stays on stacked screens', async ({ se
   await expect(page.getByRole('tab')).toHaveText(['Map', 'List', 'Respond', 'Inbox', 'Menu']);
 });
 
+test('a form asks before it drops what was typed, and only then', async ({ server, open }) => {
+  const page = await open('/places', { as: await server.user('aid'), size: 'desktop' });
+  await button(page, 'Add a place').click();
+  await button(page, 'Back').click();
+  await button(page, 'Add a place').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('School hall');
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await button(page, 'Go back').click();
+  await expect(name).toHaveValue('School hall');
+  await button(page, 'Back').click();
+  await button(page, 'Drop my changes').click();
+
+  await button(page, /^Profile of/).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Coast Aid');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/places');
+});
+
 test('a pending account is told so, and let in once approved', async ({ server, open }) => {
   const coordinator = await server.user('coordinator', { approved: false });
   const page = await open('/events/new', { as: coordinator });

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useRouteAction } from '../../data/useRouteAction';
 import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { FormChoice, FormText } from '../../ui/form/fields';
@@ -34,16 +35,19 @@ function Profile({ user }: { user: User }) {
   const { updateUser } = useSession();
   const update = useRouteAction(updateProfileRoute);
   const userType = SWITCHABLE_TYPES.find((type) => type === user.userType);
-  const { control, handleSubmit } = useZodForm(updateProfileRoute.body, {
+  const form = useZodForm(updateProfileRoute.body, {
     displayName: user.displayName,
     phone: user.phone ?? '',
     userType,
   });
+  const { control, handleSubmit } = form;
+  useLeaveGuard(form);
 
   const submit = handleSubmit(async (body) => {
     const result = await update.run({ body });
     if (!result.ok) return;
     updateUser(result.value);
+    form.reset(form.getValues());
     showToast(t('profile.saved'));
   });
 

@@ -5,6 +5,7 @@ import { Controller } from 'react-hook-form';
 
 import { useRouteAction } from '../../data/useRouteAction';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { newId } from '../../platform/ids';
 import { showToast } from '../../platform/toast';
@@ -20,11 +21,14 @@ export default function NewDisasterScreen() {
   const t = useT();
   const navigator = useNavigator();
   const [id] = useState(newId);
-  const { control, handleSubmit } = useZodForm(createDisasterRoute.body, { id, name: '' });
+  const form = useZodForm(createDisasterRoute.body, { id, name: '' });
+  const { control, handleSubmit } = form;
+  const markSaved = useLeaveGuard(form);
   const creating = useRouteAction(createDisasterRoute);
 
   const submit = handleSubmit(async (body) => {
     if (!(await creating.run({ body })).ok) return;
+    markSaved();
     showToast(t('disasters.created'));
     navigator.back();
   });

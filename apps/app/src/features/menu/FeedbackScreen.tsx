@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useRouteAction } from '../../data/useRouteAction';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { newId } from '../../platform/ids';
 import { showToast } from '../../platform/toast';
@@ -18,14 +19,17 @@ export default function FeedbackScreen() {
   const send = useRouteAction(sendFeedbackRoute);
   // One id for the life of the form, so that trying again cannot send it twice.
   const [id] = useState(newId);
-  const { control, handleSubmit } = useZodForm(sendFeedbackRoute.body, {
+  const form = useZodForm(sendFeedbackRoute.body, {
     id,
     kind: 'idea',
     body: '',
   });
+  const { control, handleSubmit } = form;
+  const markSaved = useLeaveGuard(form);
 
   const submit = handleSubmit(async (body) => {
     if (!(await send.run({ body })).ok) return;
+    markSaved();
     showToast(t('feedback.sent'));
     back();
   });

@@ -12,6 +12,7 @@ import { useRouteAction } from '../../data/useRouteAction';
 import { useRouteQuery } from '../../data/useRouteQuery';
 import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { newId } from '../../platform/ids';
 import { showToast } from '../../platform/toast';
@@ -30,7 +31,7 @@ const placeFormSchema = placeContent
   .omit({ lat: true, lng: true, address: true })
   .extend({ location: locationField });
 
-function RemoveButton({ place }: { place: Place }) {
+function RemoveButton({ place, onRemoved }: { place: Place; onRemoved: () => void }) {
   const t = useT();
   const confirm = useConfirm();
   const { restart } = useNavigator();
@@ -38,7 +39,9 @@ function RemoveButton({ place }: { place: Place }) {
   async function remove() {
     const title = t('places.removeQuestion', { name: place.name });
     if (!(await confirm({ title, confirmLabel: t('places.remove'), danger: true }))) return;
-    if ((await removal.run({ params: { id: place.id } })).ok) restart('Places');
+    if (!(await removal.run({ params: { id: place.id } })).ok) return;
+    onRemoved();
+    restart('Places');
   }
   return (
     <>
@@ -57,12 +60,14 @@ function PlaceForm({ place }: { place?: Place }) {
   const editing = useRouteAction(editPlaceRoute);
   const { failure, isRunning } = place ? editing : creating;
   const kinds = PLACE_KINDS.filter((kind) => mayKeepPlace(user, kind, true));
-  const { control, handleSubmit } = useZodForm(
+  const form = useZodForm(
     placeFormSchema,
     place
       ? { ...place, location: { lat: place.lat, lng: place.lng, address: place.address } }
       : { kind: kinds[0], name: '', state: 'open', pets: null, stepFree: null, location: null },
   );
+  const { control, handleSubmit } = form;
+  const markSaved = useLeaveGuard(form);
 
   const submit = handleSubmit(async ({ location, ...fields }) => {
     const body = { ...fields, address: null, ...location };
@@ -70,6 +75,7 @@ function PlaceForm({ place }: { place?: Place }) {
       ? editing.run({ params: { id }, body })
       : creating.run({ body: { id, ...body } });
     if (!(await saving).ok) return;
+    markSaved();
     showToast(t('places.saved'));
     back();
   });
@@ -124,7 +130,7 @@ function PlaceForm({ place }: { place?: Place }) {
       />
       <FormText control={control} name="needed" label={t('places.needed')} multiline />
       <FormText control={control} name="surplus" label={t('places.surplus')} multiline />
-      {place && <RemoveButton place={place} />}
+      {place && <RemoveButton place={place} onRemoved={markSaved} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { refusalOf } from '@relief/domain/requests/actions';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { Result } from '../../data/result';
 import { useOutbox } from '../../data/useOutbox';
@@ -9,7 +9,6 @@ import { useT } from '../../i18n/useT';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { useZodForm } from '../../ui/form/useZodForm';
 import { QueryState } from '../../ui/QueryState';
@@ -88,29 +87,19 @@ interface EditFormProps {
 function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
   const t = useT();
   const navigator = useNavigator();
-  const confirm = useConfirm();
   const acceptsNotice = useEmergencyNotice();
   const [original] = useState(request);
   const form = useZodForm(requestFormSchema, toFormValues(original));
-  const { isDirty, isSubmitting } = form.formState;
-  const isSaved = useRef(false);
+  const markSaved = useLeaveGuard(form);
 
   async function submit(values: RequestFormOutput) {
     const edit = toEdit(original, values);
     if (edit.urgency === 'life_threatening' && !(await acceptsNotice())) return;
     const result = await save(edit);
-    isSaved.current = result.ok;
-    if (result.ok) navigator.back();
-    else form.setError('root', { message: result.failure.message });
+    if (!result.ok) return form.setError('root', { message: result.failure.message });
+    markSaved();
+    navigator.back();
   }
-
-  useLeaveGuard(isDirty, async () => {
-    if (isSaved.current) return true;
-    return confirm({
-      title: t('requests.dropChangesTitle'),
-      confirmLabel: t('requests.dropChanges'),
-    });
-  });
 
   return (
     <Screen
@@ -120,8 +109,8 @@ function EditForm({ request, forSomeoneElse, save }: EditFormProps) {
           <SubmitProblem form={form} />
           <Button
             label={t('requests.saveChanges')}
-            busy={isSubmitting}
-            onPress={() => form.handleSubmit(submit)()}
+            busy={form.formState.isSubmitting}
+            onPress={form.handleSubmit(submit)}
           />
         </>
       }

@@ -11,6 +11,7 @@ import { useRouteAction } from '../../data/useRouteAction';
 import { useRouteQuery } from '../../data/useRouteQuery';
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNavigator } from '../../navigation/useNavigator';
 import { newId } from '../../platform/ids';
 import { showToast } from '../../platform/toast';
@@ -56,12 +57,14 @@ function ShipmentForm({ to, place }: { to: Point | null; place?: Place }) {
   const { back } = useNavigator();
   const [id] = useState(newId);
   const logging = useRouteAction(logShipmentRoute);
-  const { control, handleSubmit } = useZodForm(shipmentFormSchema, {
+  const form = useZodForm(shipmentFormSchema, {
     location: to && { lat: to.lat, lng: to.lng },
     items: '',
     quantity: 1,
     requestIds: [],
   });
+  const { control, handleSubmit } = form;
+  const markSaved = useLeaveGuard(form);
   const served = useServedRequests(useWatch({ control, name: 'location' }));
 
   const submit = handleSubmit(async ({ location, requestIds, ...fields }) => {
@@ -75,6 +78,7 @@ function ShipmentForm({ to, place }: { to: Point | null; place?: Place }) {
       requestIds: requestIds.filter((chosen) => served.some(({ value }) => value === chosen)),
     };
     if (!(await logging.run({ body })).ok) return;
+    markSaved();
     showToast(t('shipments.logged'));
     back();
   });

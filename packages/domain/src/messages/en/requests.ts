@@ -31,8 +31,6 @@ export const requests = {
   'requests.draftRestored': 'This is what you wrote earlier. It has not been sent.',
   'requests.startOver': 'Start over',
   'requests.startOverTitle': 'Clear this form?',
-  'requests.dropChangesTitle': 'Leave without saving?',
-  'requests.dropChanges': 'Drop my changes',
   'requests.cannotEdit': 'This request cannot be edited',
   'requests.cannotEditWhy': 'Only the person who asked can edit it, and only until it is closed.',
   'requests.open': 'Open the request',

@@ -4,6 +4,8 @@ export const ui = {
   'ui.goBack': 'Go back',
   'ui.close': 'Close',
   'ui.save': 'Save',
+  'ui.dropChangesTitle': 'Leave without saving?',
+  'ui.dropChanges': 'Drop my changes',
   'ui.showMore': 'Show more',
   'ui.fewer': 'One fewer',
   'ui.previous': 'Previous',
