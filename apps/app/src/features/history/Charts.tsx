@@ -10,6 +10,7 @@ import { ColumnChart } from '../../ui/ColumnChart';
 import { Row, Section, Stack } from '../../ui/Stack';
 import { Stat, StatRow } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
 
 function bandLabel(index: number, t: Translate): string {
@@ -47,16 +48,18 @@ export function Charts({ summary }: { summary: HistorySummary }) {
 
   return (
     <>
-      <StatRow>
-        <Stat label={t('history.requests')} value={summary.requests} />
-        <Stat label={t('history.people')} value={summary.people} />
-        <Stat label={t('history.fulfilled')} value={summary.fulfilled} />
-        <Stat
-          label={t('history.median')}
-          value={median === null ? '–' : format.duration(median * MINUTE)}
-        />
-        <Stat label={t('history.statuses')} value={summary.statuses} />
-      </StatRow>
+      <Stack style={!wide && { marginHorizontal: -space.lg }}>
+        <StatRow>
+          <Stat label={t('history.requests')} value={summary.requests} />
+          <Stat label={t('history.people')} value={summary.people} />
+          <Stat label={t('history.fulfilled')} value={summary.fulfilled} />
+          <Stat
+            label={t('history.median')}
+            value={median === null ? '–' : format.duration(median * MINUTE)}
+          />
+          <Stat label={t('history.statuses')} value={summary.statuses} />
+        </StatRow>
+      </Stack>
       <Section title={t('history.overTime')}>
         <ColumnChart
           label={t('history.overTime')}

@@ -7,6 +7,7 @@ import HandHelping from 'lucide-react-native/icons/hand-helping';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Users from 'lucide-react-native/icons/users';
 
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
@@ -30,6 +31,7 @@ const ICONS: Partial<Record<Entry['kind'], Glyph>> = {
   offer_received: HandHelping,
   offer_admitted: MessageSquare,
   account_approved: BadgeCheck,
+  followed_status: Users,
   nearby: MapPin,
 };
 

@@ -14,7 +14,8 @@ import { FieldError } from '../../ui/Field';
 import { joinFacts } from '../../ui/joinFacts';
 import { Row, Section } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ReportLink } from '../moderation';
+import { space, TARGET } from '../../ui/theme';
+import { ReportIcon } from '../moderation';
 
 /** Every offer for the request's owner; for anyone else, their own. */
 export function useOffers({ id }: HelpRequest): Offer[] {
@@ -61,9 +62,12 @@ function OfferCard({ offer: { id, helper, note, state } }: { offer: Offer }) {
     answer.run({ params: { id }, body: { state: given } });
   return (
     <Card variant={state === 'pending' ? 'attention' : 'outlined'}>
-      <Row wrap spread>
-        <Text variant="strong">{joinFacts(name, t(`userType.${helper.userType}`))}</Text>
+      <Row wrap style={{ minHeight: TARGET, marginVertical: -space.sm, marginEnd: -space.sm }}>
+        <Text variant="strong" style={{ flexGrow: 1 }}>
+          {joinFacts(name, t(`userType.${helper.userType}`))}
+        </Text>
         {state !== 'pending' && <Badge label={t(`offers.state.${state}`)} />}
+        <ReportIcon subject={{ type: 'offer', id }} person={helper} />
       </Row>
       {state !== 'blocked' && <Text selectable>{note}</Text>}
       {state === 'pending' && (
@@ -94,7 +98,6 @@ function OfferCard({ offer: { id, helper, note, state } }: { offer: Offer }) {
           />
         )}
       </ButtonRow>
-      <ReportLink subject={{ type: 'offer', id }} person={helper} />
     </Card>
   );
 }

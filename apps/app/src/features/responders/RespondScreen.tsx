@@ -11,12 +11,12 @@ import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Fact } from '../../ui/Fact';
 import { QueryState } from '../../ui/QueryState';
 import { RequestRow } from '../../ui/RequestRow';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { Section, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/useIsWide';
 import { useDevicePosition } from '../location';
 import { RequestPane } from '../requests';
@@ -90,7 +90,7 @@ function Panel({
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
       <Stack padded style={{ paddingBottom: 0 }}>
         <DutyControls responder={responder} />
-        {equipment ? <Text variant="label">{equipment}</Text> : null}
+        {equipment ? <Fact muted icon={Toolbox} text={equipment} /> : null}
         <Assignments responderId={responder.id} from={here} onOpen={open} />
       </Stack>
       {jobs.length > 0 && (

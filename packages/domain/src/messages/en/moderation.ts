@@ -22,7 +22,7 @@ export const moderation = {
   'blocks.title': 'Blocked people',
   'blocks.block': 'Block {{name}}',
   'blocks.about':
-    'They cannot claim your requests, offer help, message you or follow you. A claim between you ends. They are not told why.',
+    'Someone you block cannot claim your requests, offer help, message you or follow you. A claim between you ends. They are not told why.',
   'blocks.done': '{{name}} is blocked',
   'blocks.undo': 'Unblock',
   'blocks.undoNamed': 'Unblock {{name}}',
