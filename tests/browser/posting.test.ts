@@ -162,7 +162,7 @@ test('"Injured" shows the notice and offers a request that is ready to send', as
   await field(page, /^Note/).fill('Broken leg.');
   await expect(screenOf(page)).toContainText(NOTICE);
   await button(page, 'Post: Injured').click();
-  await expect(screenOf(page)).toContainText('Nobody can claim a status');
+  await expect(screenOf(page)).toContainText('A status alone brings nobody');
   await saveScreenshots(page, 'status-distress');
 
   await button(page, 'Ask for help').click();

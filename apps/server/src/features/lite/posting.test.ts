@@ -95,7 +95,9 @@ test('a status is posted once, and an injury leads on to a request', async () =>
   const { browser, citizen } = await setUp();
   const form = await browser.open('/lite/status');
   const status = { preset: 'injured', address: '39.81, -89.64', note: 'Cut my leg' };
-  expect((await form.submit('Post status', status)).markup).toContain('Nobody can claim a status');
+  expect((await form.submit('Post status', status)).markup).toContain(
+    'A status alone brings nobody',
+  );
   await form.submit('Post status', status);
   const { statuses } = await citizen.must('GET', '/api/me/statuses');
   expect(statuses).toMatchObject([{ preset: 'injured', lat: 39.81, note: 'Cut my leg' }]);

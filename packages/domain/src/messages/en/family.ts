@@ -26,7 +26,7 @@ export const family = {
 
   'family.byName': 'By name',
   'family.notListed':
-    'Nobody can find you by name. If you list one, anyone with an account who types it sees your latest status and its place to about 100 m.',
+    'Nobody can find you by name. If you list one, anyone with an account who types it sees your latest status and its place to about 100\u00a0m.',
   'family.nameLabel': 'Name to be found by',
   'family.nameHint': 'Your full name, as your family would type it.',
   'family.list': 'Let people find me',
@@ -35,7 +35,7 @@ export const family = {
   'family.unlistAbout': 'Your name is removed, and those who found you by it stop following you.',
   'family.byLink': 'By link',
   'family.linkAbout':
-    'Anyone with your link sees your latest status and its place to about 100 m. They need no account.',
+    'Anyone with your link sees your latest status and its place to about 100\u00a0m. They need no account.',
   'family.makeLink': 'Make a link',
   'family.yourLink': 'Your link',
   'family.shareLink': 'Share the link',

@@ -10,7 +10,7 @@ export const statuses = {
   'statuses.saved': 'Status saved',
   'statuses.savedOffline': 'Saved on this device, not sent yet',
   'statuses.removePhone': 'Remove it',
-  'statuses.nobodyClaims': 'Nobody can claim a status',
+  'statuses.nobodyClaims': 'A status alone brings nobody',
   'statuses.nobodyClaimsWhy':
     'Your status is saved. For someone to come, ask for help as well. The form is already filled in.',
   'statuses.askForHelp': 'Ask for help',
