@@ -116,5 +116,5 @@ test('backup runs beside the server, and restore overwrites only on a clear yes'
   expect(await failureOf(restore, { RELIEF_OVERWRITE: 'no' })).toContain('already holds data');
   const { exitCode, stdout } = await runCommand([...restore, '--overwrite']);
   expect(exitCode).toBe(0);
-  expect(stdout).toContain('an account that was deleted since the backup is back');
+  expect(stdout).toContain('Later passwords, rights and sign-outs were kept');
 });
