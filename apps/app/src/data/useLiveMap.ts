@@ -1,5 +1,6 @@
 import { LiveMap, type LiveMapState } from '@relief/client/map/live-map';
 import { snapToTiles, type MapView } from '@relief/client/map/map-query';
+import { Throttle } from '@relief/client/time/throttle';
 import type { Box } from '@relief/domain/geo/box';
 import type { MapFilter } from '@relief/domain/map/filter';
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
@@ -8,6 +9,9 @@ import { useT } from '../i18n/useT';
 import { toFailure } from './result';
 import { useClient } from './useClient';
 import { useConnection } from './useConnection';
+
+/** The first change is drawn at once. Those that follow within this time are drawn together. */
+const REDRAW_MS = 500;
 
 const NOTHING_YET: LiveMapState = {
   markers: [],
@@ -35,18 +39,23 @@ export function useLiveMap(box: Box | null, zoom: number, filter: MapFilter) {
     const isFirstView = !map.current;
     const current = new LiveMap(client, JSON.parse(view) as MapView);
     map.current = current;
-    const unsubscribe = current.store.subscribe((next) => {
-      // Between two live views, a glimpse of an older copy would only flicker.
-      if (next.isStale && !next.error && !isFirstView) return;
-      // Drawn in slices, between which a gesture or a key is answered.
+    // In slices, between which a gesture or a key is answered.
+    const draw = () =>
       startTransition(() => {
-        setState(next);
+        setState(current.store.getState());
         setLoadedView(view);
       });
+    const redraw = new Throttle(client.clock, REDRAW_MS, draw);
+    const unsubscribe = current.store.subscribe((next, last) => {
+      // Between two live views, a glimpse of an older copy would only flicker.
+      if (next.isStale && !next.error && !isFirstView) return;
+      if (last.updatedAt === undefined || last.isStale) draw();
+      else redraw.request();
     });
     current.start();
     return () => {
       unsubscribe();
+      redraw.cancel();
       current.stop();
     };
   }, [client, view]);

@@ -1,12 +1,13 @@
 import { SECOND } from '@relief/domain/limits';
 import { useEffect, useState } from 'react';
 
+import { useConnection } from '../data/useConnection';
 import { downloadLater, downloadUrgently } from '../platform/downloads';
 import type { ScreenName } from './screenParams';
 import { screens } from './screens';
 
-/** What it takes to ask for help or to say "Safe". */
-const URGENT: ScreenName[] = ['NewRequest', 'SignUp', 'Request', 'PostStatus'];
+/** What it takes to ask for help or to say "Safe", and where that leads. */
+const URGENT: ScreenName[] = ['NewRequest', 'SignUp', 'Request', 'PostStatus', 'Map'];
 
 /** Long enough for the first screen to have had the processor to itself. */
 const DELAY = 2 * SECOND;
@@ -16,11 +17,13 @@ const DELAY = 2 * SECOND;
  * HTTP there is no service worker, so this is all that keeps a form usable offline.
  */
 export function usePreloadedScreens(current: string | undefined): void {
+  const { online } = useConnection();
   const [first, setFirst] = useState(current);
   if (first === undefined && current !== undefined) setFirst(current);
 
   useEffect(() => {
-    if (first === undefined) return undefined;
+    // A browser remembers that an import failed, and would not try it again when it is needed.
+    if (first === undefined || !online) return undefined;
     for (const wanted of [first, ...URGENT]) {
       const screen = screens.find(({ name }) => name === wanted);
       if (screen) downloadUrgently(screen.load);
@@ -38,5 +41,5 @@ export function usePreloadedScreens(current: string | undefined): void {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [first]);
+  }, [first, online]);
 }

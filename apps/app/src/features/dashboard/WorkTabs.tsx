@@ -1,7 +1,8 @@
+import { View } from 'react-native';
+
 import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
-import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Stack';
+import { Tabs } from '../../ui/Tabs';
 import { space } from '../../ui/theme';
 import { useDuplicates } from '../duplicates';
 import { useFollowUps } from '../follow-ups';
@@ -9,7 +10,7 @@ import { useIntakeQueue } from '../intake';
 import type { Tab } from './useChoices';
 import type { Dashboard } from './useDashboard';
 
-const TABS = { columnGap: 6, paddingStart: space.lg, paddingVertical: space.xs };
+const MARGINS = { paddingHorizontal: space.sm, paddingVertical: space.xs };
 
 interface WorkTabsProps {
   dashboard: Dashboard;
@@ -23,24 +24,21 @@ export function WorkTabs({ dashboard: { eventId, tab: current }, onChoose }: Wor
   const duplicates = useDuplicates(eventId).data?.total;
   const intake = useIntakeQueue().data?.total;
 
-  function chip(tab: Tab, waiting = 0) {
-    const label = t(`dashboard.tab.${tab}`);
-    return (
-      <Chip
-        role="radio"
-        label={waiting ? t('dashboard.tabCount', { label, number: format.number(waiting) }) : label}
-        selected={tab === current}
-        onPress={() => onChoose(tab)}
-      />
-    );
+  function option(value: Tab, waiting = 0) {
+    const label = t(`dashboard.tab.${value}`);
+    const number = format.number(waiting);
+    return { value, label: waiting ? t('dashboard.tabCount', { label, number }) : label };
   }
 
+  const options = [
+    option('queue'),
+    option('followUps', followUps),
+    option('duplicates', duplicates),
+  ];
+  if (intake || current === 'intake') options.push(option('intake', intake));
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={t('dashboard.tabs')} style={TABS}>
-      {chip('queue')}
-      {chip('followUps', followUps)}
-      {chip('duplicates', duplicates)}
-      {(Boolean(intake) || current === 'intake') && chip('intake', intake)}
-    </Row>
+    <View style={MARGINS}>
+      <Tabs label={t('dashboard.tabs')} options={options} value={current} onChange={onChoose} />
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { lazy, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { useConnection } from '../../data/useConnection';
 import { useT } from '../../i18n/useT';
 import { downloadLater } from '../../platform/downloads';
 import { Notice } from '../../ui/Notice';
@@ -17,8 +18,11 @@ export default function MapScreen() {
   const t = useT();
   const { colors } = useTheme();
   const wide = useIsWide();
+  const { online } = useConnection();
   // The device may be turned on its side after the network has gone.
-  useEffect(() => void downloadLater(loadWideMap).catch(() => undefined), []);
+  useEffect(() => {
+    if (online) downloadLater(loadWideMap).catch(() => undefined);
+  }, [online]);
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <Notice banner tone="warning" message={t('notice.notMonitored')} />

@@ -34,7 +34,6 @@
 }
 .map-markers > * {
   position: absolute;
-  contain: layout size;
 }
 .map-marker {
   display: flex;

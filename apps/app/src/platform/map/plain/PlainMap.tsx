@@ -1,12 +1,11 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { GROUND_COLORS } from '../groundColors';
-import { isPressable } from '../MarkerArt';
 import { ARROW_DIRECTIONS, type KeyPress } from '../pinSteps';
 import { clampZoom, shiftPoint, toPixel, toPoint } from '../projection';
 import type { Camera, MapCanvasProps } from '../types';
 import { PlainGround } from './PlainGround';
-import { PlainMarker, PlainPin } from './PlainMarkers';
+import { PlainMarkers, PlainPin } from './PlainMarkers';
 import { useDrag, type Drag } from './useDrag';
 
 const KEY_PAN_PIXELS = 100;
@@ -27,6 +26,8 @@ export function PlainMap(props: MapCanvasProps) {
     (pixel) => props.onPress(toPoint(pixel, props.camera, size)),
   );
   const camera = dragged(props.camera, drag);
+  // Short of a pinch the markers move as one, and none of them renders again.
+  const isPanned = drag.scale === 1;
 
   function onKeyDown(press: KeyPress) {
     const direction = ARROW_DIRECTIONS[press.key];
@@ -42,14 +43,19 @@ export function PlainMap(props: MapCanvasProps) {
       <View {...controls} role="region" aria-label={props.label} style={styles.ground}>
         <PlainGround camera={camera} size={size} areas={props.areas} gridColor={colors.faintLine} />
       </View>
-      {props.markers.map((marker) => (
-        <PlainMarker
-          key={marker.id}
-          marker={marker}
-          at={toPixel(marker, camera, size)}
-          onPress={still || !isPressable(marker.face) ? undefined : props.onMarkerPress}
+      <View
+        style={[
+          styles.sheet,
+          isPanned && { transform: [{ translateX: drag.x }, { translateY: drag.y }] },
+        ]}
+      >
+        <PlainMarkers
+          markers={props.markers}
+          camera={isPanned ? props.camera : camera}
+          size={size}
+          onPress={still ? undefined : props.onMarkerPress}
         />
-      ))}
+      </View>
       {props.pins.map((pin) => (
         <PlainPin key={pin.id} pin={pin} at={toPixel(pin, camera, size)} zoom={camera.zoom} />
       ))}
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     ...Platform.select({ web: { writingDirection: 'ltr' }, default: { direction: 'ltr' } }),
   },
+  sheet: { position: 'absolute', inset: 0, alignItems: 'flex-start', pointerEvents: 'box-none' },
   ground: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
 });

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { anchorOf, MarkerArt, stackingOrder } from '../MarkerArt';
+import { anchorOf, isPressable, MarkerArt, stackingOrder } from '../MarkerArt';
 import { stepPin, type KeyPress } from '../pinSteps';
-import { shiftPoint } from '../projection';
-import type { CanvasMarker, CanvasPin, MarkerFace, Pixel } from '../types';
+import { shiftPoint, toPixel } from '../projection';
+import type { Camera, CanvasMarker, CanvasPin, MarkerFace, Pixel, Size } from '../types';
 import { useDrag } from './useDrag';
 
 function placedAt({ x, y }: Pixel, face: MarkerFace): ViewStyle {
@@ -15,26 +16,33 @@ function placedAt({ x, y }: Pixel, face: MarkerFace): ViewStyle {
   };
 }
 
-interface PlainMarkerProps {
-  marker: CanvasMarker;
-  at: Pixel;
+interface PlainMarkersProps {
+  markers: CanvasMarker[];
+  camera: Camera;
+  size: Size;
+  /** Without it the markers are a picture. */
   onPress?: (id: string) => void;
 }
 
-export function PlainMarker({ marker, at, onPress }: PlainMarkerProps) {
-  return (
-    <Pressable
-      role={onPress ? 'button' : 'img'}
-      aria-label={marker.label}
-      testID="map-marker"
-      disabled={!onPress}
-      onPress={() => onPress?.(marker.id)}
-      style={placedAt(at, marker.face)}
-    >
-      <MarkerArt face={marker.face} />
-    </Pressable>
-  );
-}
+export const PlainMarkers = memo(function PlainMarkers(props: PlainMarkersProps) {
+  const { markers, camera, size, onPress } = props;
+  return markers.map((marker) => {
+    const isButton = onPress !== undefined && isPressable(marker.face);
+    return (
+      <Pressable
+        key={marker.id}
+        role={isButton ? 'button' : 'img'}
+        aria-label={marker.label}
+        testID="map-marker"
+        disabled={!isButton}
+        onPress={() => onPress?.(marker.id)}
+        style={placedAt(toPixel(marker, camera, size), marker.face)}
+      >
+        <MarkerArt face={marker.face} />
+      </Pressable>
+    );
+  });
+});
 
 export function PlainPin({ pin, at, zoom }: { pin: CanvasPin; at: Pixel; zoom: number }) {
   const { drag, handlers } = useDrag((total) => pin.onMove(shiftPoint(pin, total, zoom)));
