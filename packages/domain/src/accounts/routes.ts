@@ -49,7 +49,8 @@ export const signOutRoute = {
 export const recoverAccountRoute = {
   method: 'POST',
   path: '/api/accounts/recover',
-  summary: 'Set a new password with a recovery code, which works once. Ends all other tokens.',
+  summary:
+    'Set a new password with a recovery code, which works once. Ends all other tokens, and the recovery code.',
   access: 'public',
   startsSession: true,
   body: z.object({ name: nameField, recoveryCode: textField(100), password: newPasswordField }),

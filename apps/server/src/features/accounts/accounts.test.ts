@@ -66,6 +66,15 @@ test('a recovery code sets a new password once and signs other devices out', asy
   expect((await server.viewer.post('/api/sessions', body)).status).toBe(200);
 });
 
+test('a new password shuts out whoever made a recovery code with the old one', async () => {
+  const server = await testServer();
+  const user = await server.user();
+  const { recoveryCode } = await user.must('POST', '/api/me/recovery-code', { password });
+  await user.must('PUT', '/api/me/password', { password, newPassword: 'a new password' });
+  const body = { name: user.name, recoveryCode, password: 'taken over again' };
+  expect((await server.viewer.post('/api/accounts/recover', body)).status).toBe(403);
+});
+
 test('a citizen can become a responder, and switch back once they hold no claim', async () => {
   const server = await testServer();
   const user = await server.user();

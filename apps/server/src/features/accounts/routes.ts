@@ -52,7 +52,8 @@ export function registerAccountRoutes(router: Router, { database }: Services): v
     await requirePassword(database, user, body.password);
     const passwordHash = await hashPassword(body.newPassword);
     await database.write(async (tx) => {
-      await changeAccount(tx, user, user.id, { password_hash: passwordHash });
+      // Whoever knew the old password could have made the recovery code.
+      await changeAccount(tx, user, user.id, { password_hash: passwordHash, recovery_hash: null });
       await endTokens(tx, user.id, { except: bearerToken(request) });
     });
   });

@@ -3,6 +3,7 @@ import { Refusal } from '@relief/domain/errors';
 import { distanceKm } from '@relief/domain/geo/point';
 import { DISTANCES_KM, PERIODS } from '@relief/domain/limits';
 import { COORDINATORS_CHANNEL, userChannel } from '@relief/domain/live/channels';
+import { sql } from 'kysely';
 
 import { lockActor, lockUser, type Actor } from '../../auth/actor';
 import { keptApartFrom } from '../../auth/blocks';
@@ -16,7 +17,9 @@ import { claimRequest, lockRequest, requireAction } from '../requests/index';
 import { viewResponder } from '../responders/index';
 
 export const selectAssignments = (db: Queries) => db.selectFrom('assignments').selectAll();
-export const selectPending = (db: Queries) => selectAssignments(db).where('state', '=', 'pending');
+/** A literal, so that both databases can plan on the partial index `one_pending_assignment`. */
+export const selectPending = (db: Queries) =>
+  selectAssignments(db).where('state', '=', sql.lit('pending'));
 
 export function expiryOf(assignment: AssignmentRow): number {
   return assignment.created_at + PERIODS.assignmentAnswer;

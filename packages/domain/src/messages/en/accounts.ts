@@ -62,7 +62,8 @@ export const accounts = {
   'profile.saved': 'Profile saved',
   'profile.security': 'Signing in',
   'profile.changePassword': 'Change password',
-  'profile.changePasswordAbout': 'Your other devices will be signed out.',
+  'profile.changePasswordAbout':
+    'Your other devices will be signed out, and any recovery code will stop working.',
   'profile.passwordChanged': 'Password changed',
 
   'recovery.forgot': 'Forgot your password?',

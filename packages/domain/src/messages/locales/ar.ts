@@ -1197,7 +1197,7 @@ export default {
   'preset.need_evacuation': 'أحتاج إلى إخلاء',
   'preset.safe': 'بأمان',
   'profile.changePassword': 'تغيير كلمة المرور',
-  'profile.changePasswordAbout': 'سيُسجَّل خروجك من أجهزتك الأخرى.',
+  'profile.changePasswordAbout': 'سيُسجَّل خروجك من أجهزتك الأخرى، وسيتوقف أي رمز استرداد عن العمل.',
   'profile.displayName': 'الاسم الظاهر',
   'profile.displayNameHint': 'يراه الجميع على منشوراتك.',
   'profile.passwordChanged': 'تغيّرت كلمة المرور',

@@ -1190,7 +1190,8 @@ export default {
   'preset.need_evacuation': 'Necesito evacuación',
   'preset.safe': 'A salvo',
   'profile.changePassword': 'Cambiar contraseña',
-  'profile.changePasswordAbout': 'Se cerrará la sesión en sus otros dispositivos.',
+  'profile.changePasswordAbout':
+    'Se cerrará la sesión en sus otros dispositivos y cualquier código de recuperación dejará de servir.',
   'profile.displayName': 'Nombre público',
   'profile.displayNameHint': 'Todos lo ven en sus publicaciones.',
   'profile.passwordChanged': 'Contraseña cambiada',

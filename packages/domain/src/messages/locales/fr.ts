@@ -1206,7 +1206,8 @@ export default {
   'preset.need_evacuation': 'Besoin d’évacuation',
   'preset.safe': 'En sécurité',
   'profile.changePassword': 'Changer le mot de passe',
-  'profile.changePasswordAbout': 'Vos autres appareils seront déconnectés.',
+  'profile.changePasswordAbout':
+    'Vos autres appareils seront déconnectés et tout code de récupération cessera de fonctionner.',
   'profile.displayName': 'Nom affiché',
   'profile.displayNameHint': 'Tout le monde le voit sur vos publications.',
   'profile.passwordChanged': 'Mot de passe changé',
