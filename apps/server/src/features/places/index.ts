@@ -17,11 +17,11 @@ import { withinBox } from '../../db/within-box';
 import type { Feature } from '../../feature';
 import { changePlace, placeColumns, readPlace, savePlaces, selectPlaces } from './commands';
 import { placeMarkers } from './markers';
-import { selectNearestPlaces } from './nearest';
+import { findNearestPlaces } from './nearest';
 import { presentPlace } from './view';
 
 export { changePlace, readPlace, savePlaces, selectPlaces } from './commands';
-export { selectNearestPlaces } from './nearest';
+export { findNearestPlaces } from './nearest';
 export { isEditable, presentPlace } from './view';
 
 const NEAREST_SHOWN = 100;
@@ -40,7 +40,7 @@ export const places: Feature = {
       return { places: rows.map((row) => presentPlace(row, user)), more };
     });
     router.handle(listNearestPlacesRoute, async ({ user, query }) => {
-      const rows = await selectNearestPlaces(database.read, query).limit(NEAREST_SHOWN).execute();
+      const rows = await findNearestPlaces(database.read, query, { limit: NEAREST_SHOWN });
       return { places: rows.map((row) => presentPlace(row, user)) };
     });
     router.handle(getPlaceRoute, async ({ user, params }) =>

@@ -40,3 +40,18 @@ test('places are listed by box, also across the date line, until removed', async
   await aid.must('DELETE', `/api/places/${shelter.id}`);
   expect(await list()).toEqual([]);
 });
+
+test('the nearest places come first, also when a corner of the first search is crowded', async () => {
+  const server = await testServer();
+  const coordinator = await server.user('coordinator');
+  const add = (name: string, lat: number, lng: number) =>
+    coordinator.must('POST', '/api/places', place({ kind: 'shelter', name, lat, lng }));
+  await Promise.all(Array.from({ length: 100 }, () => add('12 km away', 0.08, 179.88)));
+  await add('11 km away, past the date line', 0, -179.94);
+  await add('Far away', 2, 179.96);
+  const { places } = await server.viewer.must('GET', '/api/places/nearest?lat=0&lng=179.96');
+  expect(places.map(({ name }) => name)).toEqual([
+    '11 km away, past the date line',
+    ...Array(99).fill('12 km away'),
+  ]);
+});

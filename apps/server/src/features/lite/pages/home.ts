@@ -3,7 +3,7 @@ import { distanceKm, type Point } from '@relief/domain/geo/point';
 import type { Place } from '@relief/domain/places/place';
 import { excerpt } from '@relief/domain/text';
 
-import { presentPlace, selectNearestPlaces } from '../../places/index';
+import { findNearestPlaces, presentPlace } from '../../places/index';
 import { readRequests, viewRequests } from '../../requests/index';
 import { textInput } from '../controls';
 import { html, type Content } from '../html';
@@ -61,11 +61,8 @@ function shelterRow({ t, format }: Visit, place: Place, center: Point): Content 
 }
 
 async function shelters(visit: Visit, center: Point): Promise<Content> {
-  const found = await selectNearestPlaces(visit.services.database.read, center)
-    .where('kind', '=', 'shelter')
-    .where('state', '!=', 'closed')
-    .limit(SHELTERS_SHOWN)
-    .execute();
+  const wanted = { limit: SHELTERS_SHOWN, onlyOpenShelters: true };
+  const found = await findNearestPlaces(visit.services.database.read, center, wanted);
   const items = found.map((row) => shelterRow(visit, presentPlace(row, null), center));
   return [html`<h2>${visit.t('lite.shelters')}</h2>`, rows(items, visit.t('lite.noShelters'))];
 }
