@@ -21,7 +21,7 @@ const FORBIDDEN: Record<string, RegExp[]> = {
 };
 
 /** Tests and their fixtures join the layers on purpose. */
-export function isTestCode(path: string): boolean {
+function isTestCode(path: string): boolean {
   return /\.test\.tsx?$|\/testing\//.test(path);
 }
 

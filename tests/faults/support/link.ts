@@ -2,7 +2,7 @@ import type { Socket } from '@relief/client/feed/socket-connection';
 import type { Clock } from '@relief/client/time/clock';
 import { WebSocket } from 'ws';
 
-export interface Call {
+interface Call {
   method: string;
   path: string;
   body: string | undefined;

@@ -8,7 +8,7 @@ import type { Dice } from './random';
 import { HOUSTON, requestBody, UserDevice } from './user-device';
 
 /** Something that the app called "saved". Each has a text of its own, to find it by. */
-export interface Saved {
+interface Saved {
   id: string;
   kind: Kind;
   text: string;

@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-export interface Paging {
+interface Paging {
   page: number;
   more: boolean;
   turnTo: (page: number) => void;

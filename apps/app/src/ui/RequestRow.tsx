@@ -10,7 +10,7 @@ import { CATEGORY_ICONS } from './meanings';
 import { URGENCY_COLORS } from './palette';
 
 /** What a request and its map marker have in common. A marker's type leaves these optional. */
-export interface RequestSummary {
+interface RequestSummary {
   category?: Category;
   urgency?: Urgency;
   headcount?: number;

@@ -5,7 +5,7 @@ import { useBackAction } from '../platform/backAction';
 import { Pane, type PaneProps } from './Pane';
 import { useIsWide } from './useIsWide';
 
-export type ScreenProps = Omit<PaneProps, 'onClose' | 'level'>;
+type ScreenProps = Omit<PaneProps, 'onClose' | 'level'>;
 
 /**
  * A `Pane` that fills the window and stays above the keyboard. The navigator around it keeps clear

@@ -5,7 +5,7 @@ import { STYLE_TEXT_SCALE } from '../platform/textScale';
 import type { ColorName } from './palette';
 import { typography, useTheme } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   /** Short for `color="textMuted"`. */

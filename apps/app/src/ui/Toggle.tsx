@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { radius, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   hint?: string;
   value: boolean;

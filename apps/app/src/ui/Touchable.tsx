@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'role'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'role'> {
   label: string;
   role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
   onPress: () => void;

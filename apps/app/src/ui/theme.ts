@@ -30,7 +30,7 @@ export const typography = {
 
 export const floatingShadow = '0 2px 10px rgba(10, 13, 18, 0.22)';
 
-export interface Theme {
+interface Theme {
   scheme: 'light' | 'dark';
   colors: Colors;
 }

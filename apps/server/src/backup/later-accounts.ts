@@ -6,7 +6,7 @@ import type { Transaction } from '../db/transaction';
 import { changeAccount, deleteAccount } from '../features/accounts/index';
 
 /** What a restore must not undo, since it would bring back erased data or a way in that was shut. */
-export interface LaterAccounts {
+interface LaterAccounts {
   deleted: UserRow[];
   changed: UserRow[];
   /** Those of the changed accounts that are still good. */

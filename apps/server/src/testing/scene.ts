@@ -5,7 +5,7 @@ import type { TestServer } from './test-server';
 export type Scene = Awaited<ReturnType<typeof playScene>>;
 
 /** Text that a careless copy would change. */
-export const AWKWARD_TEXT = 'Núñez "राम"\n\\N\t\u2028 🙂 needs water';
+const AWKWARD_TEXT = 'Núñez "राम"\n\\N\t\u2028 🙂 needs water';
 
 /** A little of everything, made through the API: each role, and records in several states. */
 export async function playScene(server: TestServer) {

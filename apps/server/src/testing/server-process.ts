@@ -6,7 +6,7 @@ import { packagePath } from '../package-path';
 const START_DEADLINE_MS = 90_000;
 const PRINTED_ADDRESS = /https?:\/\/(?:127\.0\.0\.1|localhost):\d+/;
 
-export interface ProcessOptions {
+interface ProcessOptions {
   env?: Record<string, string>;
   cwd?: string;
   /** Another copy of the program, such as an installed one. The default is the last build. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export interface TestReply {
+interface TestReply {
   status: number;
   headers: Headers;
   /** Parsed when the reply is JSON. Tests read whatever they expect to be there. */

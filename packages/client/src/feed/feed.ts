@@ -11,7 +11,7 @@ import { Subscription, type Listener } from './subscription';
 /** Starts the backoff at 2 to 8 s, so that a restarted server is not met by everyone at once. */
 const RECONNECT_HEAD_START = 2;
 
-export interface FeedOptions {
+interface FeedOptions {
   api: Api;
   clock: Clock;
   random: () => number;

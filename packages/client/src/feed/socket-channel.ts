@@ -3,7 +3,7 @@ import type { ClientFrame, ServerFrame } from '@relief/domain/live/frames';
 import { coveringBox } from './covering-box';
 import type { Subscription } from './subscription';
 
-export interface ChannelLink {
+interface ChannelLink {
   send(frame: ClientFrame): void;
   /** Brings a subscription up to the present over HTTP. */
   catchUp(subscription: Subscription): Promise<boolean>;

@@ -16,7 +16,7 @@ export interface Socket {
   addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void;
 }
 
-export interface SocketListener {
+interface SocketListener {
   onOpen(): void;
   onFrame(frame: ServerFrame): void;
   /** Called once, and never after `close`. */

@@ -18,7 +18,7 @@ const savedMapSchema = z.object({
 });
 /** Checking every marker of every view at each pan would hold up the map. Only a view that is shown needs it. */
 const uncheckedSchema = savedMapSchema.pick({ query: true, box: true }).loose();
-export type SavedMap = z.output<typeof savedMapSchema>;
+type SavedMap = z.output<typeof savedMapSchema>;
 
 /** The last few views, under one key so that panning cannot push a thread out of the cache. */
 export class SavedMaps {

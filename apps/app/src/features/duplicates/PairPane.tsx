@@ -75,8 +75,10 @@ export function PairPane({ survivorId, duplicateId, onClose }: PairPaneProps) {
   const confirm = useConfirm();
   const cancel = useRouteAction(cancelRequestRoute);
   const dismiss = useRouteAction(keepBothRoute);
-  const [first, second] = [useRequest(survivorId), useRequest(duplicateId)];
-  const [survivor, duplicate] = [first.data, second.data];
+  const first = useRequest(survivorId);
+  const second = useRequest(duplicateId);
+  const survivor = first.data;
+  const duplicate = second.data;
 
   if (!survivor || !duplicate) {
     return (

@@ -14,7 +14,8 @@ import { space } from '../../ui/theme';
 import { useIsWide } from '../../ui/useIsWide';
 
 function bandLabel(index: number, t: Translate): string {
-  const [from, to] = [FULFIL_BAND_HOURS[index - 1], FULFIL_BAND_HOURS[index]];
+  const from = FULFIL_BAND_HOURS[index - 1];
+  const to = FULFIL_BAND_HOURS[index];
   if (from && to) return t('history.between', { from, to });
   return to ? t('history.under', { hours: to }) : t('history.over', { hours: from ?? 0 });
 }

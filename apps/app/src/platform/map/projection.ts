@@ -74,7 +74,8 @@ export function visibleBox(camera: Camera, size: Size): Box {
 /** The closest camera that shows the whole box. */
 export function cameraForBox(box: Box, size: Size): Camera {
   const [west, south, , north] = box;
-  const [top, bottom] = [southing(north), southing(south)];
+  const top = southing(north);
+  const bottom = southing(south);
   const across = zoomForSpan(boxWidth(box), size.width);
   const down = zoomForSpan((bottom - top) * 360, size.height);
   return {

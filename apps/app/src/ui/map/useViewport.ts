@@ -59,7 +59,8 @@ export function useViewport(focus: MapFocus, inset: MapInset) {
   /** Brings a point back if it is off the map, or under an inset or `covered` more pixels. */
   function reveal(point: Point, covered = 0) {
     const { x, y } = toPixel(point, viewport, size);
-    const [top, bottom] = [inset.top, size.height - inset.bottom - covered];
+    const top = inset.top;
+    const bottom = size.height - inset.bottom - covered;
     if (x > 0 && x < size.width && y > top && y < bottom) return;
     const middle = shiftPoint(point, { x: 0, y: (size.height - top - bottom) / 2 }, zoom);
     setMoved({ from: focusKey, to: { center: middle, zoom } });

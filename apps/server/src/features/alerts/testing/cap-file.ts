@@ -13,8 +13,7 @@ type Fields = Record<string, string | undefined>;
 export const SENDER = 'duty@agency.test';
 
 /** Holds the point where test posts and test devices are. */
-export const AROUND_SPRINGFIELD =
-  '39.78,-89.69 39.83,-89.67 39.82,-89.62 39.77,-89.63 39.78,-89.69';
+const AROUND_SPRINGFIELD = '39.78,-89.69 39.83,-89.67 39.82,-89.62 39.77,-89.63 39.78,-89.69';
 
 function tags(fields: Fields): string {
   const given = Object.entries(fields).filter(([, text]) => text !== undefined);

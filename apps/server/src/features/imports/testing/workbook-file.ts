@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 /** `{ days }` is a date or time, as a spreadsheet stores it. */
-export type Cell = string | number | { days: number } | null;
+type Cell = string | number | { days: number } | null;
 
 const escapeXml = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
 

@@ -51,7 +51,7 @@ export class LiteBrowser {
   }
 }
 
-export class LitePage {
+class LitePage {
   constructor(
     private readonly browser: LiteBrowser,
     readonly path: string,
