@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { HOUR } from '@relief/domain/limits';
 import type { TestServer } from '@relief/server/testing/test-server';
 
+import { axeFindings } from './support/audit';
 import { expect, saveScreenshots, screenOf, SPRINGFIELD, test } from './support/fixtures';
 import { button, drawnMap, markersOf } from './support/map';
 
@@ -47,6 +48,7 @@ test('a marker opens its info window, by keyboard too, and leads to the details'
   await expect(info).toContainText(/Citizen · .+ · 0\.9 km/);
   await expect(info).toContainText('Open, nobody has claimed it');
   await saveScreenshots(page, 'map');
+  expect(await axeFindings(page, 'light')).toEqual([]);
 
   const labels = new Set();
   await markersOf(page).first().focus();
