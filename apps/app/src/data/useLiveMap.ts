@@ -1,4 +1,4 @@
-import { LiveMap, type LiveMapState } from '@relief/client/map/live-map';
+import { LiveMap, NOTHING_YET } from '@relief/client/map/live-map';
 import { snapToTiles, type MapView } from '@relief/client/map/map-query';
 import { Throttle } from '@relief/client/time/throttle';
 import type { Box } from '@relief/domain/geo/box';
@@ -12,14 +12,6 @@ import { useConnection } from './useConnection';
 
 /** The first change is drawn at once. Those that follow within this time are drawn together. */
 const REDRAW_MS = 500;
-
-const NOTHING_YET: LiveMapState = {
-  markers: [],
-  clusters: [],
-  updatedAt: undefined,
-  isStale: false,
-  error: undefined,
-};
 
 /**
  * The markers in and around a box, kept current. While a new view loads the last one stays, and

@@ -29,15 +29,17 @@ export interface LiveMapState {
   error: CallError | undefined;
 }
 
+export const NOTHING_YET: LiveMapState = {
+  markers: [],
+  clusters: [],
+  updatedAt: undefined,
+  isStale: false,
+  error: undefined,
+};
+
 /** One view of the map, kept current. Another box, zoom or filter is another `LiveMap`. */
 export class LiveMap {
-  readonly store = createStore<LiveMapState>(() => ({
-    markers: [],
-    clusters: [],
-    updatedAt: undefined,
-    isStale: false,
-    error: undefined,
-  }));
+  readonly store = createStore(() => NOTHING_YET);
   private readonly query: string;
   private readonly saved: SavedMaps;
   private readonly saving: Throttle;
