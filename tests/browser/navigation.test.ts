@@ -125,6 +125,17 @@ test('a slow screen shows progress, and one that fails is retried with no draft 
   expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
 });
 
+test('a language that is slow to arrive shows progress', async ({ open }) => {
+  const page = await open('/icon.svg', { locale: 'es' });
+  const download = new Promise<Route>(
+    (resolve) => void page.route('**/assets/languages/*', resolve),
+  );
+  await page.goto('/welcome', { waitUntil: 'commit' });
+  await expect(page.getByRole('status')).toHaveText('Relief Map');
+  await (await download).continue();
+  await expect(page.getByRole('button', { name: 'Crear cuenta' })).toBeVisible();
+});
+
 test('the first page links to the text-only version without any script', async ({ open }) => {
   const page = await open('/', { javaScriptEnabled: false });
   await expect(page.getByRole('link', { name: /text-only/ })).toHaveAttribute('href', '/lite');

@@ -39,7 +39,7 @@ export const VISITS: Partial<Record<Role | 'viewer', Visit[]>> = {
     { screen: 'PostStatus', path: '/statuses/new' },
     { screen: 'Status', path: '/statuses/{status}' },
     { screen: 'NewRequest', path: '/requests/new' },
-    { screen: 'Request', path: '/requests/{request}' },
+    { screen: 'Request', path: '/requests/{request}', wide: true },
     { screen: 'Request', path: '/requests/{longRequest}' },
     { screen: 'Request', path: '/requests/{request}', press: 'Cancel request' },
     { screen: 'EditRequest', path: '/requests/{request}/edit' },

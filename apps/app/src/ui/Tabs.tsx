@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Option } from './choice';
+import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 import { radius, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -12,7 +12,8 @@ const MOST_ON_A_LINE = 4;
 interface TabsProps<Value> {
   /** Spoken, not shown. */
   label: string;
-  options: readonly Pick<Option<Value>, 'value' | 'label'>[];
+  /** A `count` of what waits there goes under the label, unless it is 0. */
+  options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -20,24 +21,33 @@ interface TabsProps<Value> {
 /** Switches between the parts of one screen. Chips, which filter or answer, look different. */
 export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value>) {
   const styles = useStyles();
+  const format = useFormat();
+  const hasCounts = options.some(({ count }) => count);
   const inThirds = !useIsWide() && options.length > MOST_ON_A_LINE;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
+        const color = isChosen ? 'onPrimary' : 'text';
+        const count = option.count ? format.number(option.count) : undefined;
         return (
           <Touchable
             key={String(option.value)}
             role="radio"
-            label={option.label}
+            label={count ? `${option.label} ${count}` : option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
             style={[styles.target, inThirds && styles.third]}
           >
             <View style={[styles.tab, isChosen && styles.chosen]}>
-              <Text center variant="label" color={isChosen ? 'onPrimary' : 'text'}>
+              <Text center variant={hasCounts ? 'caption' : 'label'} color={color}>
                 {option.label}
               </Text>
+              {count ? (
+                <Text center variant="label" color={color}>
+                  {count}
+                </Text>
+              ) : null}
             </View>
           </Touchable>
         );

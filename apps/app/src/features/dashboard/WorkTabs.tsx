@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { Tabs } from '../../ui/Tabs';
 import { space } from '../../ui/theme';
@@ -19,17 +18,15 @@ interface WorkTabsProps {
 
 export function WorkTabs({ dashboard: { eventId, tab: current }, onChoose }: WorkTabsProps) {
   const t = useT();
-  const format = useFormat();
   const followUps = useFollowUps({ eventId }).data?.total;
   const duplicates = useDuplicates(eventId).data?.total;
   const intake = useIntakeQueue().data?.total;
 
-  function option(value: Tab, waiting = 0) {
-    const label = t(`dashboard.tab.${value}`);
-    const number = format.number(waiting);
-    return { value, label: waiting ? t('dashboard.tabCount', { label, number }) : label };
-  }
-
+  const option = (value: Tab, count?: number) => ({
+    value,
+    label: t(`dashboard.tab.${value}`),
+    count,
+  });
   const options = [
     option('queue'),
     option('followUps', followUps),

@@ -3,6 +3,8 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { LanguageContext, localeFor } from '../../i18n/language';
 import { LayoutDirection } from '../../platform/LayoutDirection';
+import { LoadingState } from '../../ui/LoadingState';
+import { useLingering } from '../../ui/useLingering';
 import { useLanguageChoice } from './useLanguageChoice';
 
 /** Renders once the language is there. If it cannot be fetched, the app starts in English. */
@@ -25,7 +27,9 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
   const locale = localeFor((language ?? ENGLISH).code, deviceTags);
   const shown = useMemo(() => language && { ...language, locale }, [language, locale]);
-  if (!shown) return null;
+  const isSlow = useLingering(!shown);
+  // The product's name is the one word that is the same in the language that is on its way.
+  if (!shown) return isSlow ? <LoadingState label={ENGLISH.t('app.name')} /> : null;
   return (
     <LanguageContext value={shown}>
       <LayoutDirection code={shown.code} direction={shown.direction}>

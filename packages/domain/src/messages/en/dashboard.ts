@@ -6,7 +6,6 @@ export const dashboard = {
   'dashboard.tab.followUps': 'Follow up',
   'dashboard.tab.duplicates': 'Duplicates',
   'dashboard.tab.intake': 'Needs a location',
-  'dashboard.tabCount': '{{label}} {{number}}',
 
   'dashboard.criticalOpen': 'Life-threatening, open',
   'dashboard.respondersAvailable': 'Responders available',

@@ -289,7 +289,6 @@ export default {
   'dashboard.tab.followUps': 'المتابعة',
   'dashboard.tab.intake': 'بلا موقع',
   'dashboard.tab.queue': 'الانتظار',
-  'dashboard.tabCount': '{{label}} {{number}}',
   'dashboard.tabs': 'العمل',
   'dashboard.total_zero': '{{number}} طلب',
   'dashboard.total_one': 'طلب واحد',

@@ -288,7 +288,6 @@ export default {
   'dashboard.tab.followUps': 'Seguimiento',
   'dashboard.tab.intake': 'Sin ubicación',
   'dashboard.tab.queue': 'Cola',
-  'dashboard.tabCount': '{{label}} {{number}}',
   'dashboard.tabs': 'Trabajo',
   'dashboard.total_one': '{{number}} solicitud',
   'dashboard.total_many': '{{number}} solicitudes',

@@ -292,7 +292,6 @@ export default {
   'dashboard.tab.followUps': 'Suivi',
   'dashboard.tab.intake': 'À localiser',
   'dashboard.tab.queue': 'File',
-  'dashboard.tabCount': '{{label}} {{number}}',
   'dashboard.tabs': 'Travail',
   'dashboard.total_one': '{{number}} demande',
   'dashboard.total_many': '{{number}} demandes',

@@ -3,7 +3,7 @@ import { distanceKm } from '@relief/domain/geo/point';
 import { MINUTE } from '@relief/domain/limits';
 import { personName } from '@relief/domain/messages/person-name';
 import type { HelpRequest } from '@relief/domain/requests/request';
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
@@ -65,7 +65,7 @@ export function PrivateFacts({ request }: { request: RequestContent }) {
       {onBehalfOf && <Fact icon={User} text={t('requests.askedFor', { name: onBehalfOf.name })} />}
       {privateDetails ? <Fact icon={Lock} text={privateDetails} /> : null}
       {needs.length > 0 && (
-        <Fact icon={Accessibility} text={joinFacts(...needs.map((need) => t(`need.${need}`)))} />
+        <Fact icon={ClipboardList} text={joinFacts(...needs.map((need) => t(`need.${need}`)))} />
       )}
       <Fact icon={MapPin} text={joinFacts(address, formatCoordinates(request))} />
       <Text variant="small" muted>
