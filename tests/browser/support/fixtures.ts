@@ -15,6 +15,8 @@ export const SPRINGFIELD: Point = { lat: 39.801234, lng: -89.654321 };
 
 const LOCAL_ADDRESS = /^(data:|blob:|(http|ws)s?:\/\/(127\.0\.0\.1|localhost)[:/])/;
 
+const FAULT_IN_CONSOLE = /Content Security Policy|^Caused on /;
+
 export interface OpenOptions extends BrowserContextOptions {
   /** From `server.user(role)`. Without one the page is signed out. */
   as?: TestUser;
@@ -62,8 +64,14 @@ export const test = base.extend<Fixtures>({
         if (!LOCAL_ADDRESS.test(request.url())) faults.push(`Called ${request.url()}`);
       });
       context.on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) faults.push(message.text());
+        if (FAULT_IN_CONSOLE.test(message.text())) faults.push(message.text());
       });
+      // React reports an error that it recovered from as the cause of one of its own.
+      await context.addInitScript(() =>
+        addEventListener('error', ({ error }) => {
+          if (error?.cause) console.error(`Caused on ${location.pathname} by ${error.cause.stack}`);
+        }),
+      );
       const page = await context.newPage();
       pages.push(page);
       await page.goto(path);
