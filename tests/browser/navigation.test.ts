@@ -87,6 +87,7 @@ test('a slow screen shows progress, and one that fails is retried with no draft 
     sessionStorage.setItem('reliefmap.session', JSON.stringify(session));
     localStorage.clear();
   });
+  await page.context().route('**/assets/WideMap-*', (route) => route.abort());
   await page.goto('/take-a-call');
   const name = page.getByRole('textbox', { name: 'Their name' });
   await name.fill('Mrs Okafor');
@@ -106,6 +107,8 @@ test('a slow screen shows progress, and one that fails is retried with no draft 
   await asked;
   await page.getByRole('tab', { name: 'Take a call' }).click();
   await expect(name).toHaveValue('Mrs Okafor');
+  await page.getByRole('tab', { name: 'Map', exact: true }).click();
+  await expect(screenOf(page)).toContainText('This screen needs a connection the first time');
 
   // As after an upgrade, which removes the old version's files.
   await page.context().setOffline(false);

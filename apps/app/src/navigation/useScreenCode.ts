@@ -12,7 +12,7 @@ interface ScreenCode {
  * Fetches a screen's code, and again when the connection returns. It is fetched in an effect
  * because a navigator takes orders only after its own effects, so no screen may mount with it.
  */
-export function useScreenCode({ load }: ScreenEntry): ScreenCode {
+export function useScreenCode(load: ScreenEntry['load']): ScreenCode {
   const { online } = useConnection();
   const [code, setCode] = useState<ScreenCode>({});
   const isLoaded = code.Content !== undefined;

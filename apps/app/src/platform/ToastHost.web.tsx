@@ -1,11 +1,13 @@
-import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { Toaster as BurntToaster } from 'burnt/web';
+import { type ComponentProps, type ComponentType, lazy, Suspense } from 'react';
 
 // Fetched after the first screen. Nothing depends on a toast, so the app carries on without them.
-const Toaster = lazy(async () => {
-  const [web] = await Promise.all([import('burnt/web'), import('burnt')]);
-  return { default: web.Toaster };
-});
+const Toaster = lazy<ComponentType<ComponentProps<typeof BurntToaster>>>(() =>
+  Promise.all([import('burnt/web'), import('burnt')]).then(
+    ([web]) => ({ default: web.Toaster }),
+    () => ({ default: () => null }),
+  ),
+);
 
 /** Over the screen's title and clear of its Back button, where it hides least. */
 const OVER_TITLE = { top: 6, left: 48, right: 48 };
@@ -20,18 +22,16 @@ const TOAST_STYLE = {
 
 export function ToastHost() {
   return (
-    <ErrorBoundary fallback={null}>
-      <Suspense>
-        <Toaster
-          position="top-center"
-          theme="system"
-          invert
-          visibleToasts={1}
-          offset={OVER_TITLE}
-          mobileOffset={OVER_TITLE}
-          toastOptions={{ style: TOAST_STYLE }}
-        />
-      </Suspense>
-    </ErrorBoundary>
+    <Suspense>
+      <Toaster
+        position="top-center"
+        theme="system"
+        invert
+        visibleToasts={1}
+        offset={OVER_TITLE}
+        mobileOffset={OVER_TITLE}
+        toastOptions={{ style: TOAST_STYLE }}
+      />
+    </Suspense>
   );
 }

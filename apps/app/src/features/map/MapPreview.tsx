@@ -1,11 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { type ComponentType, lazy, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { downloadLater } from '../../platform/downloads';
 
-const LiveMapPane = lazy(async () => ({
-  default: (await downloadLater(() => import('./LiveMapPane'))).LiveMapPane,
-}));
+const LiveMapPane = lazy<ComponentType<{ still: boolean }>>(() =>
+  downloadLater(() => import('./LiveMapPane')).then(
+    (loaded) => ({ default: loaded.LiveMapPane }),
+    () => ({ default: () => null }),
+  ),
+);
 
 /** The public map as a live picture. Its screen works before its code has arrived, or without. */
 export function MapPreview() {

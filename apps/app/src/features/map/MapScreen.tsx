@@ -1,8 +1,9 @@
-import { lazy, useEffect } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useConnection } from '../../data/useConnection';
 import { useT } from '../../i18n/useT';
+import { ScreenContent } from '../../navigation/ScreenContent';
 import { downloadLater } from '../../platform/downloads';
 import { Notice } from '../../ui/Notice';
 import { useTheme } from '../../ui/theme';
@@ -12,7 +13,6 @@ import { NarrowMap } from './NarrowMap';
 
 // Its list and detail panes are most of the screen's code, and a phone shows neither.
 const loadWideMap = async () => ({ default: (await import('./WideMap')).WideMap });
-const WideMap = lazy(loadWideMap);
 
 export default function MapScreen() {
   const t = useT();
@@ -27,7 +27,7 @@ export default function MapScreen() {
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <Notice banner tone="warning" message={t('notice.notMonitored')} />
       <TellFamilyNotice />
-      {wide ? <WideMap /> : <NarrowMap />}
+      {wide ? <ScreenContent load={loadWideMap} title={t('map.title')} /> : <NarrowMap />}
     </View>
   );
 }
