@@ -1,4 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { WORLD } from '@relief/domain/geo/box';
 import { SECOND } from '@relief/domain/limits';
@@ -6,6 +8,7 @@ import type { Marker, MarkerType } from '@relief/domain/live/change';
 import { getOpenDataRoute } from '@relief/domain/open-data/routes';
 import { PLACE_STATES } from '@relief/domain/places/place';
 import { LIVE_STATES } from '@relief/domain/requests/vocabulary';
+import Negotiator from 'negotiator';
 
 import { chunks } from '../../db/chunks';
 import type { Feature } from '../../feature';
@@ -16,6 +19,14 @@ const FRESH_SECONDS = 30;
 
 /** A piece holds up to 256 markers. */
 const PIECES_PER_TURN = 10;
+
+/** At its usual quality, brotli would take minutes over a large file. */
+const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } };
+const COMPRESSORS = {
+  br: (bytes: Buffer) => promisify(brotliCompress)(bytes, QUICK_BROTLI),
+  gzip: (bytes: Buffer) => promisify(gzip)(bytes),
+};
+type Encoding = keyof typeof COMPRESSORS;
 
 function toFeature(marker: Marker) {
   const { type, id, state, category, urgency, headcount, kind, name } = marker;
@@ -57,19 +68,34 @@ async function buildCollection(mapIndex: MapIndex): Promise<Buffer> {
   return Buffer.concat([...parts, Buffer.from(']}')]);
 }
 
+/** Compressed once: doing so for each download would take the threads that check passwords. */
+function newEdition(mapIndex: MapIndex, madeAt: number) {
+  const plain = buildCollection(mapIndex);
+  const compressed: Partial<Record<Encoding, Promise<Buffer>>> = {};
+  const bytesIn = (encoding: Encoding | undefined) =>
+    encoding ? (compressed[encoding] ??= plain.then(COMPRESSORS[encoding])) : plain;
+  return { madeAt, bytesIn };
+}
+
 export const openData: Feature = {
   routes(router, { mapIndex, clock }) {
-    let cached: { madeAt: number; content: Promise<Buffer> } | undefined;
+    let edition: ReturnType<typeof newEdition> | undefined;
     router.handle(getOpenDataRoute, async ({ reply }) => {
-      if (!cached || clock() - cached.madeAt >= FRESH_SECONDS * SECOND) {
-        cached = { madeAt: clock(), content: buildCollection(mapIndex) };
+      const now = clock();
+      // After the clock is set back, the edition's age is unknown.
+      if (!edition || now < edition.madeAt || now - edition.madeAt >= FRESH_SECONDS * SECOND) {
+        edition = newEdition(mapIndex, now);
       }
-      const age = Math.floor((clock() - cached.madeAt) / SECOND);
+      const age = Math.floor((now - edition.madeAt) / SECOND);
+      const encoding = new Negotiator(reply.request).encoding(Object.keys(COMPRESSORS));
+      const content = await edition.bytesIn(encoding as Encoding | undefined);
+      if (encoding) reply.header('content-encoding', encoding);
       return reply
         .type('application/geo+json')
         .header('cache-control', `public, max-age=${FRESH_SECONDS - age}`)
+        .header('vary', 'accept-encoding')
         .header('access-control-allow-origin', '*')
-        .send(await cached.content);
+        .send(content);
     });
   },
 };
