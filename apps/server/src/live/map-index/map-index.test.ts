@@ -141,6 +141,10 @@ describe('the map index, against a plain scan', () => {
         expect(cluster.count).toBe(members.length);
         expect(cluster.critical).toBe(members.some((marker) => rank(marker) === 3));
         expect(boxContains(cluster.bbox, cluster)).toBe(true);
+        for (const axis of ['lat', 'lng']) {
+          const mean = sum(members.map((marker) => marker[axis])) / members.length;
+          expect(Math.abs(cluster[axis] - mean)).toBeLessThan(0.00051);
+        }
       }
     });
   });
