@@ -20,7 +20,8 @@ export const mapFilterSchema = z.object({
 });
 export type MapFilter = z.output<typeof mapFilterSchema>;
 
-function allows<Value>(chosen: Value[] | undefined, value: Value | undefined): boolean {
+/** An empty list filters nothing. */
+export function allows(chosen: readonly string[] | undefined, value: string | undefined): boolean {
   return !chosen?.length || (value !== undefined && chosen.includes(value));
 }
 

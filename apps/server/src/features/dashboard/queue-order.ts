@@ -1,5 +1,6 @@
 import type { QueueQuery } from '@relief/domain/dashboard/routes';
 import { areaOf } from '@relief/domain/geo/area';
+import { allows } from '@relief/domain/map/filter';
 import { LIVE_STATES, urgencyRank } from '@relief/domain/requests/vocabulary';
 import { foldForSearch } from '@relief/domain/text';
 import TinyQueue from 'tinyqueue';
@@ -41,10 +42,6 @@ function toWaiting(row: MirroredRequest): Waiting {
 
 function byTurn(one: Waiting, other: Waiting): number {
   return other.rank - one.rank || one.since - other.since || (one.id < other.id ? -1 : 1);
-}
-
-function allows(chosen: readonly string[] | undefined, value: string): boolean {
-  return !chosen?.length || chosen.includes(value);
 }
 
 const groupOf = ({ state, category, urgency, eventId }: Waiting) =>
