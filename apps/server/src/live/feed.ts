@@ -25,7 +25,7 @@ export interface FeedListener {
   onRestart?(position: number): void | Promise<void>;
 }
 
-export interface FeedPage {
+interface FeedPage {
   changes: LoggedChange[];
   /** Where the next page starts. */
   through: number;

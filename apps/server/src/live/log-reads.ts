@@ -8,7 +8,7 @@ import { isMapChannel, sourcesOf, type Interest, type LoggedChange } from './log
 /** In `meta`: changes up to this number are gone, so an earlier cursor cannot be served. */
 export const PRUNED_THROUGH = 'changes_pruned_through';
 
-export interface LogState {
+interface LogState {
   /** Differs between databases, and after a restore. */
   epoch: string;
   prunedThrough: number;

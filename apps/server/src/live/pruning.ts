@@ -6,7 +6,7 @@ import type { Timer } from '../feature';
 import { PRUNED_THROUGH, readLogState } from './log-reads';
 
 /** After a longer absence, loading the map afresh costs less than catching up. */
-export const CHANGES_KEPT = DAY;
+const CHANGES_KEPT = DAY;
 
 /** Pruning starts this much later, so that it works in batches and not once a second. */
 const SLACK = DAY / 100;

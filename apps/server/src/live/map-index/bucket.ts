@@ -12,7 +12,7 @@ export type Choice = number[];
 const scratch: Choice = Array.from({ length: LARGEST_BUCKET }, () => 0);
 
 /** By traits, how long after its last change a filter shows an entry: from -Infinity to Infinity. */
-export type Lifetimes = readonly number[];
+type Lifetimes = readonly number[];
 
 /**
  * The entries of one leaf, by priority. As objects they would lie all over the heap, and waiting

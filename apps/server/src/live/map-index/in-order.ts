@@ -9,7 +9,7 @@ import type { Selection } from './selection';
 import type { Tally } from './tally';
 
 /** Orders a search before priority does. */
-export interface Measure {
+interface Measure {
   ofEntry(entry: Entry): number;
   /** Never more than the measure of an entry within the bounds. */
   ofBounds(bounds: Bounds): number;

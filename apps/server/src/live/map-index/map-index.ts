@@ -25,7 +25,7 @@ export interface Circle {
 }
 
 /** An empty list of categories or urgencies filters nothing. */
-export interface RequestQuery {
+interface RequestQuery {
   /** The live ones unless given. Requests closed in the last 24 h can be asked for too. */
   states?: readonly string[];
   category?: Category[];
@@ -40,7 +40,7 @@ export interface Slice {
   limit: number;
 }
 
-export type NearMarker = Marker & { distanceKm: number };
+type NearMarker = Marker & { distanceKm: number };
 
 function regionOf(within: Box | Circle = WORLD): Region {
   if (Array.isArray(within)) return new BoxRegion(within);
