@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { GROUND_COLORS } from '../groundColors';
@@ -26,8 +27,16 @@ export function PlainMap(props: MapCanvasProps) {
     (pixel) => props.onPress(toPoint(pixel, props.camera, size)),
   );
   const camera = dragged(props.camera, drag);
-  // Short of a pinch the markers move as one, and none of them renders again.
-  const isPanned = drag.scale === 1;
+  // Short of a pinch, the markers move as one sheet, and are laid out anew in the background.
+  const isPinched = drag.scale !== 1;
+  const wanted = {
+    markers: props.markers,
+    camera: isPinched ? camera : props.camera,
+    onPress: still ? undefined : props.onMarkerPress,
+  };
+  const ready = useDeferredValue(wanted);
+  const sheet = isPinched ? wanted : ready;
+  const shift = toPixel(sheet.camera.center, camera, { width: 0, height: 0 });
 
   function onKeyDown(press: KeyPress) {
     const direction = ARROW_DIRECTIONS[press.key];
@@ -44,17 +53,9 @@ export function PlainMap(props: MapCanvasProps) {
         <PlainGround camera={camera} size={size} areas={props.areas} gridColor={colors.faintLine} />
       </View>
       <View
-        style={[
-          styles.sheet,
-          isPanned && { transform: [{ translateX: drag.x }, { translateY: drag.y }] },
-        ]}
+        style={[styles.sheet, { transform: [{ translateX: shift.x }, { translateY: shift.y }] }]}
       >
-        <PlainMarkers
-          markers={props.markers}
-          camera={isPanned ? props.camera : camera}
-          size={size}
-          onPress={still ? undefined : props.onMarkerPress}
-        />
+        <PlainMarkers {...sheet} size={size} />
       </View>
       {props.pins.map((pin) => (
         <PlainPin key={pin.id} pin={pin} at={toPixel(pin, camera, size)} zoom={camera.zoom} />
