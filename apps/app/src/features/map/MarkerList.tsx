@@ -11,6 +11,7 @@ import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { Uninterrupted } from '../../ui/Uninterrupted';
 import { useDevicePosition } from '../location';
 import { isFiltered } from './filterChoices';
 import { useMapState } from './MapProvider';
@@ -51,23 +52,25 @@ export function MarkerList({ list, emptyMessage, selectedId, onSelect }: MarkerL
       <Text variant="label" muted style={styles.count}>
         {t('map.list.count', { count: list.total, number: format.number(list.total) })}
       </Text>
-      <FlashList
-        key={list.paging?.page}
-        data={list.rows}
-        extraData={now}
-        keyExtractor={({ id }) => id}
-        // A new urgent request must appear at the top, not above it and out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListFooterComponent={<Pager paging={list.paging} />}
-        renderItem={({ item }) => (
-          <MarkerRow
-            marker={item}
-            position={position}
-            selected={item.id === selectedId}
-            onPress={() => onSelect(item)}
-          />
-        )}
-      />
+      <Uninterrupted>
+        <FlashList
+          key={list.paging?.page}
+          data={list.rows}
+          extraData={now}
+          keyExtractor={({ id }) => id}
+          // A new urgent request must appear at the top, not above it and out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={<Pager paging={list.paging} />}
+          renderItem={({ item }) => (
+            <MarkerRow
+              marker={item}
+              position={position}
+              selected={item.id === selectedId}
+              onPress={() => onSelect(item)}
+            />
+          )}
+        />
+      </Uninterrupted>
     </>
   );
 }
