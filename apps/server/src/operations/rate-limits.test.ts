@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -96,6 +98,20 @@ test('right passwords are not counted, however many arrive at once', async () =>
   const server = await limitedServer();
   const { name } = await server.user();
   expect(await tally(30, () => signIn(server, name, TEST_PASSWORD))).toEqual({ 200: 30 });
+});
+
+test('sign-ins left unread on a dropped connection do not hold up the next one', async () => {
+  const server = await limitedServer();
+  const { name } = await server.user();
+  const body = JSON.stringify({ name, password: 'guess' });
+  const head = `POST /api/sessions HTTP/1.1\r\nhost: relief\r\ncontent-type: application/json`;
+  const { port, hostname } = new URL(server.url);
+  const socket = connect(Number(port), hostname);
+  socket.write(`${head}\r\ncontent-length: ${body.length}\r\n\r\n${body}`.repeat(5));
+  await once(socket, 'data');
+  socket.destroy();
+
+  expect((await signIn(server, name, TEST_PASSWORD)).status).toBe(200);
 });
 
 test('a borrowed token cannot be used to guess its password', async () => {

@@ -1,12 +1,10 @@
-import { finished } from 'node:stream/promises';
-
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@relief/domain/errors';
 import { searchPeopleRoute } from '@relief/domain/family/routes';
 import { HOUR, MINUTE, TEXT_LENGTHS } from '@relief/domain/limits';
 import { nameKey } from '@relief/domain/text';
 import { getTileFileRoute } from '@relief/domain/tiles/routes';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { routeName } from './logging';
@@ -76,12 +74,18 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
 
   /** By name and address, the end of the last check of a password that is waiting or running. */
   const lastChecks = new Map<string, Promise<void>>();
+  /** A check ends once it is decided, since its reply may never be read. */
+  const onDecided = new WeakMap<FastifyRequest, (status: number) => void>();
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    onDecided.get(request)?.(reply.statusCode);
+    done();
+  });
 
-  async function refundUnlessWrong(reply: FastifyReply, limits: LimitName[]): Promise<void> {
-    await finished(reply.raw);
-    if (reply.statusCode === 401 || reply.statusCode === 403) return;
+  async function refundUnlessWrong(request: FastifyRequest, limits: LimitName[]): Promise<void> {
+    const status = await new Promise<number>((resolve) => onDecided.set(request, resolve));
+    if (status === 401 || status === 403) return;
     for (const limit of limits.filter((name) => name.startsWith('wrongPasswords'))) {
-      await counters[limit](reply.request, { refund: true });
+      await counters[limit](request, { refund: true });
     }
   }
 
@@ -94,7 +98,7 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
     }
   }
 
-  app.addHook('preHandler', async (request, reply) => {
+  app.addHook('preHandler', async (request) => {
     if (NOT_COUNTED.has(routeName(request))) return;
     const limits = limitsFor(request);
     if (!limits.includes('wrongPasswordsByName')) return count(request, limits);
@@ -103,8 +107,8 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
     const key = keyFor('wrongPasswordsByName', request);
     const counted = Promise.resolve(lastChecks.get(key)).then(() => count(request, limits));
     const check: Promise<void> = counted
-      .then(() => refundUnlessWrong(reply, limits))
-      // It was refused, or its caller hung up. Either way it stays counted.
+      .then(() => refundUnlessWrong(request, limits))
+      // It was refused, and stays counted.
       .catch(() => undefined)
       .finally(() => lastChecks.get(key) === check && lastChecks.delete(key));
     lastChecks.set(key, check);
