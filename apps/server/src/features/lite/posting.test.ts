@@ -206,3 +206,16 @@ test('an edit keeps the pin and the number unless new ones are given, and warns 
   await (await open()).submit('Save changes', { ...edit, address: '39.5, -89.5' });
   expect(await stored()).toMatchObject([{ lat: 39.5, lng: -89.5, address: null }]);
 });
+
+test('an edit form that is sent again is applied once, unless it was changed meanwhile', async () => {
+  const { citizen, browser } = await setUp();
+  const { id } = await citizen.askForHelp();
+  const form = await browser.open(`/lite/requests/${id}/edit`);
+  for (const headcount of ['7', '7', '8']) {
+    await form.submit('Save changes', { ...NEED, address: '', headcount });
+  }
+
+  const { headcount, history } = await citizen.must('GET', `/api/requests/${id}`);
+  expect(headcount).toBe(8);
+  expect(history.map(({ action }) => action)).toEqual(['created', 'edited', 'edited']);
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { editRequestRoute } from '@relief/domain/requests/routes';
+import { NIL, v5 as nameToId } from 'uuid';
 
 import type { RequestRow } from '../../../db/rows/requests';
 import {
@@ -72,7 +73,10 @@ export const editScreen: Screen = {
     });
     if ('questions' in form) return editPage(visit, form.questions);
 
-    const edit = editRequestRoute.body.parse({ ...form.fields, operationId: typed.operationId });
+    // Someone who goes back and changes more sends the same form, but not the same edit.
+    const operationId =
+      typed.operationId && nameToId(JSON.stringify([typed.operationId, form.fields]), NIL);
+    const edit = editRequestRoute.body.parse({ ...form.fields, operationId });
     await services.database.write((tx) => editRequest(tx, user, id, edit));
     return withQuery(requestPath(id), { done: 'step' });
   },
