@@ -40,9 +40,22 @@ test('signing up offers a free name on a clash, then asks about location', async
   await expect(screenOf(page)).toContainText('Coordinator: pending approval');
 });
 
-test('a closed screen asks for sign-in and opens afterwards', async ({ server, open }) => {
+test('a closed screen asks for sign-in and opens afterwards, also with storage blocked', async ({
+  server,
+  open,
+}) => {
   const { name } = await server.user('citizen');
-  const page = await open('/inbox');
+  const page = await open('/icon.svg');
+  // As in a browser that is set to block all cookies.
+  await page.addInitScript(() => {
+    const get = () => {
+      throw new DOMException('Access is denied', 'SecurityError');
+    };
+    for (const store of ['localStorage', 'sessionStorage']) {
+      Object.defineProperty(window, store, { get });
+    }
+  });
+  await page.goto('/inbox');
   await press(page, 'Sign in');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
   await server.stop();

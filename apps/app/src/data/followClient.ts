@@ -25,7 +25,7 @@ export function followClient(client: Client, queries: QueryClient): (() => void)
     client.session.store.subscribe((state, before) => {
       const earlier = accountIdOf(before) ?? 'viewer';
       if (earlier !== (accountIdOf(state) ?? 'viewer')) {
-        passingDrafts.clear();
+        passingDrafts.clear().catch(() => undefined);
         queries.removeQueries({
           predicate: ({ queryKey }) => String(queryKey[1]).startsWith(`${earlier} `),
         });

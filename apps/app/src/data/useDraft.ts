@@ -9,14 +9,7 @@ import { isSharedDevice } from './replies';
 import { stores } from './stores';
 import { useAccountId, useClient } from './useClient';
 
-async function readDraft(client: Client, key: string): Promise<string | undefined> {
-  return isSharedDevice(client) ? passingDrafts.read(key) : stores.drafts.read(key);
-}
-
-async function writeDraft(client: Client, key: string, text: string | undefined): Promise<void> {
-  if (isSharedDevice(client)) passingDrafts.write(key, text);
-  else await stores.drafts.update(key, () => text);
-}
+const draftsOf = (client: Client) => (isSharedDevice(client) ? passingDrafts : stores.drafts);
 
 /**
  * A half-written form that survives a restart. `draft` is what was stored when the form opened.
@@ -30,7 +23,8 @@ export function useDraft<Draft>(name: string) {
 
   useEffect(() => {
     let isCurrent = true;
-    void readDraft(client, key)
+    void draftsOf(client)
+      .read(key)
       .catch(() => undefined)
       .then(
         (text) => isCurrent && setLoaded({ key, draft: parseJson(z.unknown(), text) as Draft }),
@@ -48,7 +42,9 @@ export function useDraft<Draft>(name: string) {
       latest = text;
       if (isWriting || accountIdOf(client.session.state) !== accountId) return;
       isWriting = true;
-      await writeDraft(client, key, text).catch(() => undefined);
+      const drafts = draftsOf(client);
+      const writing = text === undefined ? drafts.remove(key) : drafts.write(key, text);
+      await writing.catch(() => undefined);
       isWriting = false;
       if (latest !== text) await store(latest);
     }
