@@ -49,8 +49,7 @@ export const signOutRoute = {
 export const recoverAccountRoute = {
   method: 'POST',
   path: '/api/accounts/recover',
-  summary:
-    'Set a new password with a recovery code, which works once. Ends all other tokens, and the recovery code.',
+  summary: 'Set a new password with a recovery code, which works once. Ends all other tokens.',
   access: 'public',
   startsSession: true,
   body: z.object({ name: nameField, recoveryCode: textField(100), password: newPasswordField }),
@@ -81,7 +80,7 @@ export const updateProfileRoute = {
 export const changePasswordRoute = {
   method: 'PUT',
   path: '/api/me/password',
-  summary: 'Change the password. Ends all other tokens.',
+  summary: 'Change the password. Ends all other tokens, and the recovery code.',
   access: 'signed_in',
   body: z.object({ password: passwordField, newPassword: newPasswordField }),
 } as const satisfies Route;
