@@ -20,7 +20,6 @@ export default function AdminScreen({ tab }: { tab?: string }) {
       <Stack padded>
         <Tabs
           label={t('admin.show')}
-
           value={shown}
           onChange={(name) => setParams({ tab: name })}
           options={TABS.map((value) => ({ value, label: t(`admin.tab.${value}`) }))}

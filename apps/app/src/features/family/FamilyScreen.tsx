@@ -15,7 +15,6 @@ export default function FamilyScreen({ tab }: { tab?: string }) {
     <Screen title={t('family.title')}>
       <Tabs
         label={t('family.show')}
-
         value={shown}
         onChange={(name) => setParams({ tab: name })}
         options={TABS.map((value) => ({ value, label: t(`family.tab.${value}`) }))}

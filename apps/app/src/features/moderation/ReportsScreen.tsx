@@ -35,7 +35,6 @@ export default function ReportsScreen({ tab }: { tab?: string }) {
     <Screen title={t('reports.title')}>
       <Tabs
         label={t('reports.show')}
-
         value={shown}
         onChange={(name) => setParams({ tab: name })}
         options={TABS.map((value) => ({ value, label: t(`reports.tab.${value}`) }))}
