@@ -219,3 +219,14 @@ test('an edit form that is sent again is applied once, unless it was changed mea
   expect(headcount).toBe(8);
   expect(history.map(({ action }) => action)).toEqual(['created', 'edited', 'edited']);
 });
+
+test('a message form that is sent again adds nothing, unless it holds other words', async () => {
+  const { citizen, browser } = await setUp();
+  const { id } = await citizen.askForHelp();
+  const form = await browser.open(`/lite/requests/${id}/messages`);
+  for (const body of ['Blue door', 'Blue door', 'Now upstairs'])
+    await form.submit('Send', { body });
+
+  const { messages } = await citizen.must('GET', `/api/requests/${id}/messages`);
+  expect(messages.map(({ body }) => body)).toEqual(['Blue door', 'Now upstairs']);
+});

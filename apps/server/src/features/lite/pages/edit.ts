@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { editRequestRoute } from '@relief/domain/requests/routes';
-import { NIL, v5 as nameToId } from 'uuid';
 
 import type { RequestRow } from '../../../db/rows/requests';
 import {
@@ -15,6 +14,7 @@ import { hidden, postForm, textInput } from '../controls';
 import { html, type Content } from '../html';
 import type { Page } from '../layout';
 import { editPath, requestPath, withQuery } from '../paths';
+import { sendingId } from '../sending-id';
 import type { Screen } from '../site';
 import { pathId, requireUser, type Values, type Visit } from '../visit';
 import { withAccount } from './accounts';
@@ -73,9 +73,7 @@ export const editScreen: Screen = {
     });
     if ('questions' in form) return editPage(visit, form.questions);
 
-    // Someone who goes back and changes more sends the same form, but not the same edit.
-    const operationId =
-      typed.operationId && nameToId(JSON.stringify([typed.operationId, form.fields]), NIL);
+    const operationId = typed.operationId && sendingId(typed.operationId, form.fields);
     const edit = editRequestRoute.body.parse({ ...form.fields, operationId });
     await services.database.write((tx) => editRequest(tx, user, id, edit));
     return withQuery(requestPath(id), { done: 'step' });

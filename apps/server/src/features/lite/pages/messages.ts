@@ -9,6 +9,7 @@ import { hidden, postForm, textArea } from '../controls';
 import { html, type Content } from '../html';
 import { facts, pager, rows, ROWS_PER_PAGE, words } from '../parts';
 import { messagesPath, requestPath } from '../paths';
+import { sendingId } from '../sending-id';
 import type { Screen } from '../site';
 import { pageNumber, pathId, requireUser, type Visit } from '../visit';
 import { withAccount } from './accounts';
@@ -77,7 +78,8 @@ export const messagesScreen: Screen = {
   async submit(visit) {
     const user = requireUser(visit);
     const id = pathId(visit);
-    const message = sendMessageRoute.body.parse(visit.typed);
+    const form = sendMessageRoute.body.parse(visit.typed);
+    const message = { ...form, id: sendingId(form.id, form.body) };
     await visit.services.database.write((tx) => sendMessage(tx, user, id, message));
     return messagesPath(id);
   },
