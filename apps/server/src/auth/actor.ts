@@ -46,3 +46,8 @@ export async function lockActor(tx: Transaction, actor: Actor): Promise<UserRow>
   if (!user || user.suspended) throw new Refusal('unauthorized');
   return user;
 }
+
+/** For a way in that was shut outside the account's own row, so that a restore keeps it shut. */
+export async function dateAccessChange({ db, now }: Transaction, userId: string): Promise<void> {
+  await db.updateTable('users').set({ access_changed_at: now }).where('id', '=', userId).execute();
+}

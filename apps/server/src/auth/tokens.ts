@@ -4,7 +4,7 @@ import type { Clock } from '../clock';
 import { coalesce } from '../db/coalesce';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
-import { ACTOR_COLUMNS, toActor, type Actor } from './actor';
+import { ACTOR_COLUMNS, dateAccessChange, toActor, type Actor } from './actor';
 import { createSecret, hashSecret } from './secrets';
 
 /** A token's last use is kept to this precision, so that reads rarely write. */
@@ -28,11 +28,7 @@ export async function endTokens(
   let query = tx.db.deleteFrom('tokens').where('user_id', '=', userId);
   if (only) query = query.where('hash', '=', hashSecret(only));
   if (except) query = query.where('hash', '!=', hashSecret(except));
-  await tx.db
-    .updateTable('users')
-    .set({ access_changed_at: tx.now })
-    .where('id', '=', userId)
-    .execute();
+  await dateAccessChange(tx, userId);
   await query.execute();
   tx.publish.accessChanged(userId);
 }

@@ -9,6 +9,7 @@ import { describe, expect, test } from 'vitest';
 import { withEngine } from '../db/database';
 import { migrate } from '../db/migrate';
 import { MIGRATIONS } from '../db/migrations/index';
+import { upload } from '../features/imports/testing/import-file';
 import { playScene, type Scene } from '../testing/scene';
 import { temporaryFolder } from '../testing/temporary-folder';
 import { TestCaller } from '../testing/test-caller';
@@ -107,6 +108,13 @@ describe('a restored backup', () => {
     const statuses = await read.selectFrom('statuses').select('id').execute();
     // At any instant, each writer is at most one request ahead of its statuses.
     expect([0, 1, 2, 3, 4]).toContain(requests.length - 450 - statuses.length);
+  });
+
+  test('holds no upload', async () => {
+    const source = await testServer();
+    const sent = await upload(await source.user('coordinator'), 'requests', 'phone\n217 555 0100');
+    expect(sent.status).toBe(200);
+    expect(gunzipSync(readFileSync(await backupOf(source))).toString()).not.toContain('upload_id');
   });
 
   test('from an older version is upgraded', async () => {

@@ -4,6 +4,7 @@ import type { Queries } from '../db/engine';
 import type { TokenRow, UserRow } from '../db/rows/core';
 import type { Transaction } from '../db/transaction';
 import { changeAccount, deleteAccount } from '../features/accounts/index';
+import { readLaterWithdrawals, withdrawAgain, type Withdrawals } from './later-withdrawals';
 
 /** What a restore must not undo, since it would bring back erased data or a way in that was shut. */
 interface LaterAccounts {
@@ -11,6 +12,7 @@ interface LaterAccounts {
   changed: UserRow[];
   /** Those of the changed accounts that are still good. */
   tokens: TokenRow[];
+  withdrawals: Withdrawals;
 }
 
 /** From the database that is about to be replaced. `since` is when the backup was made. */
@@ -22,6 +24,7 @@ export async function readLaterAccounts(db: Queries, since: number): Promise<Lat
     deleted: await users.selectAll().where('deleted', '=', 1).execute(),
     changed: await changed.selectAll().execute(),
     tokens: await tokens.selectAll().execute(),
+    withdrawals: await readLaterWithdrawals(db, since),
   };
 }
 
@@ -59,5 +62,6 @@ async function changeAgain(tx: Transaction, { changed, tokens }: LaterAccounts):
 /** Through the usual commands, so that every feature reacts. Returns how many it deleted again. */
 export async function applyLaterAccounts(tx: Transaction, later: LaterAccounts): Promise<number> {
   await changeAgain(tx, later);
+  await withdrawAgain(tx, later.withdrawals);
   return deleteAgain(tx, later.deleted);
 }

@@ -33,7 +33,7 @@ export function addBackupCommands(program: Command): void {
       console.log(
         deletedAgain === null
           ? 'Nothing here tells of later changes, so an account that was deleted since the backup is back, as are old passwords and sign-ins.'
-          : `Later passwords, rights and sign-outs were kept. Accounts deleted again: ${deletedAgain}.`,
+          : `Later passwords, rights and sign-outs were kept, as were blocks and withdrawn family links. Accounts deleted again: ${deletedAgain}.`,
       );
     });
 }

@@ -21,7 +21,7 @@ export interface UserRow {
   password_hash: string;
   recovery_hash: string | null;
   created_at: number;
-  /** When the account last changed or a sign-in of it was ended. A restore keeps the later state. */
+  /** When it last changed, or a sign-in, link or listing of it ended. A restore keeps the later state. */
   access_changed_at: number | null;
 }
 

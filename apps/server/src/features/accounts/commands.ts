@@ -92,7 +92,7 @@ export async function changeAccount(
 ): Promise<UserRow> {
   const before = await lockUser(tx, userId);
   if (!before) throw new Refusal('not_found');
-  const after = { ...before, ...patch, access_changed_at: tx.now };
+  const after = { ...before, access_changed_at: tx.now, ...patch };
   await tx.db.updateTable('users').set(after).where('id', '=', userId).execute();
   await tx.announce('accountChanged', { before, after, actor });
   tx.publish.accessChanged(userId);

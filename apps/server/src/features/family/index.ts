@@ -4,7 +4,7 @@ import { registerFinding, registerSharing } from './routes';
 import { revokeLink, unlistName } from './sharing';
 
 export { follow } from './follows';
-export { listName, makeLink } from './sharing';
+export { listName, makeLink, revokeLink, unlistName } from './sharing';
 
 export const family: Feature = {
   routes(router, services) {

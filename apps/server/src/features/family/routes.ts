@@ -13,7 +13,7 @@ import {
 } from '@relief/domain/family/routes';
 import { CAPS } from '@relief/domain/limits';
 
-import { lockActor } from '../../auth/actor';
+import { dateAccessChange, lockActor } from '../../auth/actor';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { endFollows, findUserId, follow, readFollows } from './follows';
@@ -34,7 +34,11 @@ export function registerSharing(router: Router, { database }: Services): void {
   router.handle(makeLinkRoute, ({ user }) => database.write((tx) => makeLink(tx, user)));
   for (const [route, withdraw] of WITHDRAWALS) {
     router.handle(route, ({ user }) =>
-      database.write(async (tx) => withdraw(tx, (await lockActor(tx, user)).id)),
+      database.write(async (tx) => {
+        await lockActor(tx, user);
+        await withdraw(tx, user.id);
+        await dateAccessChange(tx, user.id);
+      }),
     );
   }
 }
