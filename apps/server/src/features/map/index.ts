@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { WORLD } from '@relief/domain/geo/box';
 import { getMapRoute, LAST_MAP_PAGE, listMarkersRoute } from '@relief/domain/map/routes';
 import { PAGE_SIZE } from '@relief/domain/paging';
@@ -16,6 +18,9 @@ export const map: Feature = {
 
     router.handle(getMapRoute, async ({ query, reply }) => {
       const { bbox = WORLD, zoom = Infinity } = query;
+      // Calls that arrive together are all parsed first, while that code is still in the processor's
+      // cache. Each reply is large enough to push it out.
+      await setImmediate();
       // Taken first: what changes during the read is then sent again, which does no harm.
       const { cursor } = feed;
       const view = new MapView(bbox, zoom);
