@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 const LARGEST_BATCH = 256;
+const LONGEST_GATHERING_MS = 10;
 
 interface Call<Input, Output> {
   input: Input;
@@ -31,10 +32,20 @@ export function coalesce<Input, Output>(
     }
   }
 
+  /** Waits for a turn of the event loop in which nobody joins. */
+  async function gather(): Promise<void> {
+    const deadline = performance.now() + LONGEST_GATHERING_MS;
+    let known: number;
+    do {
+      known = waiting.length;
+      await setImmediate();
+    } while (waiting.length > known && performance.now() < deadline);
+  }
+
   async function drain(): Promise<void> {
     draining = true;
     while (waiting.length > 0) {
-      await setImmediate();
+      await gather();
       await settle(waiting.splice(0, LARGEST_BATCH));
     }
     draining = false;

@@ -29,7 +29,7 @@ export function openSqlite(file: string): Engine {
   // A savepoint's undo log serves no recovery, and would otherwise spill into a temporary file.
   writer.pragma('temp_store = MEMORY');
   // In pages of 4 kB. A page that changes often is then copied out of the log, and synced, once.
-  writer.pragma('wal_autocheckpoint = 8000');
+  writer.pragma('wal_autocheckpoint = 20000');
   // SQLite's own wait for another process would block the event loop; the group commit waits.
   writer.pragma('busy_timeout = 0');
   const reader = new Sqlite(file, { readonly: true });
