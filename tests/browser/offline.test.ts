@@ -134,17 +134,19 @@ test.describe('with a web folder that can be changed', () => {
     rewrite('index.html', /<body/, '<body data-version="next"');
     rewrite('sw.js', /(url:\s*.index\.html.,\s*revision:\s*.)/, '$1next');
     await goOnline(page.context(), server);
-    // Held back until the new version runs, so that it is the one that sends.
-    await page.context().route('**/api/requests', (route) => route.abort());
-    await expect(async () => {
-      await page.goto('/outbox');
-      await page.evaluate(async () =>
-        Boolean(await (await navigator.serviceWorker.ready).update()),
+    // From a page that fetches nothing: a fetch during the change makes Chromium put it off.
+    await page.goto('/health');
+    await page.evaluate(async () => {
+      const { serviceWorker } = navigator;
+      const changed = new Promise((resolve) =>
+        serviceWorker.addEventListener('controllerchange', resolve),
       );
-      expect(await page.locator('body').getAttribute('data-version')).toBe('next');
-    }).toPass();
-    await expect(screenOf(page)).toContainText('Written in the old version');
-    await page.context().unrouteAll();
+      await (await serviceWorker.ready).update();
+      await changed;
+    });
+    expect(await descriptionsOf(ana)).toEqual([]);
+    await page.goto('/outbox');
+    await expect(page.locator('body')).toHaveAttribute('data-version', 'next');
     await expect
       .poll(() => descriptionsOf(ana), { timeout: 90_000 })
       .toEqual(['Written in the old version']);
