@@ -12,7 +12,7 @@ it('sends every kind of item that 0.1.0 left on a device, once', async () => {
   const server = await testServer(sample.sqliteFolder());
   const phone = new UserDevice(server);
   onTestFinished(() => phone.close());
-  const { session, outbox } = sample.device;
+  const { session, outbox } = sample.readDevice();
   await phone.device.tokenStore.write(JSON.stringify(session), { sharedDevice: false });
   for (const item of outbox) await phone.device.stores.outbox.write(item.id, JSON.stringify(item));
 

@@ -15,7 +15,8 @@ export function releasedSample(version: string) {
   const recorded = json('replies.json');
   return {
     backup: path('relief.backup'),
-    device: json('device.json'),
+    /** Only where the outbox's format was new. */
+    readDevice: () => json('device.json'),
     /** What that release answered, and a name and password that it took. */
     recorded,
     sqliteFolder(): Storage {
