@@ -59,6 +59,16 @@ export function shapeContains(shape: Shape, point: Point): boolean {
   return [0, 360, -360].some((shift) => encloses(shape.corners, point.lat, point.lng + shift));
 }
 
+/** Whether a box lies inside an outline, judged by the corners of both. */
+export function outlineCovers(outline: Point[], box: Box): boolean {
+  const shape = polygonOf(outline);
+  if (!shape || outline.some((corner) => boxContains(box, corner))) return false;
+  const [west, south, east, north] = box;
+  return [south, north].every((lat) =>
+    [west, east].every((lng) => shapeContains(shape, { lat, lng })),
+  );
+}
+
 export function boxesOverlap(one: Box, other: Box): boolean {
   const startsWithin = (inner: Box, outer: Box) =>
     (inner[0] - outer[0] + 360) % 360 <= boxWidth(outer);

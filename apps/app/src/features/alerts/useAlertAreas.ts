@@ -1,5 +1,6 @@
 import type { AlertOutline } from '@relief/domain/alerts/alert';
 import { listAlertOutlinesRoute } from '@relief/domain/alerts/routes';
+import { outlineCovers } from '@relief/domain/alerts/shape';
 import { boxWidth, normalizeBox, type Box } from '@relief/domain/geo/box';
 import { useMemo, useState } from 'react';
 
@@ -36,5 +37,10 @@ export function useAlertAreas(view: Box | undefined): MapArea[] {
   const isLasting = lastsAt(useNow());
   const ends = outlines.filter((each) => !isLasting(each)).map(({ endsAt }) => Date.parse(endsAt));
   const lastEnd = Math.max(0, ...ends);
-  return useMemo(() => toAreas(outlines.filter(lastsAt(lastEnd))), [outlines, lastEnd]);
+  const areas = useMemo(() => toAreas(outlines.filter(lastsAt(lastEnd))), [outlines, lastEnd]);
+  // A tint shows which side of an edge is inside. With no edge in sight it only muddies the map.
+  return useMemo(
+    () => areas.map((area) => ({ ...area, hollow: view && outlineCovers(area.outline, view) })),
+    [areas, view],
+  );
 }
