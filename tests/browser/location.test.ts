@@ -40,6 +40,7 @@ test('check 9: with location refused, an unknown address leads to dragging the p
   await expect(screenOf(page)).toContainText('Address not found; drag the pin');
   await expect(screenOf(page)).toContainText('The pin is not placed yet');
   await drawnMap(page);
+  await expect(pinOf(page)).toBeInViewport({ ratio: 1 });
   await dragBy(page, pinOf(page), -40, 30);
   await expect(screenOf(page)).toContainText('Pin placed');
   await expect(screenOf(page)).toContainText('Near Springfield');

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '../i18n/useT';
 import { IconButton } from './IconButton';
+import { ScrollUpContext } from './scrollUp';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -74,7 +75,8 @@ export function Dialog({
             style={styles.scroll}
             contentContainerStyle={padded && styles.content}
           >
-            {children}
+            {/* The screen behind is not what holds these. */}
+            <ScrollUpContext value={null}>{children}</ScrollUpContext>
           </ScrollView>
           {footer ? (
             <Stack gap="sm" style={styles.footer}>

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Header, type HeaderProps } from './Header';
+import { ScrollUpContext } from './scrollUp';
 import { contentWidth, space, themedStyles } from './theme';
 import { useIsCramped } from './useTextScale';
 
@@ -17,7 +18,7 @@ export interface PaneProps extends HeaderProps {
   /** Off for rows that run from edge to edge. */
   padded?: boolean;
   width?: keyof typeof contentWidth;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children?: ReactNode;
 }
 
@@ -35,6 +36,18 @@ export function Pane(props: PaneProps) {
     ...header
   } = props;
   const styles = useStyles();
+  const ownScroller = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScroller;
+  const body = useRef<View>(null);
+  const scrollUp = useCallback(
+    (part: View) => {
+      if (!body.current) return;
+      part.measureLayout(body.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: y - space.sm, animated: false }),
+      );
+    },
+    [scroller],
+  );
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   // Pinned, the header and footer would leave no room for the body, so they scroll with it.
   const isPinned = !(useIsCramped() && scroll);
@@ -55,7 +68,7 @@ export function Pane(props: PaneProps) {
       {isPinned && top}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
           // Lets a keyboard scroll a body that holds no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -63,7 +76,9 @@ export function Pane(props: PaneProps) {
           contentContainerStyle={styles.scrolling}
         >
           {!isPinned && top}
-          <View style={[column, styles.scrolling, padded && styles.padded]}>{children}</View>
+          <View ref={body} style={[column, styles.scrolling, padded && styles.padded]}>
+            <ScrollUpContext value={scrollUp}>{children}</ScrollUpContext>
+          </View>
           {!isPinned && bottom}
         </ScrollView>
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type FlexAlignType, View, type ViewProps } from 'react-native';
 
 import { Heading } from './Text';
@@ -11,6 +11,7 @@ export interface StackProps extends ViewProps {
   grow?: boolean;
   /** The screen's standard margin on every side. */
   padded?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'md', align, grow, padded, style, ...rest }: StackProps) {

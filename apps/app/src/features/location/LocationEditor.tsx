@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { STREET_ZOOM, type MapFocus } from '../../ui/map/mapItem';
 import { Notice } from '../../ui/Notice';
+import { useScrollUpWhen } from '../../ui/scrollUp';
 import { Row, Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { AddressSuggestions } from './AddressSuggestions';
@@ -64,6 +65,7 @@ export function LocationEditor({ value, onChange, onUseDevice, ...props }: Locat
   // Once open, the map stays open, so that it does not come and go with each letter.
   if (!focus && (search.status === 'not_found' || search.status === 'failed'))
     setFocus(startingFocus);
+  const editor = useScrollUpWhen(Boolean(focus) || search.status === 'found');
 
   function settle({ lat, lng }: Point, address: string) {
     setProposal(undefined);
@@ -107,7 +109,7 @@ export function LocationEditor({ value, onChange, onUseDevice, ...props }: Locat
   }
 
   return (
-    <Stack gap="sm">
+    <Stack ref={editor} gap="sm">
       {props.reason && !value && !proposal && <Notice message={props.reason} />}
       <TextField
         label={t('location.address')}
