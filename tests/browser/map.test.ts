@@ -148,7 +148,16 @@ test('a wide screen has list, map and detail side by side, all live', async ({ s
 
   await (await server.user('responder')).must('POST', `/api/requests/${water.id}/claim`);
   await expect(row).toContainText('Claimed');
-  await expect(button(page, 'Water · 4 people · High · Claimed')).toBeVisible();
+  const marker = button(page, 'Water · 4 people · High · Claimed');
+  await marker.focus();
+  await page.keyboard.press('Escape');
+  await expect(screenOf(page)).not.toContainText('No drinking water since Tuesday.');
+
+  await test.step('the map takes the focus from a marker that goes', async () => {
+    await citizen.must('POST', `/api/requests/${water.id}/cancel`, { reason: 'duplicate' });
+    await expect(marker).toHaveCount(0);
+    await expect(screenOf(page).locator('canvas')).toBeFocused();
+  });
 });
 
 test('with the server gone, the map keeps its markers and says how old they are', async ({

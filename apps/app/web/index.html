@@ -25,6 +25,16 @@
       #root {
         display: flex;
       }
+      /* The browser's own ring is black or white, and is lost on a button of the same colour. */
+      :where(:focus-visible) {
+        outline: 2px solid #1a5fd0;
+        outline-offset: 2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        :where(:focus-visible) {
+          outline-color: #8ab6ff;
+        }
+      }
       #loading {
         margin: auto;
         max-width: 24rem;

@@ -3,8 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { KeyActions } from './useKeys';
 
-/** These have uses of their own for plain keys. */
-const TAKES_PLAIN_KEYS = 'input, textarea, select, .maplibregl-map';
+/** A field has a use of its own for every plain key, and a map for all but Escape. */
+function isTaken({ target, key }: KeyboardEvent): boolean {
+  if (!(target instanceof Element)) return false;
+  if (target.closest('input, textarea, select')) return true;
+  return key !== 'Escape' && target.closest('.maplibregl-map') !== null;
+}
 
 export function useKeys(actions: KeyActions): void {
   const isFocused = useIsFocused();
@@ -13,8 +17,7 @@ export function useKeys(actions: KeyActions): void {
     const action = actions[`${withMod ? 'Mod+' : ''}${event.shiftKey ? 'Shift+' : ''}${event.key}`];
     if (!action || event.altKey || event.isComposing) return;
     if (document.querySelector('[aria-modal="true"]')) return;
-    if (!withMod && event.target instanceof Element && event.target.closest(TAKES_PLAIN_KEYS))
-      return;
+    if (!withMod && isTaken(event)) return;
     event.preventDefault();
     event.stopPropagation();
     action();

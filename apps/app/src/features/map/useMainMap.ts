@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useLiveMap } from '../../data/useLiveMap';
 import { useOutbox } from '../../data/useOutbox';
+import { useKeys } from '../../platform/useKeys';
 import type { MapHandle } from '../../ui/map/MapView';
 import { useDisasters } from '../disasters';
 import { useMapState } from './MapProvider';
@@ -19,6 +20,7 @@ export function useMainMap() {
   const live = useLiveMap(viewport?.box ?? null, viewport?.zoom ?? 0, filter);
   const [chosen, onSelect] = useState<Marker | null>(null);
   const mapRef = useRef<MapHandle>(null);
+  useKeys(chosen ? { Escape: () => onSelect(null) } : {});
 
   const disasters = useDisasters().data?.events;
   const showDisaster = useEffectEvent((eventId: string | undefined) => {

@@ -45,7 +45,15 @@ export class MarkerSheet {
   hold(marker: HTMLElement, point: Point): () => void {
     this.points.set(marker, point);
     moveTo(marker, point, this.camera);
-    return () => void this.points.delete(marker);
+    return () => {
+      this.points.delete(marker);
+      if (marker.matches(':focus-visible')) queueMicrotask(() => this.catchFocus(marker));
+    };
+  }
+
+  /** A group that is opened, or a request that closes, must not take the keys away with it. */
+  private catchFocus(marker: HTMLElement): void {
+    if (!marker.isConnected) this.map.getCanvas().focus({ preventScroll: true });
   }
 
   private follow(): void {

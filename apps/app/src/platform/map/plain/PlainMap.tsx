@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { writingDirection: 'ltr' }, default: { direction: 'ltr' } }),
   },
   sheet: { position: 'absolute', inset: 0, alignItems: 'flex-start', pointerEvents: 'box-none' },
-  ground: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
+  ground: { position: 'absolute', inset: 0, pointerEvents: 'box-only', outlineOffset: -3 },
 });
