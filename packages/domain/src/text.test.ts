@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { findPhoneNumber, isPhoneNumber, phoneDigits } from './phone';
-import { createReference, parseReference } from './requests/reference';
-import { countCodePoints, foldForSearch, nameKey } from './text';
+import { createReference, parseReference, unbreakable } from './requests/reference';
+import { countCodePoints, foldForSearch, foldSpelling, nameKey } from './text';
 
 const seeded = { seed: 1, numRuns: 500 };
 
@@ -31,6 +31,11 @@ test('search ignores accents, but not vowel signs', () => {
   expect(foldForSearch('राम')).not.toBe(foldForSearch('रीमा'));
 });
 
+test('the usual spellings of an Arabic name are the same to the queue', () => {
+  expect(foldSpelling('فاطمـة مصطفى أحمد')).toBe(foldSpelling('فاطمه مصطفي احمد'));
+  expect(foldSpelling('حسن')).not.toBe(foldSpelling('حسين'));
+});
+
 test('phone numbers are read in any script and found in public text', () => {
   expect(phoneDigits('+٩٧١ (५०) １２-𝟛')).toBe('97150123');
   expect([isPhoneNumber('020 7946 0000 ext. 4'), isPhoneNumber('call me')]).toEqual([true, false]);
@@ -43,6 +48,7 @@ test('a reference is understood however it is typed', () => {
     fc.property(fc.infiniteStream(fc.nat(999)), (numbers) => {
       const reference = createReference(() => numbers.next().value / 1000);
       expect(parseReference(` ${reference.toLowerCase().replace('-', ' ')}`)).toBe(reference);
+      expect(parseReference(unbreakable(reference))).toBe(reference);
     }),
     seeded,
   );

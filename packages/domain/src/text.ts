@@ -23,6 +23,21 @@ export function foldForSearch(text: string): string {
   return nameKey(text).normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC');
 }
 
+/** Arabic letters that people write for one another, and the stroke that only stretches a word. */
+const ARABIC_VARIANTS: Record<string, string> = {
+  '\u0629': '\u0647', // teh marbuta as heh
+  '\u0649': '\u064a', // alef maksura as yeh
+  '\u06cc': '\u064a', // Persian yeh
+  '\u06a9': '\u0643', // Persian kaf
+  '\u0640': '', // tatweel
+};
+const VARIANT = new RegExp(`[${Object.keys(ARABIC_VARIANTS).join('')}]`, 'g');
+
+/** Looser than `foldForSearch`, whose results are stored as keys and so cannot change. */
+export function foldSpelling(text: string): string {
+  return foldForSearch(text).replace(VARIANT, (letter) => ARABIC_VARIANTS[letter] ?? letter);
+}
+
 /** The start of a text, on one line, for a row of a list. */
 export function excerpt(text: string, length = 60): string {
   const letters = Array.from(text.replace(/\s+/g, ' '));

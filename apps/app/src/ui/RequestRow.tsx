@@ -35,7 +35,7 @@ export function UrgencyBadge({ urgency }: { urgency: Urgency }) {
 interface RequestRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
   request: RequestSummary;
   /** Follows the urgency on the second line: an age, an area, a state. */
-  note?: string;
+  note?: string | string[];
 }
 
 /** A request in any list. */
@@ -47,7 +47,7 @@ export function RequestRow({ request, note, ...row }: RequestRowProps) {
       {...row}
       leading={<IconTile icon={CATEGORY_ICONS[category]} fill={URGENCY_COLORS[urgency]} />}
       title={requestTitle(request, t)}
-      subtitle={joinFacts(t(`urgency.${urgency}`), note)}
+      subtitle={joinFacts(t(`urgency.${urgency}`), ...[note].flat())}
     />
   );
 }

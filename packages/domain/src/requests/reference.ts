@@ -2,6 +2,7 @@
 export const SPOKEN_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 const HALF = 3;
+const WORD_JOINER = '\u2060';
 
 /** A reference such as K7M-4Q2. `random` gives numbers from 0 up to 1. */
 export function createReference(random: () => number): string {
@@ -10,9 +11,14 @@ export function createReference(random: () => number): string {
   return `${half()}-${half()}`;
 }
 
+/** For a row of a list, where a line could otherwise end at the hyphen. */
+export function unbreakable(reference: string): string {
+  return reference.replace('-', `-${WORD_JOINER}`);
+}
+
 /** The reference that someone typed, in any case and with any spacing; null if it is none. */
 export function parseReference(text: string): string | null {
-  const characters = text.toUpperCase().replace(/[\s-]/g, '');
+  const characters = text.toUpperCase().replace(/[\s\p{Cf}-]/gu, '');
   if (!new RegExp(`^[${SPOKEN_ALPHABET}]{${2 * HALF}}$`).test(characters)) return null;
   return `${characters.slice(0, HALF)}-${characters.slice(HALF)}`;
 }

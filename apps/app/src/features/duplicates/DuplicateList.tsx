@@ -1,4 +1,5 @@
 import type { DuplicatePair } from '@relief/domain/duplicates/routes';
+import { unbreakable } from '@relief/domain/requests/reference';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 
 import { usePage } from '../../data/usePage';
@@ -43,7 +44,10 @@ export function DuplicateList({ eventId, isSelected, onSelect }: DuplicateListPr
           key={pair.survivor.id + pair.duplicate.id}
           ref={rowRef(index)}
           request={pair.survivor}
-          note={joinFacts(t(`duplicates.reason.${pair.reason}`), pair.duplicate.reference)}
+          note={joinFacts(
+            t(`duplicates.reason.${pair.reason}`),
+            unbreakable(pair.duplicate.reference),
+          )}
           detail={format.age(pair.duplicate.waitingSince)}
           selected={isSelected(pair)}
           onPress={() => onSelect(pair)}

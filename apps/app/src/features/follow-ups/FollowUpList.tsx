@@ -1,5 +1,6 @@
 import type { FollowUp } from '@relief/domain/follow-ups/routes';
 import { personName } from '@relief/domain/messages/person-name';
+import { unbreakable } from '@relief/domain/requests/reference';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { usePage } from '../../data/usePage';
@@ -53,7 +54,9 @@ export function FollowUpList({ eventId, selectedId, onSelect }: FollowUpListProp
           onPress: () => onSelect(entry),
         };
         if (request)
-          return <RequestRow key={id} {...row} request={request} note={request.reference} />;
+          return (
+            <RequestRow key={id} {...row} request={request} note={unbreakable(request.reference)} />
+          );
         return (
           status && (
             <ListRow

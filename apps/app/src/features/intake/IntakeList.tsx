@@ -1,5 +1,6 @@
 import type { IntakeEntry } from '@relief/domain/intake/routes';
 import type { Translate } from '@relief/domain/messages/translator';
+import { unbreakable } from '@relief/domain/requests/reference';
 import { excerpt } from '@relief/domain/text';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { EmptyState } from '../../ui/EmptyState';
-import { joinFacts } from '../../ui/joinFacts';
 import { Notice } from '../../ui/Notice';
 import { Pager } from '../../ui/Pager';
 import { QueryState } from '../../ui/QueryState';
@@ -20,9 +20,12 @@ interface IntakeListProps {
   onSelect: (entry: ChosenEntry) => void;
 }
 
-function excerptOf({ reference, name, address, texts }: IntakeEntry, t: Translate): string {
-  const count = texts.length > 1 && t('textMessages.count', { count: texts.length });
-  return excerpt(joinFacts(reference, name, count, address ?? texts[0]?.body));
+const EXCERPT_LENGTH = 40;
+
+function factsOf({ reference, name, address, texts }: IntakeEntry, t: Translate): string[] {
+  const count = texts.length > 1 ? t('textMessages.count', { count: texts.length }) : '';
+  const start = (text?: string | null) => excerpt(text ?? '', EXCERPT_LENGTH);
+  return [unbreakable(reference ?? ''), start(name), count, start(address ?? texts[0]?.body)];
 }
 
 export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
@@ -54,7 +57,7 @@ export function IntakeList({ selectedId, onSelect }: IntakeListProps) {
         <RequestRow
           key={entry.id}
           request={entry}
-          note={excerptOf(entry, t)}
+          note={factsOf(entry, t)}
           detail={format.age(entry.writtenAt)}
           selected={entry.id === selectedId}
           onPress={() => onSelect({ ...entry, page })}

@@ -90,6 +90,8 @@ describe('the queue', () => {
 
     expect(await queue({ search: 'NUNEZ jose' })).toEqual([jose.id]);
     expect(await queue({ search: 'राम' })).toEqual([ram.id]);
+    const fatima = await forName('فاطمة');
+    expect(await queue({ search: 'فاطمه' })).toEqual([fatima.id]);
     for (const search of ['zoe', 'rue helene', '%'])
       expect(await queue({ search })).toEqual([own.id]);
 

@@ -2,7 +2,7 @@ import type { QueueQuery } from '@relief/domain/dashboard/routes';
 import { areaOf } from '@relief/domain/geo/area';
 import { allows } from '@relief/domain/map/filter';
 import { LIVE_STATES, urgencyRank } from '@relief/domain/requests/vocabulary';
-import { foldForSearch } from '@relief/domain/text';
+import { foldSpelling } from '@relief/domain/text';
 import TinyQueue from 'tinyqueue';
 
 import type { MirroredRequest, RequestView } from '../requests/index';
@@ -36,7 +36,7 @@ function toWaiting(row: MirroredRequest): Waiting {
     area: areaOf({ lat: row.public_lat, lng: row.public_lng }),
     rank: urgencyRank(urgency),
     since: row.waiting_since,
-    text: foldForSearch([reference, description, address, row.private_details, ...names].join(' ')),
+    text: foldSpelling([reference, description, address, row.private_details, ...names].join(' ')),
   };
 }
 
@@ -100,7 +100,7 @@ export class QueueOrder implements RequestView {
   /** The first `most` that match, in order, and the count of all. Only a search or an area scans. */
   find(query: QueueQuery, most: number, exceptId?: string) {
     const { search = '', eventId, state, category, urgency, area } = query;
-    const words = [...new Set(foldForSearch(search).split(' '))].filter(Boolean);
+    const words = [...new Set(foldSpelling(search).split(' '))].filter(Boolean);
     const usualStates = words.length > 0 ? LIVE_STATES : ['open'];
     const states = state?.length ? state : usualStates;
     const chosen = [...this.groups.values()].filter(

@@ -1,5 +1,6 @@
 import type { QueueEntry } from '@relief/domain/dashboard/routes';
 import type { Translate } from '@relief/domain/messages/translator';
+import { unbreakable } from '@relief/domain/requests/reference';
 import type { RequestState } from '@relief/domain/requests/vocabulary';
 import { memo, type Ref } from 'react';
 import type { View } from 'react-native';
@@ -33,7 +34,7 @@ export const QueueRow = memo(function QueueRow(props: QueueRowProps) {
     <RequestRow
       ref={refFor(index)}
       request={marker}
-      note={entry.town ?? entry.reference}
+      note={entry.town ?? unbreakable(entry.reference)}
       detail={format.age(marker.since ?? marker.at)}
       flag={markOf(entry, t)}
       checked={checked}
