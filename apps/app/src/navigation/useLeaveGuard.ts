@@ -23,7 +23,7 @@ export function useLeaveGuard<Values extends FieldValues, Output>({
 
   async function mayLeave(): Promise<boolean> {
     const question = { title: t('ui.dropChangesTitle'), confirmLabel: t('ui.dropChanges') };
-    return isSaved.current || confirm(question);
+    return isSaved.current || confirm({ ...question, danger: true });
   }
   usePreventRemove(isChanged, ({ data }) => {
     void mayLeave().then((yes) => yes && navigation.dispatch(data.action));

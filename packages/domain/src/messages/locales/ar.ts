@@ -1237,7 +1237,7 @@ export default {
   'reports.empty.hidden': 'لا منشورات مخفية',
   'reports.empty.open': 'لا شكاوى للمراجعة',
   'reports.emptyMessage': 'لا تخفي الشكاوى أي منشور تلقائيًا. القرار دائمًا لشخص.',
-  'reports.open': 'مفتوح',
+  'reports.open': 'فتح',
   'reports.outcome.dismissed': 'استُبعدت',
   'reports.outcome.hidden': 'أُخفي المنشور',
   'reports.outcome.suspended': 'أُوقف الحساب',

@@ -1230,7 +1230,7 @@ export default {
   'reports.empty.open': 'No hay denuncias por revisar',
   'reports.emptyMessage':
     'Las denuncias nunca ocultan una publicación por sí solas. Siempre decide una persona.',
-  'reports.open': 'Abierto',
+  'reports.open': 'Abrir',
   'reports.outcome.dismissed': 'Descartada',
   'reports.outcome.hidden': 'Publicación oculta',
   'reports.outcome.suspended': 'Cuenta suspendida',

@@ -1249,7 +1249,7 @@ export default {
   'reports.empty.open': 'Aucun signalement à examiner',
   'reports.emptyMessage':
     'Un signalement ne masque jamais une publication à lui seul. C’est toujours une personne qui décide.',
-  'reports.open': 'Ouvert',
+  'reports.open': 'Ouvrir',
   'reports.outcome.dismissed': 'Écarté',
   'reports.outcome.hidden': 'Publication masquée',
   'reports.outcome.suspended': 'Compte suspendu',
