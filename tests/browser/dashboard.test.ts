@@ -40,6 +40,12 @@ test('at 900 px the list, the map and the detail are side by side', async ({ ser
   expect(detail.x).toBeGreaterThanOrEqual(ground.x + ground.width);
   expect(ground.width).toBeGreaterThan(250);
   await saveScreenshots(page, 'dashboard');
+
+  await test.step('with no third pane, a list is as wide as on a phone', async () => {
+    await page.goto('/map');
+    const first = page.getByTestId('marker-row').first();
+    await expect.poll(async () => (await first.boundingBox())?.width).toBeGreaterThan(340);
+  });
 });
 
 for (const size of BOTH_SIZES) {
@@ -143,6 +149,8 @@ test('the queue is worked by keyboard, and an unanswered offer is marked as laps
   await page.keyboard.press('ArrowDown');
   await expect(button(page, 'Assign to Jo')).toBeVisible();
   await page.keyboard.press('Control+Enter');
+  // A ring that touches a black button cannot be seen.
+  await expect(button(page, 'Assign to Jo')).toHaveCSS('outline-offset', '2px');
   await page.keyboard.press('Enter');
   await expect(row(page, 'Transport')).toContainText('Offered');
   await page.keyboard.press('ArrowDown');
@@ -157,6 +165,12 @@ test('the queue is worked by keyboard, and an unanswered offer is marked as laps
   await page.keyboard.type('first-floor');
   await page.keyboard.press('Enter');
   await expect(screenOf(page)).toContainText('Lapsed: no answer from Jo');
+  await page.keyboard.press('Control+k');
+  await page.keyboard.type('pena');
+  await page.keyboard.press('ArrowDown');
+  await expect(page).toHaveURL(`/dashboard?request=${water.id}`);
+  await page.getByRole('radio', { name: /^Follow up/ }).click();
+  await expect(page).toHaveURL('/dashboard');
 });
 
 test('Assign on a request leads to the dashboard, where an offer can be withdrawn', async ({

@@ -30,6 +30,21 @@ export function Header(props: HeaderProps & { maxWidth?: number }) {
   const t = useT();
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const content = (
+    <>
+      <View style={[styles.words, onClose && styles.wordsInPane, isCramped && styles.wordsAlone]}>
+        <Heading level={level} variant="title">
+          {keepCountsWhole(title)}
+        </Heading>
+        {subtitle ? (
+          <Text variant="small" muted>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </>
+  );
   return (
     <View style={styles.rule}>
       <View style={[styles.header, { maxWidth }, isCramped && styles.wrapping]}>
@@ -42,17 +57,7 @@ export function Header(props: HeaderProps & { maxWidth?: number }) {
             style={styles.back}
           />
         )}
-        <View style={[styles.words, isCramped && styles.wordsAlone]}>
-          <Heading level={level} variant="title">
-            {keepCountsWhole(title)}
-          </Heading>
-          {subtitle ? (
-            <Text variant="small" muted>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {actions}
+        {onClose ? <View style={styles.beforeClose}>{content}</View> : content}
         {onClose && (
           <IconButton icon={X} label={t('ui.close')} onPress={onClose} style={styles.close} />
         )}
@@ -74,6 +79,15 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   words: { flex: 1, minWidth: '35%', paddingVertical: space.xs },
+  // In a narrow pane a badge goes under the title, which it would otherwise break mid-word.
+  beforeClose: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  wordsInPane: { minWidth: 150 },
   wrapping: { flexWrap: 'wrap' },
   wordsAlone: { minWidth: '80%' },
   back: { marginStart: -space.lg, marginEnd: -space.md },

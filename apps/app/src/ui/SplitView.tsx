@@ -17,7 +17,9 @@ export function SplitView({ start, children, end }: SplitViewProps) {
   const styles = useStyles();
   return (
     <View style={styles.split}>
-      {start ? <View style={[styles.side, styles.start]}>{start}</View> : null}
+      {start ? (
+        <View style={[styles.side, styles.start, !end && styles.alone]}>{start}</View>
+      ) : null}
       <View style={styles.main}>{children}</View>
       {end ? <View style={[styles.side, styles.end]}>{end}</View> : null}
     </View>
@@ -27,7 +29,9 @@ export function SplitView({ start, children, end }: SplitViewProps) {
 const useStyles = themedStyles((colors) => ({
   split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   main: { flex: 1 },
-  side: { width: '30%', minWidth: 270, maxWidth: 400, borderColor: colors.divider },
+  side: { width: '33%', minWidth: 270, maxWidth: 380, borderColor: colors.divider },
   start: { borderEndWidth: 1 },
+  // Rows are made for the width of a phone, and give it up only to a third pane.
+  alone: { minWidth: 360 },
   end: { borderStartWidth: 1 },
 }));

@@ -1,13 +1,16 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '../i18n/useFormat';
 import { Text } from './Text';
 import { radius, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 import { useIsWide } from './useIsWide';
+import { useTextScale } from './useTextScale';
 
 /** More than this do not fit one line of a phone, and go three to a line. */
 const MOST_ON_A_LINE = 4;
+/** From this many pixels at normal text size, a long word fits a third of the line. */
+const EVEN_THIRDS_FROM = 360;
 
 interface TabsProps<Value> {
   /** Spoken, not shown. */
@@ -23,6 +26,8 @@ export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value
   const styles = useStyles();
   const format = useFormat();
   const hasCounts = options.some(({ count }) => count);
+  const room = useWindowDimensions().width / useTextScale();
+  const third = room < EVEN_THIRDS_FROM ? styles.thirdOrMore : styles.third;
   const inThirds = !useIsWide() && options.length > MOST_ON_A_LINE;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -37,9 +42,9 @@ export function Tabs<Value>({ label, options, value, onChange }: TabsProps<Value
             label={count ? `${option.label} ${count}` : option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.target, inThirds && styles.third]}
+            style={[styles.target, inThirds && third]}
           >
-            <View style={[styles.tab, isChosen && styles.chosen]}>
+            <View style={[styles.tab, inThirds && styles.tight, isChosen && styles.chosen]}>
               <Text center variant={hasCounts ? 'caption' : 'label'} color={color}>
                 {option.label}
               </Text>
@@ -70,12 +75,14 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xs,
     borderRadius: radius.md,
   },
-  third: { minWidth: '33%' },
+  third: { width: '33%' },
+  thirdOrMore: { minWidth: '33%' },
   tab: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.md - space.xs,
   },
+  tight: { paddingHorizontal: 0 },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -103,5 +103,5 @@ export function NarrowDashboard({ dashboard, selection }: Omit<WorkListProps, 'o
 
 const styles = StyleSheet.create({
   actions: { marginEnd: -space.md },
-  search: { gap: space.xs, paddingHorizontal: space.lg },
+  search: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.lg },
 });

@@ -13,6 +13,7 @@ import { SplitView } from '../../ui/SplitView';
 import { Divider, Row, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useIsRoomy } from '../../ui/useIsWide';
 import { IntakePane } from '../intake';
 import { BatchWork, batchTitle } from './assign/BatchWork';
 import { DashboardMap } from './DashboardMap';
@@ -56,7 +57,8 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
   const t = useT();
   const navigator = useNavigator();
   const { online } = useConnection();
-  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const isRoomy = useIsRoomy();
+  const fitsChart = useWindowDimensions().height >= TALL_FROM && isRoomy;
   const [choosesEvent, setChoosesEvent] = useState(false);
   const { tab, counts, queue, batch } = dashboard;
   const onSelect = useCallback(
@@ -68,9 +70,20 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
 
   const eventName = dashboard.event?.name ?? t('map.filter.allEvents');
   const overviewIsHidden = batch.isOn || isSomething(selection);
+  // A pair to merge must not stay open beside a list that it is not in.
+  const tabs = (
+    <WorkTabs
+      dashboard={dashboard}
+      onChoose={(next) => {
+        if (next !== tab) onSelect(NOTHING);
+        dashboard.setTab(next);
+      }}
+    />
+  );
+  const filters = <FilterChips dashboard={dashboard} />;
   const lists = (
     <>
-      <WorkTabs dashboard={dashboard} onChoose={dashboard.setTab} />
+      {isRoomy && tabs}
       {tab === 'intake' ? (
         <IntakePane />
       ) : (
@@ -78,7 +91,7 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
           <WorkList {...work} />
         </ScrollView>
       )}
-      {tab === 'queue' && isTall && overviewIsHidden && counts.data && (
+      {tab === 'queue' && fitsChart && overviewIsHidden && counts.data && (
         <Stack style={styles.chart}>
           <Divider />
           <View style={styles.inset}>
@@ -110,11 +123,21 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
         <View style={styles.search}>
           <SearchBox dashboard={dashboard} onSubmit={(request) => onSelect({ request })} />
         </View>
-        <FilterChips dashboard={dashboard} />
+        {isRoomy && filters}
       </Row>
       <Divider />
       <SavedCopyNotice query={counts} />
       <Totals counts={counts.data} />
+      {/* Beside a rail the list is too narrow for the tabs, and the header for the filters. */}
+      {!isRoomy && (
+        <>
+          <Row wrap spread style={styles.toolbar}>
+            <View style={styles.tabs}>{tabs}</View>
+            {filters}
+          </Row>
+          <Divider />
+        </>
+      )}
       <SplitView start={lists} end={<SidePane {...work} />}>
         <DashboardMap
           event={dashboard.event}
@@ -130,6 +153,8 @@ export function WideDashboard({ dashboard, selection }: Omit<WorkListProps, 'onS
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  toolbar: { paddingEnd: space.lg },
+  tabs: { minWidth: 380 },
   search: { flexGrow: 1, flexBasis: 300, maxWidth: 360 },
   list: { flexGrow: 1 },
   chart: { paddingBottom: space.md },

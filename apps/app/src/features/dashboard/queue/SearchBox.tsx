@@ -13,7 +13,7 @@ import type { Dashboard } from '../useDashboard';
 
 interface SearchBoxProps {
   dashboard: Dashboard;
-  /** Enter opens the first match, once the matches for what was typed are in. */
+  /** Enter or ↓ opens the first match, once the matches for what was typed are in. */
   onSubmit?: (requestId: string) => void;
 }
 
@@ -47,6 +47,10 @@ export function SearchBox({ dashboard: { queue, results, searched }, onSubmit }:
       value={text}
       onChangeText={queue.type}
       onSubmitEditing={() => setSubmits(submits + 1)}
+      onKeyPress={({ nativeEvent: { key } }) => {
+        if (key === 'ArrowDown' && onSubmit) setSubmits(submits + 1);
+        if (key === 'ArrowDown' || key === 'Escape') input.current?.blur();
+      }}
       maxLength={TEXT_LENGTHS.search}
       autoComplete="off"
       autoCorrect={false}
