@@ -41,6 +41,15 @@ test('a request is posted, claimed, marked en route and fulfilled before three p
   await expect(screenOf(responder)).not.toContainText('blue door');
   await saveScreenshots(responder, 'request-claimable');
 
+  // The second half of a double tap, which lands just as the claim has gone through.
+  await button(responder, 'Claim').evaluate((control: HTMLElement) => {
+    const page = control.closest('main');
+    new MutationObserver((_changes, observer) => {
+      if (!page.textContent.includes('You claimed this request')) return;
+      observer.disconnect();
+      control.click();
+    }).observe(page, { subtree: true, childList: true, characterData: true });
+  });
   await button(responder, 'Claim').click();
   await expect(screenOf(responder)).toContainText('Upstairs, blue door.');
   await expect(screenOf(citizen)).toContainText('Sam claimed this request');

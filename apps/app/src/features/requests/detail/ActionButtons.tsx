@@ -48,7 +48,9 @@ interface ActionsProps {
 
 export function ActionButtons({ request, plan, actions }: ActionsProps & { request: HelpRequest }) {
   const t = useT();
-  const { main, beside } = plan;
+  const { beside } = plan;
+  // Stays, busy, for long enough to take the second half of a double tap.
+  const main = actions.running === 'claim' && plan.main === 'en_route' ? 'claim' : plan.main;
   const partner = request.standing.owner && isHeld(request.state) ? request.responder : null;
   const behaviour = (action: ScreenAction) => ({
     label:

@@ -15,6 +15,9 @@ import { useConfirm } from '../../../ui/confirm';
 import { useTrack } from '../../analytics';
 import type { ScreenAction } from './planActions';
 
+/** "Mark en route" takes the place of "Claim", and cannot be taken back. */
+const DOUBLE_TAP_MILLISECONDS = 600;
+
 /** What each button on a request does, and what went wrong with the last one. */
 export function useRequestActions(request: HelpRequest) {
   const t = useT();
@@ -53,8 +56,9 @@ export function useRequestActions(request: HelpRequest) {
   const handlers: Record<ScreenAction, () => unknown> = {
     async claim() {
       const result = await claim.run({ params, body: {} });
-      if (result.ok) track('claim');
-      report(result);
+      if (!result.ok) return report(result);
+      track('claim');
+      await new Promise<void>((done) => setTimeout(done, DOUBLE_TAP_MILLISECONDS));
     },
     en_route: () => queueStep('en_route'),
     check_in: () => queueStep('check_in'),
