@@ -5,7 +5,7 @@ import { useSession } from '../../data/useSession';
 import { useT } from '../../i18n/useT';
 import { useNavigator } from '../../navigation/useNavigator';
 import { CAN_CHOOSE_SERVER } from '../../platform/defaultServer';
-import { Button, ButtonRow } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
@@ -14,6 +14,7 @@ import { useIsWide } from '../../ui/useIsWide';
 import { LanguageButton } from '../languages';
 import { MapPreview } from '../map';
 import { DemoRoles } from './DemoRoles';
+import { SignInButtons } from './SignInButtons';
 
 export default function WelcomeScreen() {
   const t = useT();
@@ -64,15 +65,7 @@ function WaysIn() {
           onPress={() => open('NewRequest')}
         />
       )}
-      <ButtonRow>
-        <Button
-          grow
-          label={t('accounts.signIn')}
-          variant="secondary"
-          onPress={() => open('SignIn')}
-        />
-        <Button grow label={t('accounts.signUp')} onPress={() => open('SignUp')} />
-      </ButtonRow>
+      <SignInButtons />
       <Button label={t('welcome.viewer')} variant="link" onPress={enter} />
       {CAN_CHOOSE_SERVER && (
         <Button

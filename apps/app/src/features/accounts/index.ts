@@ -1,3 +1,4 @@
 export { DemoRoles } from './DemoRoles';
 export { PendingNotice } from './PendingNotice';
+export { SignInButtons } from './SignInButtons';
 export { useSignOut } from './useSignOut';

@@ -13,7 +13,6 @@ import type { Destination } from '../../navigation/screenParams';
 import { useLinks } from '../../navigation/useLinks';
 import { useNavigator } from '../../navigation/useNavigator';
 import { CAN_CHOOSE_SERVER } from '../../platform/defaultServer';
-import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { joinFacts } from '../../ui/joinFacts';
@@ -22,7 +21,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { DemoRoles, PendingNotice, useSignOut } from '../accounts';
+import { DemoRoles, PendingNotice, useSignOut, SignInButtons } from '../accounts';
 import { LanguageRow } from '../languages';
 
 export default function MenuScreen() {
@@ -102,20 +101,11 @@ function ProfileRow({ user }: { user: User }) {
 
 function ViewerCard() {
   const t = useT();
-  const { open } = useNavigator();
   return (
     <Stack padded>
       <Card gap="md">
         <Text>{t('menu.viewer')}</Text>
-        <ButtonRow>
-          <Button
-            grow
-            label={t('accounts.signIn')}
-            variant="secondary"
-            onPress={() => open('SignIn')}
-          />
-          <Button grow label={t('accounts.signUp')} onPress={() => open('SignUp')} />
-        </ButtonRow>
+        <SignInButtons />
       </Card>
     </Stack>
   );
