@@ -15,7 +15,7 @@ it(
     const folder = temporaryFolder();
     const start = () => startServerProcess(['serve', '--data', folder], NO_RATE_LIMITS);
     let server = await start();
-    onTestFinished(server.kill);
+    onTestFinished(() => server.kill());
     const writers = await Promise.all(
       Array.from({ length: WRITERS }, () => new Writer(() => server.url).signUp()),
     );
